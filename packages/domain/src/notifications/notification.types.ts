@@ -1,0 +1,54 @@
+import type { Instant } from '../time/local-time.ts';
+
+/** The kinds whose pushes a user may turn off. They stay in the in-app list. */
+export const MUTABLE_NOTIFICATION_KINDS = [
+  'assigned',
+  'arriving',
+  'pickedUp',
+  'droppedOff',
+  'late',
+  'renewed',
+  'chat',
+] as const;
+export type MutableNotificationKind = (typeof MUTABLE_NOTIFICATION_KINDS)[number];
+
+export type NotificationKind =
+  | MutableNotificationKind
+  | 'sos'
+  | 'cancelled'
+  | 'noDriver'
+  | 'driverChanged'
+  | 'childAbsent'
+  | 'renewalNeeded'
+  | 'refunded'
+  | 'offer'
+  | 'startReminder'
+  | 'runningLate'
+  | 'wentOffline'
+  | 'verification';
+
+export interface NoticeText {
+  title: string;
+  body: string;
+}
+
+export interface Notification extends NoticeText {
+  id: string;
+  userId: string;
+  kind: NotificationKind;
+  rideId: string | null;
+  packageId: string | null;
+  sentAt: Instant;
+  read: boolean;
+}
+
+export interface NotificationSettings {
+  mutedKinds: MutableNotificationKind[];
+}
+
+export const PUSH_PLATFORMS = ['ios', 'android'] as const;
+
+export interface PushToken {
+  token: string;
+  platform: (typeof PUSH_PLATFORMS)[number];
+}

@@ -1,0 +1,56 @@
+import { addMinutes, isBefore } from 'date-fns';
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { Refusal } from '../api/api.types.ts';
+import {
+  addLocalDays,
+  formatWallTime,
+  type LocalTime,
+  toWallTime,
+  type WallTime,
+} from '../time/local-time.ts';
+
+export const FIRST_PICKUP: LocalTime = '05:00';
+export const LAST_PICKUP: LocalTime = '21:00';
+export const BOOKING_NOTICE_MINUTES = 30;
+
+export interface PickupLimits {
+  now: Date;
+  timeZone: string;
+  noticeMinutes: number;
+}
+
+export interface TimeRefusal extends Refusal {
+  /** The closest pickup that the rule allows. */
+  nearest: WallTime;
+}
+
+export function isWithinPickupHours(time: LocalTime): boolean {
+  return time >= FIRST_PICKUP && time <= LAST_PICKUP;
+}
+
+/** The first whole minute that gives enough notice and falls within the hours. */
+export function earliestPickup({ now, timeZone, noticeMinutes }: PickupLimits): WallTime {
+  const wholeMinute = Math.ceil(now.getTime() / millisecondsInMinute) * millisecondsInMinute;
+  const { date, time } = toWallTime(addMinutes(wholeMinute, noticeMinutes), timeZone);
+  if (isWithinPickupHours(time)) return { date, time };
+  return { date: time > LAST_PICKUP ? addLocalDays(date, 1) : date, time: FIRST_PICKUP };
+}
+
+export function refuseTime(code: string, rule: string, nearest: WallTime): TimeRefusal {
+  const message = `${rule} The nearest time that works is ${formatWallTime(nearest)}.`;
+  return { code, message, nearest };
+}
+
+export function checkPickupTime(pickupAt: Date, limits: PickupLimits): TimeRefusal | null {
+  const earliest = earliestPickup(limits);
+  if (isBefore(pickupAt, addMinutes(limits.now, limits.noticeMinutes))) {
+    const rule = `A pickup must be at least ${limits.noticeMinutes} minutes away.`;
+    return refuseTime('tooSoon', rule, earliest);
+  }
+  const { date, time } = toWallTime(pickupAt, limits.timeZone);
+  if (isWithinPickupHours(time)) return null;
+
+  const sameDay = { date, time: time < FIRST_PICKUP ? FIRST_PICKUP : LAST_PICKUP };
+  const rule = `Pickups run from ${FIRST_PICKUP} to ${LAST_PICKUP}.`;
+  return refuseTime('outsideHours', rule, date < earliest.date ? earliest : sameDay);
+}

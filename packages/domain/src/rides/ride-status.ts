@@ -1,0 +1,50 @@
+import type { ActorRole, RideStatus } from './ride.types.ts';
+
+const CANCELLERS: ActorRole[] = ['parent', 'agent', 'system'];
+const HANDERS_BACK: ActorRole[] = ['driver', 'agent', 'system'];
+
+/** From each status: where a ride may go, and who may take it there. */
+const STATUS_TABLE: Record<RideStatus, Partial<Record<RideStatus, ActorRole[]>>> = {
+  pendingPayment: { searching: ['system'], cancelled: CANCELLERS },
+  scheduled: { searching: ['system'], noDriver: ['system'], cancelled: CANCELLERS },
+  searching: { assigned: ['driver'], noDriver: ['system'], cancelled: CANCELLERS },
+  assigned: {
+    driverArriving: ['driver'],
+    searching: HANDERS_BACK,
+    completed: ['agent'],
+    cancelled: CANCELLERS,
+  },
+  driverArriving: {
+    arrived: ['driver'],
+    searching: HANDERS_BACK,
+    completed: ['agent'],
+    cancelled: CANCELLERS,
+  },
+  arrived: {
+    onboard: ['driver'],
+    searching: HANDERS_BACK,
+    completed: ['agent'],
+    cancelled: [...CANCELLERS, 'driver'],
+  },
+  onboard: { completed: ['driver', 'agent'], cancelled: ['agent'] },
+  completed: {},
+  cancelled: {},
+  noDriver: {},
+};
+
+/** The driver's position streams in these. */
+export const LIVE_STATUSES: RideStatus[] = ['driverArriving', 'arrived', 'onboard'];
+export const OPEN_STATUSES: RideStatus[] = [
+  'pendingPayment',
+  'scheduled',
+  'searching',
+  'assigned',
+  ...LIVE_STATUSES,
+];
+
+export function canChangeStatus(from: RideStatus, to: RideStatus, by: ActorRole): boolean {
+  return STATUS_TABLE[from][to]?.includes(by) ?? false;
+}
+
+export const isLiveStatus = (status: RideStatus) => LIVE_STATUSES.includes(status);
+export const isOpenStatus = (status: RideStatus) => OPEN_STATUSES.includes(status);

@@ -1,0 +1,1 @@
+export type AlertKind = 'signalLost' | 'driverLate' | 'noDriver' | 'childAbsent' | 'distantDropOff';
