@@ -1,0 +1,26 @@
+import type { ErrorReply, Refusal } from '@homebell/domain';
+import type { AxiosResponse } from 'axios';
+
+const UNREACHABLE: Refusal = {
+  code: 'unreachable',
+  message: "We couldn't reach Homebell. Check your connection and try again.",
+};
+
+/** How every request fails. Its message is fit to show. */
+export class RequestError extends Error {
+  /** Null when no reply came. */
+  readonly status: number | null;
+  readonly refusal: Refusal;
+
+  constructor(response?: AxiosResponse<Partial<ErrorReply> | null>) {
+    const refusal = response?.data?.error ?? UNREACHABLE;
+    super(refusal.message);
+    this.status = response?.status ?? null;
+    this.refusal = refusal;
+  }
+
+  /** The same request may work later. */
+  get isPassing(): boolean {
+    return this.status === null || this.status === 429 || this.status >= 500;
+  }
+}

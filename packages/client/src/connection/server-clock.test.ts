@@ -1,0 +1,23 @@
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { learnServerTime, serverNow } from './server-clock.ts';
+
+beforeEach(() => {
+  vi.useFakeTimers({ now: new Date('2020-01-01T00:00:00Z') });
+  learnServerTime('2027-03-15T07:30:00Z', Date.now());
+});
+afterEach(() => vi.useRealTimers());
+
+it("a phone with a wrong clock runs on from the server's time", () => {
+  vi.advanceTimersByTime(5000);
+
+  expect(serverNow()).toEqual(new Date('2027-03-15T07:30:05Z'));
+});
+
+it('a slow reply does not set the clock back', () => {
+  const sentAtMs = Date.now();
+  vi.advanceTimersByTime(8000);
+
+  learnServerTime('2027-03-15T07:30:01Z', sentAtMs);
+
+  expect(serverNow()).toEqual(new Date('2027-03-15T07:30:08Z'));
+});

@@ -1,0 +1,34 @@
+import type { QuickRideInput, RideFilter } from '@homebell/domain';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { usePagedList, useWrite } from '../queries/query.hooks.ts';
+import { ridesApi } from './rides.api.ts';
+
+export const useRides = (filter: RideFilter) =>
+  useQuery({ queryKey: ['rides', 'list', filter], queryFn: () => ridesApi.list(filter) });
+
+export const useRideHistory = (childId?: string) =>
+  usePagedList(['rides', 'history', childId], (cursor) =>
+    ridesApi.page({ phase: 'ended', childId, cursor }),
+  );
+
+export const useRide = (id: string) =>
+  useQuery({ queryKey: ['rides', id], queryFn: () => ridesApi.read(id) });
+
+/** Prices are never taken from the cache. */
+export const useQuickRideQuote = (input: QuickRideInput | null) =>
+  useQuery({
+    queryKey: ['quote', 'quick', input],
+    queryFn: input ? () => ridesApi.quote(input) : skipToken,
+    gcTime: 0,
+  });
+
+export const useCancellationCost = (id: string) =>
+  useQuery({
+    queryKey: ['rides', id, 'cancellation'],
+    queryFn: () => ridesApi.cancellationCost(id),
+    gcTime: 0,
+  });
+
+export const useOrderQuickRide = () => useWrite(ridesApi.order, ['rides']);
+
+export const useCancelRide = () => useWrite(ridesApi.cancel, ['rides', 'packages', 'payments']);
