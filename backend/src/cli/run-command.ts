@@ -1,0 +1,11 @@
+import { OperatorError } from '../common/errors/operator.error.ts';
+
+/** Runs an entry point. A mistake that the operator can mend is printed without a stack. */
+export async function runCommand(command: () => Promise<void>): Promise<void> {
+  try {
+    await command();
+  } catch (error) {
+    console.error(error instanceof OperatorError ? error.message : error);
+    process.exit(1);
+  }
+}

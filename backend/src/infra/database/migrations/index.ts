@@ -1,0 +1,1 @@
+export * from './1799000000000-extensions.ts';
