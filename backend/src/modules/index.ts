@@ -1,1 +1,1 @@
-export { AreaModule } from './area/area.module.ts';
+export * from './area/area.module.ts';
