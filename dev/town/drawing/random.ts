@@ -1,0 +1,11 @@
+export type Random = (min: number, max: number) => number;
+
+/** Park and Miller's generator, so that the same town is drawn every time. */
+export function seededRandom(seed: number): Random {
+  const modulus = 2 ** 31 - 1;
+  let state = seed;
+  return (min, max) => {
+    state = (state * 48_271) % modulus;
+    return min + (state / modulus) * (max - min);
+  };
+}

@@ -1,0 +1,58 @@
+/** Quieter than the app's own colours, so that a route and its car stand out on top. */
+const light = {
+  ground: '#EFF3EF',
+  built: '#ECEFF5',
+  park: '#D5EBD6',
+  pitch: '#C0E2C6',
+  wood: '#C6E1CB',
+  sand: '#F3EDD8',
+  school: '#FAF0CF',
+  water: '#B9D9F2',
+  building: '#DCE1EB',
+  buildingEdge: '#CBD3E1',
+  street: '#FFFFFF',
+  streetEdge: '#CFD7E4',
+  main: '#FFF8E1',
+  mainEdge: '#E3D3A3',
+  motorway: '#FDE9AE',
+  motorwayEdge: '#DDBF72',
+  path: '#C2CBD9',
+  rail: '#AEB8C9',
+  halo: '#FFFFFF',
+  text: '#0F172A',
+  quietText: '#526076',
+  parkText: '#15703A',
+  schoolText: '#92400E',
+  waterText: '#1F5C8F',
+};
+
+export type MapColours = typeof light;
+
+const dark: MapColours = {
+  ground: '#0F1826',
+  built: '#141D30',
+  park: '#14302B',
+  pitch: '#1A3D33',
+  wood: '#122B26',
+  sand: '#2A2A26',
+  school: '#2E2A1E',
+  water: '#163556',
+  building: '#1F2A40',
+  buildingEdge: '#29364F',
+  street: '#33415C',
+  streetEdge: '#0F1727',
+  main: '#4B5A78',
+  mainEdge: '#0F1727',
+  motorway: '#6B6650',
+  motorwayEdge: '#0F1727',
+  path: '#33415C',
+  rail: '#46536C',
+  halo: '#0B1120',
+  text: '#F1F5F9',
+  quietText: '#B4C0D2',
+  parkText: '#86CFA2',
+  schoolText: '#FCD34D',
+  waterText: '#93C5FD',
+};
+
+export const MAP_COLOURS = { light, dark };
