@@ -8,6 +8,7 @@ import helmet from 'helmet';
 import { AppModule } from './app.module.ts';
 import { ErrorFilter } from './common/errors/error.filter.ts';
 import { inputPipe } from './common/input/input.pipe.ts';
+import { nestingPipe } from './common/input/nesting.pipe.ts';
 import type { Config } from './config/config.ts';
 import { Clock } from './infra/clock/clock.ts';
 import type { Gateways } from './infra/gateways.ts';
@@ -38,7 +39,7 @@ export async function createApp(
   );
   app.disable('etag');
   app.use(helmet(), stampReplies(app.get(Clock)));
-  app.useGlobalPipes(inputPipe);
+  app.useGlobalPipes(nestingPipe, inputPipe);
   app.useGlobalFilters(new ErrorFilter());
   return app;
 }

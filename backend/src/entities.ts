@@ -1,1 +1,14 @@
-export {};
+export * from './modules/accounts/session.entity.ts';
+export * from './modules/accounts/sign-in-code.entity.ts';
+export * from './modules/accounts/user.entity.ts';
+export * from './modules/alerts/alert.entity.ts';
+export * from './modules/children/child.entity.ts';
+export * from './modules/drivers/driver.entity.ts';
+export * from './modules/files/file.entity.ts';
+export * from './modules/notifications/muted-kind.entity.ts';
+export * from './modules/notifications/notification.entity.ts';
+export * from './modules/payments/payment.entity.ts';
+export * from './modules/payments/refund.entity.ts';
+export * from './modules/places/place.entity.ts';
+export * from './modules/rides/ride-event.entity.ts';
+export * from './modules/rides/ride.entity.ts';

@@ -38,6 +38,9 @@ export const tooLarge = (message: string) =>
 export const tooOften = (message: string) =>
   new ApiError(HttpStatus.TOO_MANY_REQUESTS, { code: 'tooOften', message });
 
+export const unavailable = (message: string) =>
+  new ApiError(HttpStatus.SERVICE_UNAVAILABLE, { code: 'unavailable', message });
+
 /** Throws a rule's refusal, if it has one. */
 export function enforce(refusal: Refusal | null): void {
   if (refusal) throw refused(refusal);

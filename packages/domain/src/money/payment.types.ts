@@ -25,6 +25,9 @@ export interface Payment {
   expiresAt: Instant;
 }
 
+export type RefundReason =
+  'cancelled' | 'noDriver' | 'unusedRides' | 'orderExpired' | 'paidTwice' | 'support';
+
 export interface PaymentConfirmation {
   orderId: string;
   providerRef: string;

@@ -1,4 +1,5 @@
 import { addMinutes, isAfter, isBefore, subMinutes } from 'date-fns';
+import type { Refusal } from '../api/api.types.ts';
 import { percentOf } from '../money/fare.ts';
 import type { Instant } from '../time/local-time.ts';
 import type { RideStatus, Stop } from './ride.types.ts';
@@ -50,4 +51,10 @@ export function cancellationFee(ride: CancellableRide, now: Date): number {
   const isEarlyEnough = !isAfter(now, freeChangeDeadline(ride.scheduledAt));
   const isFree = ride.status === 'pendingPayment' || isEarlyEnough || isDriverLate(ride, now);
   return isFree ? 0 : lateFeeFor(ride.fareMinor);
+}
+
+export function checkConsent(consent: CancellationConsent, feeMinor: number): Refusal | null {
+  if ((consent.expectedFeeMinor ?? feeMinor) === feeMinor) return null;
+  const message = 'The cost of cancelling has changed. Check it and confirm again.';
+  return { code: 'costChanged', message };
 }

@@ -1,3 +1,4 @@
+import type { Refusal } from '../api/api.types.ts';
 import type { ActorRole, RideStatus } from './ride.types.ts';
 
 const CANCELLERS: ActorRole[] = ['parent', 'agent', 'system'];
@@ -44,6 +45,24 @@ export const OPEN_STATUSES: RideStatus[] = [
 
 export function canChangeStatus(from: RideStatus, to: RideStatus, by: ActorRole): boolean {
   return STATUS_TABLE[from][to]?.includes(by) ?? false;
+}
+
+const STATE_OF_PLAY: Record<RideStatus, string> = {
+  pendingPayment: "this ride hasn't been paid for",
+  scheduled: "the search for a driver hasn't begun",
+  searching: 'this ride is looking for a driver',
+  assigned: "this ride has a driver, who hasn't set off",
+  driverArriving: 'the driver is on the way to the pickup',
+  arrived: 'the driver is waiting at the pickup',
+  onboard: 'the child is in the car',
+  completed: 'this ride is over',
+  cancelled: 'this ride has been cancelled',
+  noDriver: 'this ride ended without a driver',
+};
+
+/** The refusal for an action that doesn't fit a ride's status. */
+export function wrongStatus(status: RideStatus): Refusal {
+  return { code: 'wrongStatus', message: `That can't be done now: ${STATE_OF_PLAY[status]}.` };
 }
 
 export const isLiveStatus = (status: RideStatus) => LIVE_STATUSES.includes(status);

@@ -1,5 +1,9 @@
-import type { Place } from '../places/place.types.ts';
+import type { Refusal } from '../api/api.types.ts';
+import { metresBetween } from '../geo/distance.ts';
+import type { Address, Place } from '../places/place.types.ts';
 import type { Stop } from './ride.types.ts';
+
+const SAME_PLACE_METRES = 5;
 
 function kindOfStop(order: number, count: number): Stop['kind'] {
   if (order === 0) return 'pickup';
@@ -19,6 +23,16 @@ export function stopsThrough(places: Place[]): Stop[] {
     arrivedAt: null,
     doneAt: null,
   }));
+}
+
+export function checkStops(stops: Address[]): Refusal | null {
+  const repeated = stops.find((stop, order) => {
+    const previous = stops[order - 1];
+    return previous && metresBetween(previous, stop) < SAME_PLACE_METRES;
+  });
+  if (!repeated) return null;
+  const message = `The ride would go from ${repeated.label} to the same place. Choose another.`;
+  return { code: 'samePlace', message };
 }
 
 function requireStop(stop: Stop | undefined): Stop {

@@ -1,13 +1,12 @@
 import type { MigrationInterface, QueryRunner } from 'typeorm';
 
-/** Both are trusted extensions, which a database's owner may create. */
+/** The overlap constraints need it. It is trusted, so a database's owner may create it. */
 export class Extensions1799000000000 implements MigrationInterface {
   async up(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query('CREATE EXTENSION IF NOT EXISTS btree_gist');
-    await queryRunner.query('CREATE EXTENSION IF NOT EXISTS pg_trgm');
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query('DROP EXTENSION btree_gist, pg_trgm');
+    await queryRunner.query('DROP EXTENSION btree_gist');
   }
 }

@@ -1,1 +1,2 @@
 export * from './1799000000000-extensions.ts';
+export * from './1799359632118-core.ts';

@@ -1,0 +1,35 @@
+import type { User } from '@homebell/domain';
+import { Body, Controller, Get, Patch, Post } from '@nestjs/common';
+import { Allow } from '../../common/access/allow.decorator.ts';
+import {
+  Caller,
+  CallerSession,
+  type Member,
+  type Session,
+} from '../../common/access/caller.decorator.ts';
+import { ProfileDto, SignUpDto } from './account.dto.ts';
+import { presentUser } from './user.view.ts';
+import { Users } from './users.service.ts';
+
+@Controller('me')
+export class ProfileController {
+  constructor(private readonly users: Users) {}
+
+  @Post()
+  @Allow('newcomer', 'parent', 'driver')
+  async signUp(@CallerSession() { phone }: Session, @Body() input: SignUpDto): Promise<User> {
+    return presentUser(await this.users.signUp({ phone, role: input.role, name: input.name }));
+  }
+
+  @Get()
+  @Allow('parent', 'driver', 'agent')
+  async read(@Caller() caller: Member): Promise<User> {
+    return presentUser(await this.users.read(caller.id));
+  }
+
+  @Patch()
+  @Allow('parent', 'driver', 'agent')
+  async edit(@Caller() caller: Member, @Body() input: ProfileDto): Promise<User> {
+    return presentUser(await this.users.editProfile(caller.id, input));
+  }
+}

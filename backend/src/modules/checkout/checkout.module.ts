@@ -1,0 +1,12 @@
+import { Module } from '@nestjs/common';
+import { PaymentsModule } from '../payments/payments.module.ts';
+import { RidesModule } from '../rides/rides.module.ts';
+import { CheckoutController } from './checkout.controller.ts';
+import { Checkout } from './checkout.service.ts';
+
+@Module({
+  imports: [PaymentsModule, RidesModule],
+  controllers: [CheckoutController],
+  providers: [Checkout],
+})
+export class CheckoutModule {}
