@@ -1,0 +1,40 @@
+import { expect, it } from 'vitest';
+import { addParent, refusalOf } from '../../../../test/harness/people.ts';
+import { useTestServer } from '../../../../test/harness/use-test-server.ts';
+
+const server = useTestServer();
+
+const sendJson = (text) => server.stranger.post('/auth/otp').type('json').send(text);
+
+it('a missing field is named', async () => {
+  expect(await refusalOf(sendJson('{}'))).toEqual({
+    status: 400,
+    code: 'badInput',
+    message: 'phone is required.',
+  });
+});
+
+it('broken JSON is bad input', async () => {
+  expect(await refusalOf(sendJson('{"phone":'))).toMatchObject({ status: 400, code: 'badInput' });
+});
+
+it('deeply nested JSON is refused', async () => {
+  const nested = `{"phone":${'['.repeat(20_000)}${']'.repeat(20_000)}}`;
+
+  expect(await refusalOf(sendJson(nested))).toMatchObject({
+    status: 400,
+    message: 'A request may nest at most 8 levels deep.',
+  });
+});
+
+it('a body over 100 kB is too large', async () => {
+  const body = JSON.stringify({ phone: '7'.repeat(110_000) });
+
+  expect(await refusalOf(sendJson(body))).toMatchObject({ status: 413, code: 'tooLarge' });
+});
+
+it('a path with a malformed id finds nothing', async () => {
+  const parent = await addParent(server);
+
+  expect(await refusalOf(parent.get('/rides/nonsense'))).toMatchObject({ status: 404 });
+});
