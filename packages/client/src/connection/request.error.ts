@@ -19,6 +19,15 @@ export class RequestError extends Error {
     this.refusal = refusal;
   }
 
+  static hasCode(error: unknown, code: string): boolean {
+    return error instanceof RequestError && error.refusal.code === code;
+  }
+
+  /** The server said no, and would say it again. */
+  static isRefusal(error: unknown): boolean {
+    return error instanceof RequestError && !error.isPassing;
+  }
+
   /** The same request may work later. */
   get isPassing(): boolean {
     return this.status === null || this.status === 429 || this.status >= 500;

@@ -1,0 +1,16 @@
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: preset.displayName,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/../../test/phone/set-up.ts'],
+  };
+}
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // A test that is the first to use a module also compiles it.
+  testTimeout: 60_000,
+};

@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+import {
+  aUser,
+  DRIVER_USER,
+  renderScreen,
+  tap,
+  UNREACHABLE,
+} from '../../../../../test/phone/index.ts';
+import { AccountScreen } from './account.screen.tsx';
+
+it.each([
+  ['Maya Evans', 'Profile'],
+  ['Children', 'Children'],
+  ['Places', 'Places'],
+  ['Payments', 'Payments'],
+  ['Notification settings', 'NotificationSettings'],
+  ['Chat with support', 'SupportChat'],
+  ['Delete my account', 'DeleteAccount'],
+])('a parent\'s "%s" row opens %s', async (row, name) => {
+  const { currentRoute } = await renderScreen(AccountScreen);
+
+  await tap(row);
+
+  expect(currentRoute()).toEqual({ name });
+});
+
+it('a driver has documents in place of children', async () => {
+  await renderScreen(AccountScreen, { user: DRIVER_USER });
+
+  expect(screen.getByText('Documents and vehicle')).toBeOnTheScreen();
+  expect(screen.queryByText('Children')).toBeNull();
+});
+
+it('a pending deletion shows the day it was asked for', async () => {
+  const user = aUser({ deletionRequestedAt: '2027-03-12T10:00:00.000Z' });
+
+  await renderScreen(AccountScreen, { user });
+
+  expect(screen.getByText(/You asked for this on Fri 12 Mar/)).toBeOnTheScreen();
+});
+
+it('signing out forgets the token', async () => {
+  const { device } = await renderScreen(AccountScreen, { api: { 'POST /auth/sign-out': {} } });
+  await tap('Sign out');
+
+  await tap('Sign out');
+
+  expect(await device.tokenStore.read()).toBeNull();
+});
+
+it("a sign-out that the server didn't hear leaves the user signed in, with Retry", async () => {
+  const api = { 'POST /auth/sign-out': UNREACHABLE };
+  const { device } = await renderScreen(AccountScreen, { api });
+  await tap('Sign out');
+
+  await tap('Sign out');
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(await device.tokenStore.read()).toBe('token');
+});

@@ -1,0 +1,94 @@
+import { useProfile } from '@homebell/client';
+import { formatLocalDate, formatPhone, type Instant, toWallTime } from '@homebell/domain';
+import {
+  Avatar,
+  Banner,
+  type IconName,
+  ListRow,
+  RowGroup,
+  Screen,
+  Section,
+  type Tone,
+} from '@homebell/ui';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation, useArea, useUser } from '../../common/index.ts';
+import type { account } from './account.text.ts';
+import { SignOutRow } from './sign-out-row.tsx';
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const user = useUser();
+  const { refetch } = useProfile();
+
+  return (
+    <Screen title={t('account.title')} onRefresh={refetch}>
+      {user.deletionRequestedAt !== null && (
+        <PendingDeletion requestedAt={user.deletionRequestedAt} />
+      )}
+      <RowGroup>
+        <ListRow
+          leading={<Avatar name={user.name} size={56} />}
+          title={user.name}
+          subtitle={formatPhone(user.phone)}
+          onPress={() => navigation.navigate('Profile')}
+        />
+      </RowGroup>
+      {user.role === 'parent' ? (
+        <Section title={t('account.family')}>
+          <RowGroup>
+            <LinkRow to="Children" icon="human-male-child" />
+            <LinkRow to="Places" icon="map-marker-outline" />
+            <LinkRow to="Payments" icon="receipt-text-outline" />
+          </RowGroup>
+        </Section>
+      ) : (
+        <Section title={t('account.driving')}>
+          <RowGroup>
+            <LinkRow to="DriverOnboarding" icon="card-account-details-outline" />
+          </RowGroup>
+        </Section>
+      )}
+      <Section title={t('account.settings')}>
+        <RowGroup>
+          <LinkRow to="NotificationSettings" icon="bell-outline" />
+          <LinkRow to="SupportChat" icon="headset" />
+        </RowGroup>
+      </Section>
+      <RowGroup>
+        <SignOutRow />
+        <LinkRow to="DeleteAccount" icon="trash-can-outline" tone="neutral" />
+      </RowGroup>
+    </Screen>
+  );
+}
+
+interface LinkRowProps {
+  to: keyof typeof account.rows;
+  icon: IconName;
+  tone?: Tone;
+}
+
+function LinkRow({ to, ...look }: LinkRowProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <ListRow {...look} title={t(`account.rows.${to}`)} onPress={() => navigation.navigate(to)} />
+  );
+}
+
+function PendingDeletion({ requestedAt }: { requestedAt: Instant }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { date } = toWallTime(requestedAt, useArea().timeZone);
+  return (
+    <Banner
+      title={t('account.deletion.title')}
+      message={t('account.deletion.message', { date: formatLocalDate(date) })}
+      action={{
+        label: t('account.deletion.review'),
+        onPress: () => navigation.navigate('DeleteAccount'),
+      }}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+export const account = {
+  title: 'Account',
+  family: 'Family',
+  driving: 'Driving',
+  settings: 'Settings and help',
+  rows: {
+    Children: 'Children',
+    Places: 'Places',
+    Payments: 'Payments',
+    DriverOnboarding: 'Documents and vehicle',
+    NotificationSettings: 'Notification settings',
+    SupportChat: 'Chat with support',
+    DeleteAccount: 'Delete my account',
+  },
+  deletion: {
+    title: 'Your account is due to be deleted',
+    message: 'You asked for this on {{date}}. You can still change your mind.',
+    review: 'Review',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out of Homebell?',
+    parent: "Booked rides go ahead, but this phone won't be told about them.",
+    driver: "This phone won't get offers or share your location until you sign in again.",
+    stay: 'Stay signed in',
+  },
+  profile: {
+    title: 'Profile',
+    name: 'Your name',
+    parentHint: 'Support sees this name when you get in touch.',
+    driverHint: 'Families see this name. It must match your licence.',
+    phone: 'The number that you sign in with',
+    saved: 'Profile saved',
+  },
+} as const;

@@ -1,0 +1,3 @@
+export * from '../common/common.text.ts';
+export * from '../features/account/account.text.ts';
+export * from '../features/sign-in/sign-in.text.ts';

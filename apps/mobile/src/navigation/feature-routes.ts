@@ -1,0 +1,1 @@
+export * from '../features/account/account.routes.ts';

@@ -1,0 +1,76 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '../content/icon.tsx';
+import { Text } from '../content/text.tsx';
+import { Button, type ButtonProps } from '../controls/button.tsx';
+import { Column, Row } from '../layout/flow.tsx';
+import { corners, space, type Tone } from '../theme/tokens.ts';
+import { usePalette } from '../theme/use-palette.ts';
+
+const ICONS: Record<Tone, IconName> = {
+  neutral: 'information-outline',
+  action: 'information-outline',
+  live: 'access-point',
+  done: 'check-circle-outline',
+  attention: 'alert-outline',
+  danger: 'alert-circle-outline',
+};
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** One short next step, beside the message. */
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'busy'>;
+  /** Longer or several next steps, under the message. */
+  children?: ReactNode;
+}
+
+/** A note or a problem, shown in the screen or card that it concerns. */
+export function Banner({
+  message,
+  title,
+  tone = 'attention',
+  icon,
+  action,
+  children,
+}: BannerProps) {
+  const backgroundColor = usePalette()[tone].tint;
+  const isError = tone === 'danger';
+
+  useEffect(() => {
+    if (isError) AccessibilityInfo.announceForAccessibility(message);
+  }, [isError, message]);
+
+  return (
+    <Column style={[styles.banner, { backgroundColor }]}>
+      <Row gap="sm">
+        <Row accessible role={isError ? 'alert' : undefined} gap="sm" align="flex-start" grow>
+          <Icon name={icon ?? ICONS[tone]} size={20} ink={tone} />
+          <Column gap="none" grow>
+            {!!title && (
+              <Text variant="label" ink={tone}>
+                {title}
+              </Text>
+            )}
+            <Text variant="caption" ink={tone}>
+              {message}
+            </Text>
+          </Column>
+        </Row>
+        {action && (
+          <View style={styles.action}>
+            <Button kind="text" tone={tone} {...action} />
+          </View>
+        )}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { padding: space.md, borderRadius: corners.control },
+  action: { maxWidth: '45%', marginVertical: -space.md, marginRight: -space.sm },
+});

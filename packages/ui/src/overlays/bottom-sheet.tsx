@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Text } from '../content/text.tsx';
+import { IconButton } from '../controls/icon-button.tsx';
+import { Row } from '../layout/flow.tsx';
+import { useKit } from '../theme/internal/kit-context.ts';
+import { corners, MOTION_MS, space } from '../theme/tokens.ts';
+import { themedStyles, usePalette } from '../theme/use-palette.ts';
+
+export interface BottomSheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Once it has slid away. iOS can present another sheet or a system picker only from then on. */
+  onHidden?: () => void;
+  /** Pinned under the content, which scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The library reads 0 as "use the default". */
+const NO_MOTION_MS = 1;
+
+export function BottomSheet({
+  visible,
+  title,
+  onClose,
+  onHidden,
+  footer,
+  children,
+}: BottomSheetProps) {
+  const styles = useStyles();
+  const { closeLabel, windowInsets } = useKit();
+  const { height, width } = useSafeAreaFrame();
+  const motionMs = useReducedMotion() ? NO_MOTION_MS : MOTION_MS;
+  const clearance = { marginTop: windowInsets.top + space.xl, paddingBottom: windowInsets.bottom };
+
+  return (
+    <Modal
+      isVisible={visible}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      backdropColor={usePalette().scrim}
+      backdropOpacity={0.55}
+      animationInTiming={motionMs}
+      animationOutTiming={motionMs}
+      backdropTransitionInTiming={motionMs}
+      backdropTransitionOutTiming={motionMs}
+      deviceHeight={height}
+      deviceWidth={width}
+      statusBarTranslucent
+      useNativeDriverForBackdrop
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-windowInsets.bottom}
+        style={styles.window}
+      >
+        <View onAccessibilityEscape={onClose} style={[styles.sheet, clearance]}>
+          <Row style={styles.header}>
+            <Text variant="heading" numberOfLines={3} grow>
+              {title}
+            </Text>
+            <IconButton icon="close" ink="quiet" label={closeLabel} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {!!footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** Lets rows run from edge to edge of a sheet. */
+export function SheetRows({ children }: { children: ReactNode }) {
+  return <View style={useStyles().rows}>{children}</View>;
+}
+
+const useStyles = themedStyles((palette) => ({
+  modal: { margin: 0 },
+  window: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: corners.sheet,
+    borderTopRightRadius: corners.sheet,
+    backgroundColor: palette.card,
+  },
+  header: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.md },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
+  rows: { marginHorizontal: -space.lg },
+}));

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { Icon, type IconName, IconTile } from '../content/icon.tsx';
+import { Text } from '../content/text.tsx';
+import { Column, Row } from '../layout/flow.tsx';
+import { space, type Tone } from '../theme/tokens.ts';
+
+export interface RowContent {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** The icon's tone. */
+  tone?: Tone;
+  /** In place of an icon, such as an avatar. */
+  leading?: ReactNode;
+}
+
+interface ListRowProps extends RowContent {
+  trailing?: ReactNode;
+  /** Makes the row a button, with a chevron. */
+  onPress?: () => void;
+}
+
+export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress }: ListRowProps) {
+  const row = (
+    <Row style={styles.row}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <Column gap="none" grow>
+        <Text variant="strong">{title}</Text>
+        {!!subtitle && (
+          <Text variant="caption" ink="quiet">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {trailing}
+      {onPress && <Icon name="chevron-right" />}
+    </Row>
+  );
+  if (!onPress) return row;
+  return (
+    <TouchableRipple role="button" onPress={onPress}>
+      {row}
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 56, paddingHorizontal: space.lg, paddingVertical: space.md },
+});

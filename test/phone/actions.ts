@@ -1,0 +1,14 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+/** Moves the clock on, running the timers that fall due and letting replies arrive. */
+export const wait = (ms = 10) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function tap(name, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+  await wait();
+}
+
+export async function fill(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await wait();
+}
