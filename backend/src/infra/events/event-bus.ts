@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import type { SupportQueue } from '@homebell/domain';
+import type { OwnRecords, SupportQueue } from '@homebell/domain';
 import { Injectable, type OnApplicationShutdown, type OnModuleInit } from '@nestjs/common';
 import pg from 'pg';
 import type { EntityManager } from 'typeorm';
@@ -36,6 +36,12 @@ export class EventBus implements OnModuleInit, OnApplicationShutdown {
   /** Tells every open console to read a queue again. */
   async refreshQueue(tx: EntityManager, queue: SupportQueue): Promise<void> {
     await this.publish(tx, 'toAgents', { frame: { event: 'queue.changed', data: { queue } } });
+  }
+
+  /** Tells a user's open apps to read some of their records again. */
+  async refreshUser(tx: EntityManager, userId: string, records: OwnRecords): Promise<void> {
+    const frame = { event: 'records.changed' as const, data: { records } };
+    await this.publish(tx, 'toUser', { userId, frame });
   }
 
   on<Name extends keyof HeardEvents>(
