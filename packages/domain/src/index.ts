@@ -3,6 +3,7 @@ export * from './accounts/phone.ts';
 export * from './api/api.types.ts';
 export * from './api/socket.types.ts';
 export * from './area/area.types.ts';
+export * from './area/bounds.ts';
 export * from './area/next-turn.ts';
 export * from './chat/chat.types.ts';
 export * from './chat/ride-chat.ts';

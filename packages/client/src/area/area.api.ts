@@ -1,7 +1,7 @@
-import type { LatLng, RouteSummary, ServiceInfo } from '@homebell/domain';
+import type { RouteRequest, RouteSummary, ServiceInfo } from '@homebell/domain';
 import { http } from '../connection/http.ts';
 
 export const areaApi = {
   serviceInfo: () => http.get<ServiceInfo>('/service'),
-  route: (points: LatLng[]) => http.post<RouteSummary>('/route', { points }),
+  route: (request: RouteRequest) => http.post<RouteSummary>('/route', request),
 };

@@ -7,11 +7,12 @@ const AREA_FRESH_MS = 60 * 60 * 1000;
 export const useServiceInfo = () =>
   useQuery({ queryKey: ['service'], queryFn: areaApi.serviceInfo, staleTime: AREA_FRESH_MS });
 
-export function useRoadRoute(through: LatLng[]) {
+/** Give `heading` when the first point is a car on the road, as −1 if it isn't known. */
+export function useRoadRoute(through: LatLng[], heading?: number) {
   const points = through.map(({ lat, lng }) => ({ lat, lng }));
   return useQuery({
-    queryKey: ['route', points],
-    queryFn: () => areaApi.route(points),
+    queryKey: ['route', points, heading],
+    queryFn: () => areaApi.route({ points, heading }),
     enabled: points.length >= 2,
     staleTime: AREA_FRESH_MS,
   });

@@ -8,6 +8,8 @@ export const ON_ROUTE_METRES = 50;
 /** Skipping 4 m of the route counts against a match as much as being 1 m to its side. */
 const SKIP_PENALTY = 0.25;
 
+/** A polyline's own precision. */
+const UNITS_PER_DEGREE = 1e5;
 const METRES_PER_DEGREE = metresBetween({ lat: 0, lng: 0 }, { lat: 1, lng: 0 });
 
 export interface LineMatch {
@@ -32,15 +34,16 @@ export function metresAlong(points: LatLng[]): number[] {
 export class RouteLine {
   readonly metres: number;
   // Typed arrays, because a server holds a line for each of thousands of live rides.
-  private readonly lats: Float64Array;
-  private readonly lngs: Float64Array;
+  private readonly lats: Int32Array;
+  private readonly lngs: Int32Array;
   private readonly along: Float32Array;
 
   constructor(polyline: string) {
-    const points = decodePolyline(polyline);
-    if (points.length < 2) throw new Error('A line needs at least two points.');
-    this.lats = new Float64Array(points.map(({ lat }) => lat));
-    this.lngs = new Float64Array(points.map(({ lng }) => lng));
+    const decoded = decodePolyline(polyline);
+    // The route of a car that stands at its destination is a single point.
+    const points = decoded.length === 1 ? [...decoded, ...decoded] : decoded;
+    this.lats = new Int32Array(points.map(({ lat }) => Math.round(lat * UNITS_PER_DEGREE)));
+    this.lngs = new Int32Array(points.map(({ lng }) => Math.round(lng * UNITS_PER_DEGREE)));
     this.along = new Float32Array(metresAlong(points));
     this.metres = this.metresTo(points.length - 1);
   }
@@ -138,7 +141,10 @@ export class RouteLine {
   }
 
   private point(index: number): LatLng {
-    return { lat: this.lats[index] ?? NaN, lng: this.lngs[index] ?? NaN };
+    return {
+      lat: (this.lats[index] ?? NaN) / UNITS_PER_DEGREE,
+      lng: (this.lngs[index] ?? NaN) / UNITS_PER_DEGREE,
+    };
   }
 
   private metresTo(index: number): number {

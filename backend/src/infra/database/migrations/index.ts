@@ -1,2 +1,3 @@
 export * from './1799000000000-extensions.ts';
 export * from './1799359632118-core.ts';
+export * from './1799359796614-travel-tallies.ts';

@@ -42,7 +42,8 @@ const UNUSED_LIMITS = {
 
 export const routingConfig = (areaDir: string) => ({
   logging: { type: '' },
-  mjolnir: { tile_dir: graphDirOf(areaDir) },
+  // The default cache keeps an index of every tile on Earth, in each thread.
+  mjolnir: { tile_dir: graphDirOf(areaDir), use_lru_mem_cache: true, max_cache_size: 200_000_000 },
   loki: {
     actions: ['locate', 'route'],
     service_defaults: {
@@ -57,8 +58,13 @@ export const routingConfig = (areaDir: string) => ({
       mvt_cache_min_zoom: 11,
     },
   },
-  // The default reserves room for a route across a continent, in each thread.
-  thor: { max_reserved_labels_count_astar: 20_000, max_reserved_labels_count_bidir_astar: 20_000 },
+  thor: {
+    // The default reserves room for a route across a continent, in each thread.
+    max_reserved_labels_count_astar: 20_000,
+    max_reserved_labels_count_bidir_astar: 20_000,
+    // The default searches on for 7 minutes past the best route, which doubles the work in a town.
+    bidirectional_astar: { threshold_delta: 10 },
+  },
   meili: { default: { breakage_distance: 2000 } },
   service_limits: {
     ...UNUSED_LIMITS,

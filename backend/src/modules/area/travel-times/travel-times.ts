@@ -1,21 +1,73 @@
+import { RouteLine } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
+import { Area } from '../area.ts';
 import type { RoadRoute } from '../roads/road-route.ts';
+import { hourKey, hourOf, type HourOfDay, squareKey, type Tallies, type Tally } from './tally.ts';
+import { type RouteStretch, stretchesOf, Timetable } from './timetable.ts';
 
-const TYPICAL_SLOWDOWN = 1.5;
-const CAUTIOUS_MARGIN = 1.4;
-const CAUTIOUS_EXTRA_SECONDS = 120;
+export const PULL_UP_SECONDS = 20;
+export const EXTRA_STOP_SECONDS = 60;
 
-/** How long routes really take in this area. */
+/** Until rides show otherwise, a road takes this many times as long as it would if empty. */
+const DEFAULT_SLOWDOWN = 1.5;
+
+// Once this much has been driven, rides count for as much as the default.
+const DEFAULT_WEIGHT_METRES = 500;
+const DEFAULT_WEIGHT_SECONDS = 3600;
+
+const CAUTIOUS_FACTOR = 1.3;
+const CAUTIOUS_EXTRA_SECONDS = 165;
+
+const RUSH_HOURS = [8, 15, 16, 17, 18];
+
+function defaultFactorAt({ days, hour }: HourOfDay): number {
+  if (hour < 7 || hour >= 21) return 0.85;
+  return days === 'weekday' && RUSH_HOURS.includes(hour) ? 1.1 : 1;
+}
+
+/** A tally's rate, drawn towards a default for as long as little is known. */
+const blend = (tally: Tally | undefined, defaultRate: number, defaultWeight: number) =>
+  ((tally?.seconds ?? 0) + defaultRate * defaultWeight) / ((tally?.basis ?? 0) + defaultWeight);
+
+/** How long routes really take in this area. docs/eta.md explains the method. */
 @Injectable()
 export class TravelTimes {
-  typicalSeconds(route: RoadRoute, _departAt: Date): number {
-    const freeFlowSeconds = route.turns.reduce((sum, turn) => sum + turn.freeFlowSeconds, 0);
-    return Math.round(freeFlowSeconds * TYPICAL_SLOWDOWN);
+  private tallies: Tallies = new Map();
+
+  constructor(private readonly area: Area) {}
+
+  goBy(tallies: Tallies): void {
+    this.tallies = tallies;
   }
 
-  /** Enough for more than nine rides in ten. */
+  /** About half of all rides take longer than this. */
+  typicalSeconds(route: RoadRoute, departAt: Date): number {
+    const extraStops = route.turns.filter(({ kind }) => kind === 'arrive').length - 1;
+    const driving = this.timetable(route, departAt).secondsFrom(0);
+    return Math.round(driving + extraStops * EXTRA_STOP_SECONDS + PULL_UP_SECONDS);
+  }
+
+  /** Fewer than one ride in ten takes longer than this. */
   cautiousSeconds(route: RoadRoute, departAt: Date): number {
     const typical = this.typicalSeconds(route, departAt);
-    return Math.round(typical * CAUTIOUS_MARGIN + CAUTIOUS_EXTRA_SECONDS);
+    return Math.round(typical * CAUTIOUS_FACTOR + CAUTIOUS_EXTRA_SECONDS);
+  }
+
+  timetable(route: RoadRoute, departAt: Date): Timetable {
+    const line = new RouteLine(route.polyline);
+    const factor = this.factorAt(departAt);
+    const seconds = stretchesOf(route, line).map((stretch) => this.usualSeconds(stretch) * factor);
+    return new Timetable(line, seconds);
+  }
+
+  private usualSeconds(stretch: RouteStretch): number {
+    const tally = this.tallies.get(squareKey(stretch, stretch.heading));
+    const defaultPace = (stretch.freeFlowSeconds * DEFAULT_SLOWDOWN) / stretch.metres;
+    return stretch.metres * blend(tally, defaultPace, DEFAULT_WEIGHT_METRES);
+  }
+
+  private factorAt(at: Date): number {
+    const hour = hourOf(at, this.area.timeZone);
+    return blend(this.tallies.get(hourKey(hour)), defaultFactorAt(hour), DEFAULT_WEIGHT_SECONDS);
   }
 }
