@@ -3,6 +3,7 @@ export * from './modules/accounts/sign-in-code.entity.ts';
 export * from './modules/accounts/user.entity.ts';
 export * from './modules/alerts/alert.entity.ts';
 export * from './modules/area/travel-times/travel-tally.entity.ts';
+export * from './modules/area/addresses/address.entity.ts';
 export * from './modules/children/child.entity.ts';
 export * from './modules/drivers/driver.entity.ts';
 export * from './modules/files/file.entity.ts';

@@ -25,10 +25,15 @@ function readCountry(typed: string | undefined): AreaSource['country'] {
 
 function readTimeZone(typed: string | undefined): string {
   if (!typed) throw badArguments('--time-zone is missing.');
+  const unknown = badArguments(
+    `--time-zone must be a zone such as Europe/London, and "${typed}" isn't.`,
+  );
+  // Intl would take the abbreviation BST for Bangladesh.
+  if (!/\/|^UTC$/i.test(typed)) throw unknown;
   try {
     return new Intl.DateTimeFormat('en', { timeZone: typed.trim() }).resolvedOptions().timeZone;
   } catch {
-    throw badArguments(`--time-zone must be a zone such as Europe/London, and "${typed}" isn't.`);
+    throw unknown;
   }
 }
 

@@ -71,4 +71,6 @@ export async function writeTiles(
   }
   await archive.commit({ vector_layers: LAYERS.map((id) => ({ id, fields: {} })) });
   await file.write(encodeBounds(area), HEADER_BOUNDS_OFFSET);
+  // The writer starts the file with "PM" alone. Browsers accept that, but phones don't.
+  await file.write(Buffer.from('PMTiles'), 0);
 }
