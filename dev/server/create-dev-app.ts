@@ -1,5 +1,6 @@
 import type { Config } from '@homebell/backend/config/config';
 import { createApp } from '@homebell/backend/create-app';
+import { publishOpenApi } from '@homebell/backend/publish-open-api';
 import { SERVER_TIME_HEADER } from '@homebell/domain';
 import type { Type } from '@nestjs/common';
 import { secondsInHour } from 'date-fns/constants';
@@ -30,5 +31,6 @@ export async function createDevApp(config: Config, modules: Type[] = []) {
   // The phone's browser preview is served from another port.
   app.enableCors({ exposedHeaders: SERVER_TIME_HEADER, maxAge: secondsInHour });
   app.use(crossOriginResourcePolicy({ policy: 'cross-origin' }));
+  publishOpenApi(app);
   return app;
 }

@@ -10,6 +10,8 @@ const DEV_SETTINGS = {
   DATABASE_URL: 'postgres://postgres:postgres@localhost:5432/homebell',
   PORT: '3000',
   SECRET_KEY: 'a key for development, known to everyone',
+  // Scripts and benchmarks go faster than any person.
+  REQUESTS_PER_MINUTE: '1000000',
   CURRENCY: 'GBP',
   FARE_BASE_MINOR: '300',
   FARE_PER_KM_MINOR: '150',

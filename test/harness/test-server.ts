@@ -11,16 +11,19 @@ export class TestServer {
     Object.assign(this, { clock, sms, push, payments });
   }
 
-  async start(config) {
-    const gateways = {
+  async start(config, { gateways, modules = [] } = {}) {
+    const standIns = {
       clock: { useValue: this.clock },
       sms: { useValue: this.sms },
       push: { useValue: this.push },
       payments: { useValue: this.payments },
     };
-    const options = { modules: [DevModule], logger: ['error'], forceCloseConnections: true };
     this.config = config;
-    this.app = await createApp(config, gateways, options);
+    this.app = await createApp(
+      config,
+      { ...standIns, ...gateways },
+      { modules: [DevModule, ...modules], logger: ['error'], forceCloseConnections: true },
+    );
     await this.app.listen(0, '127.0.0.1');
     this.url = await this.app.getUrl();
     this.db = this.app.get(DataSource);

@@ -30,7 +30,7 @@ async function emptyTables(db) {
 }
 
 /** A server for this file's tests. Each test starts with empty tables and the clock at `now`. */
-export function useTestServer({ now = SCHOOL_MORNING, timeZone, settings } = {}) {
+export function useTestServer({ now = SCHOOL_MORNING, timeZone, settings, ...parts } = {}) {
   const server = new TestServer({
     clock: new FrozenClock(now),
     sms: new SmsInbox(),
@@ -41,7 +41,7 @@ export function useTestServer({ now = SCHOOL_MORNING, timeZone, settings } = {})
   beforeAll(async () => {
     const DATABASE_URL = await createScratchDatabase(inject('templateUrl'), { copy: true });
     const AREA_DIR = timeZone ? await sampleTownIn(timeZone) : inject('areaDir');
-    await server.start(loadDevConfig({ DATABASE_URL, AREA_DIR, ...settings }));
+    await server.start(loadDevConfig({ DATABASE_URL, AREA_DIR, ...settings }), parts);
   });
 
   afterEach(async () => {

@@ -47,6 +47,10 @@ export class Config extends DatabaseConfig implements Tariff {
   @MinLength(32)
   secretKey!: string;
 
+  /** For one account, on one server. */
+  @WholeNumber(60, 1_000_000)
+  requestsPerMinute: number = 600;
+
   @IsISO4217CurrencyCode()
   currency!: string;
 

@@ -1,6 +1,7 @@
 export * from './accounts/accounts.module.ts';
 export * from './alerts/alerts.module.ts';
 export * from './area/area.module.ts';
+export * from './balances/balances.module.ts';
 export * from './checkout/checkout.module.ts';
 export * from './children/children.module.ts';
 export * from './drivers/drivers.module.ts';

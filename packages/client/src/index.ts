@@ -2,6 +2,8 @@ export * from './account/account.api.ts';
 export * from './account/account.hooks.ts';
 export * from './area/area.api.ts';
 export * from './area/area.hooks.ts';
+export * from './balances/balances.api.ts';
+export * from './balances/balances.hooks.ts';
 export * from './children/children.api.ts';
 export * from './children/children.hooks.ts';
 export * from './connection/connection.ts';

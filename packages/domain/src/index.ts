@@ -15,6 +15,7 @@ export * from './geo/distance.ts';
 export * from './geo/heading.ts';
 export * from './geo/polyline.ts';
 export * from './geo/route-line.ts';
+export * from './money/balance.ts';
 export * from './money/fare.ts';
 export * from './money/format-money.ts';
 export * from './money/payment.types.ts';

@@ -2,6 +2,7 @@ import type { SignIn } from '@homebell/domain';
 import { Body, Controller, HttpCode, HttpStatus, Ip, Post } from '@nestjs/common';
 import { Allow } from '../../common/access/allow.decorator.ts';
 import { CallerSession, type Session } from '../../common/access/caller.decorator.ts';
+import { networkOf } from '../../common/access/network-of.ts';
 import { Area } from '../area/area.ts';
 import { CodeAnswerDto, CodeRequestDto } from './account.dto.ts';
 import { readPhone } from './read-phone.ts';
@@ -20,7 +21,7 @@ export class SignInController {
   @Allow('anyone')
   @HttpCode(HttpStatus.NO_CONTENT)
   async sendCode(@Body() input: CodeRequestDto, @Ip() address: string): Promise<void> {
-    await this.codes.send(readPhone(input.phone, this.area), address);
+    await this.codes.send(readPhone(input.phone, this.area), networkOf(address));
   }
 
   @Post('verify')

@@ -21,6 +21,7 @@ export type NotificationKind =
   | 'childAbsent'
   | 'renewalNeeded'
   | 'refunded'
+  | 'balance'
   | 'offer'
   | 'startReminder'
   | 'runningLate'

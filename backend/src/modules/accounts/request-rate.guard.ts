@@ -1,0 +1,33 @@
+import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import type { SignedInRequest } from '../../common/access/caller.decorator.ts';
+import { networkOf } from '../../common/access/network-of.ts';
+import { tooOften } from '../../common/errors/api.error.ts';
+import { Config } from '../../config/config.ts';
+
+/** Many people who aren't signed in may share one address. */
+const PEOPLE_PER_NETWORK = 10;
+
+/** Counts requests on this server, by account or else by network. It runs after `AccessGuard`. */
+@Injectable()
+export class RequestRateGuard implements CanActivate {
+  private readonly accounts: RateLimiterMemory;
+  private readonly networks: RateLimiterMemory;
+
+  constructor({ requestsPerMinute }: Config) {
+    const perMinute = (points: number) => new RateLimiterMemory({ points, duration: 60 });
+    this.accounts = perMinute(requestsPerMinute);
+    this.networks = perMinute(requestsPerMinute * PEOPLE_PER_NETWORK);
+  }
+
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    const { session, ip } = context.switchToHttp().getRequest<Partial<SignedInRequest>>();
+    const turn = session
+      ? this.accounts.consume(session.phone)
+      : this.networks.consume(networkOf(ip));
+    await turn.catch(() => {
+      throw tooOften('That was too many requests. Try again in a minute.');
+    });
+    return true;
+  }
+}

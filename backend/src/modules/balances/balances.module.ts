@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { NotificationsModule } from '../notifications/notifications.module.ts';
+import { BalancesController } from './balances.controller.ts';
+import { Balances } from './balances.service.ts';
+
+@Module({
+  imports: [NotificationsModule],
+  controllers: [BalancesController],
+  providers: [Balances],
+})
+export class BalancesModule {}

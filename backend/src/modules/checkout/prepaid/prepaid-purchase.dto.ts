@@ -1,0 +1,6 @@
+import { IdField } from '../../../common/input/field.decorators.ts';
+
+export class PrepaidPurchaseDto {
+  @IdField()
+  orderId!: string;
+}
