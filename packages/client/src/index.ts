@@ -23,6 +23,7 @@ export * from './rides/rides.hooks.ts';
 export * from './shares/shares.api.ts';
 export * from './shares/shares.hooks.ts';
 export * from './sockets/account-socket.hooks.ts';
+export * from './sockets/channel.ts';
 export * from './sockets/server-socket.ts';
 export * from './tracking/live-ride.ts';
 export * from './tracking/ride-channel.ts';

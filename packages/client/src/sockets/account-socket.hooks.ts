@@ -1,33 +1,42 @@
 import type { AccountFrame } from '@homebell/domain';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { createStore, useStore } from 'zustand';
 import { accountApi } from '../account/account.api.ts';
+import { Channel } from './channel.ts';
 import { CacheRefresher } from './internal/cache-refresher.ts';
 import { outdatedBy } from './internal/outdated-by.ts';
-import { ServerSocket, type SocketState } from './server-socket.ts';
+import type { SocketState } from './server-socket.ts';
+
+const connection = createStore<SocketState>(() => 'connecting');
+
+export const accountChannel = new Channel<AccountFrame>({
+  path: '/account',
+  checkAccess: accountApi.profile,
+  onState: (state) => connection.setState(state),
+});
+
+export const useAccountConnection = () => useStore(connection);
+
+/** Hears every frame of the account's socket. */
+export function useAccountFrames(onFrame: (frame: AccountFrame) => void): void {
+  const hear = useEffectEvent(onFrame);
+  useEffect(() => accountChannel.join((frame) => hear(frame)), []);
+}
 
 /** Keeps every query fresh. An app mounts it once, for as long as a user is signed in. */
-export function useAccountSocket(onFrame?: (frame: AccountFrame) => void): SocketState {
+export function useFreshQueries(): void {
   const queryClient = useQueryClient();
-  const [state, setState] = useState<SocketState>('connecting');
-  const hear = useEffectEvent((frame: AccountFrame) => onFrame?.(frame));
+  const cache = useMemo(() => new CacheRefresher(queryClient), [queryClient]);
 
-  useEffect(() => {
-    const cache = new CacheRefresher(queryClient);
-    const socket = new ServerSocket<AccountFrame>({
-      path: '/account',
-      checkAccess: accountApi.profile,
-      onFrame(frame) {
-        for (const resource of outdatedBy(frame)) cache.refresh(resource);
-        hear(frame);
-      },
-      onState(next) {
-        setState(next);
-        if (next === 'open') cache.refreshAll();
-      },
-    });
-    return () => socket.close();
-  }, [queryClient]);
-
-  return state;
+  useAccountFrames((frame) => {
+    for (const resource of outdatedBy(frame)) cache.refresh(resource);
+  });
+  useEffect(
+    () =>
+      connection.subscribe((state) => {
+        if (state === 'open') cache.refreshAll();
+      }),
+    [cache],
+  );
 }

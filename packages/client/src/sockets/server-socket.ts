@@ -13,13 +13,13 @@ const LONGEST_RETRY_MS = 8000;
 /** `ended` is for good: the sign-in or share link no longer opens this socket. */
 export type SocketState = 'connecting' | 'open' | 'reconnecting' | 'ended';
 
-interface SocketOptions<Frame> {
+export interface SocketOptions<Frame> {
   path: string;
   /** Used in place of the sign-in. */
   shareToken?: string;
   /** A request that needs the same access. A refused handshake doesn't say why; its reply does. */
   checkAccess(): Promise<unknown>;
-  onFrame(frame: Frame): void;
+  onFrame?(frame: Frame): void;
   onState(state: SocketState): void;
 }
 
@@ -72,7 +72,7 @@ export class ServerSocket<Frame> {
     };
     socket.onmessage = ({ data }: MessageEvent<string>) => {
       this.awaitSilence();
-      this.options.onFrame(JSON.parse(data) as Frame);
+      this.options.onFrame?.(JSON.parse(data) as Frame);
     };
     socket.onclose = ({ code }) => {
       clearTimeout(this.silenceTimer);

@@ -1,5 +1,7 @@
+import type { ChatFrame, ChatSendFrame } from '../chat/chat.types.ts';
 import type { Notification } from '../notifications/notification.types.ts';
 import type { Ping, RideStatus } from '../rides/ride.types.ts';
+import type { SosFrame } from '../sos/sos.types.ts';
 import type { Instant } from '../time/local-time.ts';
 import type { Refusal } from './api.types.ts';
 
@@ -27,8 +29,8 @@ export interface ErrorFrame {
   data: Refusal & {
     /** The status that the same request would get over HTTP. */
     status: number;
-    /** The `id` of the frame's data, or a ping's `at`. */
-    about: string | null;
+    /** A refused ping's time. */
+    at?: Instant;
   };
 }
 
@@ -38,6 +40,7 @@ export type AccountFrame =
   | { event: 'ride.changed'; data: { rideId: string } }
   | { event: 'records.changed'; data: { records: OwnRecords } }
   | { event: 'queue.changed'; data: { queue: SupportQueue } }
+  | ChatFrame
   | HeartbeatFrame
   | ErrorFrame;
 
@@ -48,8 +51,10 @@ export type RideFrame =
   | { event: 'eta'; data: { etaAt: Instant | null } }
   | { event: 'route'; data: { polyline: string | null } }
   | { event: 'ping.ack'; data: { at: Instant } }
+  | ChatFrame
+  | SosFrame
   | HeartbeatFrame
   | ErrorFrame;
 
 /** What a client sends. */
-export type ClientFrame = { event: 'ping'; data: Ping } | HeartbeatFrame;
+export type ClientFrame = { event: 'ping'; data: Ping } | ChatSendFrame | HeartbeatFrame;

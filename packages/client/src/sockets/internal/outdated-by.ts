@@ -22,6 +22,9 @@ export function outdatedBy(frame: AccountFrame): Resource[] {
       return [frame.data.records];
     case 'queue.changed':
       return ['support'];
+    case 'chat.message':
+      return ['chat'];
+    case 'chat.refused':
     case 'heartbeat':
     case 'error':
       return [];
