@@ -1,6 +1,7 @@
 import { cp, mkdtemp, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MANIFEST_FILE, readArea } from '@homebell/backend/modules/area/area';
+import { TravelHistory } from '@homebell/backend/modules/area/travel-times/travel-history';
 import { afterAll, afterEach, beforeAll, inject, onTestFinished, vi } from 'vitest';
 import { createScratchDatabase, dropDatabase } from '../../dev/database/databases.ts';
 import { loadDevConfig } from '../../dev/server/dev-config.ts';
@@ -48,6 +49,7 @@ export function useTestServer({ now = SCHOOL_MORNING, timeZone, settings, ...par
     vi.restoreAllMocks();
     // Work that the test set off may still be writing, and get in the way of the first try.
     await vi.waitFor(() => emptyTables(server.db), { timeout: 20_000 });
+    await server.app.get(TravelHistory).run();
     server.clock.jumpTo(now);
     server.sms.messages.length = 0;
     server.push.pushes.length = 0;

@@ -1,5 +1,5 @@
 export * from './1799000000000-extensions.ts';
 export * from './1799359632118-core.ts';
-export * from './1799359796614-travel-tallies.ts';
 export * from './1799359768643-addresses.ts';
+export * from './1799359796614-travel-tallies.ts';
 export * from './1799359804639-prepaid.ts';
