@@ -52,6 +52,15 @@ it('a new photo deletes the old one', async () => {
   await openLink(server, oldUrl).expect(404);
 });
 
+it('a removed photo is deleted', async () => {
+  const family = await addFamily(server);
+  const url = await setPhoto(family);
+
+  await family.parent.delete(`/children/${family.child.id}/photo`);
+
+  await openLink(server, url).expect(404);
+});
+
 it("a photo's link is dead after half an hour", async () => {
   const url = await setPhoto(await addFamily(server));
 

@@ -1,5 +1,15 @@
 import type { Child, Page } from '@homebell/domain';
-import { Body, Controller, Get, Patch, Post, Put, Query, UploadedFile } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  Patch,
+  Post,
+  Put,
+  Query,
+  UploadedFile,
+} from '@nestjs/common';
 import { Allow } from '../../common/access/allow.decorator.ts';
 import { Caller, type Member } from '../../common/access/caller.decorator.ts';
 import { IdParam } from '../../common/input/id-param.decorator.ts';
@@ -49,5 +59,10 @@ export class ChildrenController {
   ): Promise<Child> {
     const photo = await prepareImage(upload, PORTRAIT_SIDE_PIXELS);
     return presentChild(await this.children.setPhoto(parent.id, id, photo), this.links);
+  }
+
+  @Delete(':id/photo')
+  async removePhoto(@Caller() parent: Member, @IdParam('child') id: string): Promise<Child> {
+    return presentChild(await this.children.setPhoto(parent.id, id, null), this.links);
   }
 }

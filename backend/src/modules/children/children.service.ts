@@ -62,13 +62,13 @@ export class Children {
     });
   }
 
-  setPhoto(parentId: string, id: string, photo: FileContent): Promise<ChildEntity> {
+  setPhoto(parentId: string, id: string, photo: FileContent | null): Promise<ChildEntity> {
     return this.db.transaction(async (tx) => {
       await lockAccount(tx, parentId);
       const child = await findOwnChild(tx, parentId, id);
       if (child.photoFileId) await tx.delete(FileEntity, child.photoFileId);
-      const file = await tx.save(FileEntity, { ...photo, ownerId: parentId });
-      return tx.save(tx.merge(ChildEntity, child, { photoFileId: file.id }));
+      const file = photo && (await tx.save(FileEntity, { ...photo, ownerId: parentId }));
+      return tx.save(tx.merge(ChildEntity, child, { photoFileId: file?.id ?? null }));
     });
   }
 
