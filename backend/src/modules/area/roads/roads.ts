@@ -1,7 +1,7 @@
 import { type CarPosition, knownHeading, type LatLng } from '@homebell/domain';
 import { Inject, Injectable } from '@nestjs/common';
 import { Actor } from '@valhallajs/valhallajs';
-import { refused } from '../../../common/errors/api.error.ts';
+import { ApiError, refused } from '../../../common/errors/api.error.ts';
 import { type AreaConfig, Config } from '../../../config/config.ts';
 import { Area } from '../area.ts';
 import { type RoadRoute, toRoadRoute, type ValhallaTrip } from './road-route.ts';
@@ -47,6 +47,12 @@ function onRoad(car: CarPosition) {
   };
 }
 
+/** For `catch`: a place that can't be reached gives null, and a fault is thrown on. */
+export function allowNoRoute(error: unknown): null {
+  if (error instanceof ApiError) return null;
+  throw error;
+}
+
 /** The area's road network. A route costs a few milliseconds of CPU, off the event loop. */
 @Injectable()
 export class Roads {
@@ -68,6 +74,11 @@ export class Roads {
   /** The way through the stops for a car that is on the road, setting off the way it faces. */
   async routeFromCar(car: CarPosition, stops: LatLng[]): Promise<RoadRoute> {
     return this.routeThrough([onRoad(car), ...stops.map(atKerb)]);
+  }
+
+  /** The way for a car to a place, or null if it has none or is outside the area. */
+  async reach(car: CarPosition, place: LatLng): Promise<RoadRoute | null> {
+    return this.routeFromCar(car, [place]).catch(allowNoRoute);
   }
 
   async requireInArea(point: LatLng): Promise<void> {

@@ -50,7 +50,9 @@ export class TravelTimes {
   /** Fewer than one ride in ten takes longer than this. */
   cautiousSeconds(route: RoadRoute, departAt: Date): number {
     const typical = this.typicalSeconds(route, departAt);
-    return Math.round(typical * CAUTIOUS_FACTOR + CAUTIOUS_EXTRA_SECONDS);
+    // A car that is round the corner has little to be held up by.
+    const extra = Math.min(CAUTIOUS_EXTRA_SECONDS, typical);
+    return Math.round(typical * CAUTIOUS_FACTOR + extra);
   }
 
   timetable(route: RoadRoute, departAt: Date): Timetable {
