@@ -1,5 +1,5 @@
 import type { Role } from '../accounts/account.types.ts';
-import type { Refusal, Repeatable } from '../api/api.types.ts';
+import type { Repeatable } from '../api/api.types.ts';
 import type { TextRule } from '../text/text-rules.ts';
 import type { Instant } from '../time/local-time.ts';
 
@@ -28,6 +28,7 @@ export interface ChatSendFrame {
 }
 
 /** A message comes back to its author too, which shows that it is stored. */
-export type ChatFrame =
-  | { event: 'chat.message'; data: ChatMessage }
-  | { event: 'chat.refused'; data: Refusal & Repeatable };
+export interface ChatFrame {
+  event: 'chat.message';
+  data: ChatMessage;
+}

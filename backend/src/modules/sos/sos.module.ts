@@ -1,0 +1,14 @@
+import { Module } from '@nestjs/common';
+import { NotificationsModule } from '../notifications/notifications.module.ts';
+import { EscalationSweep } from './escalation.sweep.ts';
+import { SosEvents } from './sos-events.service.ts';
+import { SosTextsSweep } from './sos-texts.sweep.ts';
+import { SosController } from './sos.controller.ts';
+
+@Module({
+  imports: [NotificationsModule],
+  controllers: [SosController],
+  providers: [SosEvents, EscalationSweep, SosTextsSweep],
+  exports: [SosEvents],
+})
+export class SosModule {}
