@@ -25,6 +25,8 @@ export * from './shares/shares.hooks.ts';
 export * from './sockets/account-socket.hooks.ts';
 export * from './sockets/channel.ts';
 export * from './sockets/server-socket.ts';
+export * from './sos/sos.api.ts';
+export * from './sos/sos.hooks.ts';
 export * from './tracking/live-ride.ts';
 export * from './tracking/ride-channel.ts';
 export * from './tracking/send-pings.ts';

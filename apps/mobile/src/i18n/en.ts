@@ -1,3 +1,4 @@
 export * from '../common/common.text.ts';
 export * from '../features/account/account.text.ts';
 export * from '../features/sign-in/sign-in.text.ts';
+export * from '../features/sos/sos.text.ts';

@@ -49,7 +49,8 @@ export type StackParams = {
   DriverOnboarding: undefined;
   DriverRide: { rideId: string };
 
-  Sos: { rideId?: string } | undefined;
+  /** `sosId` is the SOS that has just been raised. */
+  Sos: { rideId?: string; sosId?: string } | undefined;
   RideChat: { rideId: string };
   SupportChat: undefined;
 };

@@ -10,7 +10,10 @@ import { messageFrame } from './chat.view.ts';
 
 async function readInput(data: unknown): Promise<ChatInputDto> {
   requireShallow(data);
-  return (await inputPipe.transform(data, { type: 'body', metatype: ChatInputDto })) as ChatInputDto;
+  return (await inputPipe.transform(data, {
+    type: 'body',
+    metatype: ChatInputDto,
+  })) as ChatInputDto;
 }
 
 /** What a socket does with a `chat.send`. */

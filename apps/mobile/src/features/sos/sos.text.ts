@@ -1,0 +1,39 @@
+export const sos = {
+  title: 'Emergency',
+  label: 'SOS',
+  hint: 'Hold for 2 seconds to call the emergency services and alert support.',
+  holdCaption: 'Hold 2 s',
+  ask: {
+    title: 'Hold for 2 seconds',
+    message:
+      'This opens a call to the emergency services, and tells Homebell support where you are.',
+    sendNow: 'Send SOS without holding',
+  },
+  callEmergency: 'Call emergency services',
+  callSupport: 'Call Homebell support',
+  cannotCall: "This device can't make calls. Dial {{phone}} on another phone.",
+  driverNotTold: "Drivers aren't told about your SOS.",
+  progress: {
+    sending: {
+      title: 'Alerting support…',
+      message: "Don't wait for it. If anyone is in danger, call now.",
+    },
+    stored: {
+      title: "Support hasn't been reached yet",
+      message:
+        "Your SOS is saved, and goes as soon as you're connected. A call works without data.",
+    },
+    open: {
+      title: 'Support has been alerted',
+      message: 'If anyone is in danger, speak to the emergency services first.',
+    },
+    acknowledged: {
+      title: 'An agent is on it',
+      message: 'Keep your phone close, as they may call you.',
+    },
+    resolved: {
+      title: 'Support has closed this SOS',
+      message: 'If you still need help, call now.',
+    },
+  },
+} as const;
