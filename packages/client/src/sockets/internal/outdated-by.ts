@@ -24,7 +24,6 @@ export function outdatedBy(frame: AccountFrame): Resource[] {
       return ['support'];
     case 'chat.message':
       return ['chat'];
-    case 'chat.refused':
     case 'heartbeat':
     case 'error':
       return [];
