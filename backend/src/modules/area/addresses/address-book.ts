@@ -1,5 +1,6 @@
 import type { Address } from '@homebell/domain';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 import { DataSource, Raw } from 'typeorm';
 import { Config } from '../../../config/config.ts';
 import { readAddressFile } from './address-file.ts';
@@ -9,7 +10,8 @@ import { loadAddresses } from './load-addresses.ts';
 import { type Candidate, matchesWithoutTypo, rankAddresses } from './rank-addresses.ts';
 import { readingsOf } from './readings.ts';
 
-const MAX_CANDIDATES = 150;
+const REMEMBERED_TERMS = 1000;
+const MAX_CANDIDATES = 100;
 const MAX_AHEAD_OF_GUESSES = 2;
 
 function distinctAddresses(candidates: Candidate[]): Address[] {
@@ -27,6 +29,12 @@ function distinctAddresses(candidates: Candidate[]): Address[] {
 export class AddressBook implements OnModuleInit {
   /** The area's words, numbers aside. A typo is resolved against these, before any query. */
   private vocabulary: string[] = [];
+
+  /** Each key press repeats the words before it, and so does each reading. */
+  private readonly clauses = new LRUCache<string, string, Term>({
+    max: REMEMBERED_TERMS,
+    memoMethod: (_key, _stale, { context }) => `(${this.spellingsOf(context).join(' | ')})`,
+  });
 
   constructor(
     private readonly db: DataSource,
@@ -58,7 +66,9 @@ export class AddressBook implements OnModuleInit {
 
   /** Labels are asked for apart, or Newport Road would be lost among all the roads of Newport. */
   private async findCandidates(terms: Term[]): Promise<Candidate[]> {
-    const query = terms.map((term) => `(${this.spellingsOf(term).join(' | ')})`).join(' & ');
+    const query = terms
+      .map((term) => this.clauses.memo(JSON.stringify(term), { context: term }))
+      .join(' & ');
     const findBy = (column: 'labelWords' | 'allWords') =>
       this.db.manager.find(AddressEntity, {
         where: { [column]: Raw((words) => `${words} @@ CAST(:query AS tsquery)`, { query }) },

@@ -66,8 +66,13 @@ function beginsWithTypo(typed: string, word: string): boolean {
   return [-1, 0, 1].some((extra) => isOneTypoFrom(typed, word.slice(0, typed.length + extra)));
 }
 
+/** One typo can't change both of the first two letters. This rules out most words cheaply. */
+const beginAlike = (typed: string, word: string) =>
+  typed[0] === word[0] || typed[0] === word[1] || typed[1] === word[0] || typed[1] === word[1];
+
 /** How surely a term means a word, from 0 to 1. A number with a typo is another house. */
 export function likeness({ text, isLast }: Term, word: string): number {
+  if (!beginAlike(text, word)) return LIKENESS.none;
   if (text === word) return LIKENESS.same;
   if (isShortFor(text, word) || isShortFor(word, text)) return LIKENESS.shortForm;
   if (isLast && word.startsWith(text)) return LIKENESS.begun;

@@ -18,10 +18,13 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 
-/** "St Mary’s Café" gives st, marys, cafe. A word holds nothing but letters and digits. */
+const INITIALS = /\b([a-z]\.){2,}/gi;
+
+/** "St Mary’s R.C. Café" gives st, marys, rc, cafe. A word holds nothing but letters and digits. */
 export function toWords(text: string): string[] {
   const plain = text
     .replace(/['’‘ʼ`´]s\b/gi, 's')
+    .replace(INITIALS, (initials) => `${initials.replaceAll('.', '')} `)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\p{Mark}/gu, '')

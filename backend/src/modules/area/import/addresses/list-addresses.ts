@@ -1,5 +1,6 @@
 import { findTextProblem, metresBetween, TEXT_RULES } from '@homebell/domain';
 import { ADDRESS_KINDS, type PublicAddress } from '../../addresses/address-file.ts';
+import { toWords } from '../../addresses/words.ts';
 import type { OsmFeature } from '../osm/osm-feature.ts';
 import { AddressWriter } from './address-writer.ts';
 import { joinStreets } from './join-streets.ts';
@@ -41,9 +42,10 @@ const byProminence = (a: PublicAddress, b: PublicAddress) =>
 function withoutRepeats(addresses: PublicAddress[]): PublicAddress[] {
   const kept = new Map<string, PublicAddress[]>();
   return addresses.filter((address) => {
-    const namesakes = kept.get(address.label) ?? [];
+    const name = toWords(address.label).join(' ');
+    const namesakes = kept.get(name) ?? [];
     if (namesakes.some((other) => metresBetween(address, other) < SAME_PLACE_METRES)) return false;
-    kept.set(address.label, [...namesakes, address]);
+    kept.set(name, [...namesakes, address]);
     return true;
   });
 }
