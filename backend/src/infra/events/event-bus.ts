@@ -5,10 +5,13 @@ import pg from 'pg';
 import type { EntityManager } from 'typeorm';
 import { logFailure } from '../../common/errors/log-failure.ts';
 import { Config } from '../../config/config.ts';
+import { packEvents, unpackEvents } from './pack-events.ts';
 import type { ServerEvents } from './server-events.ts';
 
 const CHANNEL = 'homebell';
 const RECONNECT_DELAY_MS = 500;
+const CONNECT_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_MS = 10_000;
 
 interface HeardEvents extends ServerEvents {
   /** The bus is back after a gap, in which events may have been missed. */
@@ -30,7 +33,20 @@ export class EventBus implements OnModuleInit, OnApplicationShutdown {
     name: Name,
     payload: ServerEvents[Name],
   ): Promise<void> {
-    await tx.query('SELECT pg_notify($1, $2)', [CHANNEL, JSON.stringify([name, payload])]);
+    await this.publishAll(tx, name, [payload]);
+  }
+
+  /** Publishes any number of events, in order, with one query. */
+  async publishAll<Name extends keyof ServerEvents>(
+    tx: EntityManager,
+    name: Name,
+    payloads: ServerEvents[Name][],
+  ): Promise<void> {
+    if (payloads.length === 0) return;
+    await tx.query('SELECT pg_notify($1, message) FROM unnest($2::text[]) AS message', [
+      CHANNEL,
+      packEvents(name, payloads),
+    ]);
   }
 
   /** Tells every open console to read a queue again. */
@@ -64,10 +80,16 @@ export class EventBus implements OnModuleInit, OnApplicationShutdown {
   }
 
   private async listen(): Promise<void> {
-    const listener = new pg.Client({ connectionString: this.config.databaseUrl, keepAlive: true });
+    const listener = new pg.Client({
+      connectionString: this.config.databaseUrl,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
+    });
     this.listener = listener;
     listener.on('notification', ({ payload = '' }) => {
-      this.emitter.emit(...(JSON.parse(payload) as [string, unknown]));
+      const [name, ...payloads] = unpackEvents(payload);
+      for (const each of payloads) this.emitter.emit(name, each);
     });
     listener.on('error', (error) => logFailure(EventBus.name, error));
     // A failed attempt to connect ends too, so this retries until PostgreSQL is back.

@@ -30,6 +30,7 @@ export function useFreshQueries(): void {
   const cache = useMemo(() => new CacheRefresher(queryClient), [queryClient]);
 
   useAccountFrames((frame) => {
+    if (frame.event === 'resumed') cache.refreshAll();
     for (const resource of outdatedBy(frame)) cache.refresh(resource);
   });
   useEffect(

@@ -12,8 +12,8 @@ function sendOverSocket(rideId: string, ping: Ping): Promise<boolean> {
   return new Promise((resolve) => {
     const timer = setTimeout(() => settle(false), ACK_TIMEOUT_MS);
     const leave = channel.join(({ event, data }) => {
-      const isAnswer = (event === 'ping.ack' || event === 'error') && data.at === ping.at;
-      if (isAnswer) settle(event === 'ping.ack');
+      if (event === 'ping.ack' && data.at === ping.at) settle(true);
+      if (event === 'error' && data.about === ping.at) settle(false);
     });
     function settle(isAcknowledged: boolean) {
       clearTimeout(timer);

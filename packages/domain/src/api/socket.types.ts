@@ -29,8 +29,8 @@ export interface ErrorFrame {
   data: Refusal & {
     /** The status that the same request would get over HTTP. */
     status: number;
-    /** A refused ping's time. */
-    at?: Instant;
+    /** The `id` of the frame's data, or a ping's `at`. */
+    about: string | null;
   };
 }
 
@@ -40,6 +40,7 @@ export type AccountFrame =
   | { event: 'ride.changed'; data: { rideId: string } }
   | { event: 'records.changed'; data: { records: OwnRecords } }
   | { event: 'queue.changed'; data: { queue: SupportQueue } }
+  | { event: 'resumed'; data: Record<string, never> }
   | ChatFrame
   | HeartbeatFrame
   | ErrorFrame;

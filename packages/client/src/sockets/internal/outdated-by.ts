@@ -22,10 +22,7 @@ export function outdatedBy(frame: AccountFrame): Resource[] {
       return [frame.data.records];
     case 'queue.changed':
       return ['support'];
-    case 'chat.message':
-      return ['chat'];
-    case 'heartbeat':
-    case 'error':
+    default:
       return [];
   }
 }
