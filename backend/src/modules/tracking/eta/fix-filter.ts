@@ -1,4 +1,4 @@
-import { headingBetween, metresBetween, type Ping } from '@homebell/domain';
+import { headingBetween, type LatLng, metresBetween, type Ping } from '@homebell/domain';
 
 const MAX_ACCURACY_METRES = 100;
 const MAX_SECONDS_AHEAD = 120;
@@ -13,14 +13,21 @@ const MAX_GAP_SECONDS = 60;
 /** A shorter move has no direction to speak of, so a car in a queue keeps the one it had. */
 const MOVED_METRES = 20;
 
-export const secondsBetween = (earlier: Ping, later: Ping) =>
+/** What a filter knows besides its last good fix. */
+export interface FilterMemory {
+  /** The latest run of fixes that agree with each other but not with the last good one. */
+  dissenters: Ping[];
+  lastMove: (LatLng & { heading: number | null }) | null;
+}
+
+export const secondsBetween = (earlier: Pick<Ping, 'at'>, later: Pick<Ping, 'at'>) =>
   (Date.parse(later.at) - Date.parse(earlier.at)) / 1000;
 
 const isAtZeroZero = (fix: Ping) => Math.abs(fix.lat) < 0.01 && Math.abs(fix.lng) < 0.01;
 
 const isVague = (fix: Ping) => (fix.accuracyM ?? 0) > MAX_ACCURACY_METRES;
 
-const isFromFuture = (fix: Ping, now: Date) =>
+export const isFromFuture = (fix: Ping, now: Date) =>
   Date.parse(fix.at) > now.getTime() + MAX_SECONDS_AHEAD * 1000;
 
 const isOvertaken = (fix: Ping, last: Ping) => secondsBetween(last, fix) <= 0;
@@ -30,14 +37,23 @@ const isJump = (fix: Ping, last: Ping) =>
 
 /** Decides which of one car's fixes to believe. */
 export class FixFilter {
-  /** The latest run of fixes that agree with each other but not with the last good one. */
-  private dissenters: Ping[] = [];
-  private lastMove: { to: Ping; heading: number | null } | null = null;
+  private last: Ping | null;
+  private dissenters: FilterMemory['dissenters'];
+  private lastMove: FilterMemory['lastMove'];
 
-  constructor(private last: Ping | null = null) {}
+  /** `position` may be where the driver tapped a button, which no filter has seen. */
+  constructor(position: Ping | null = null, memory: FilterMemory | null = null) {
+    this.last = position && !isAtZeroZero(position) ? position : null;
+    this.dissenters = memory?.dissenters ?? [];
+    this.lastMove = memory?.lastMove ?? null;
+  }
 
   get lastGood(): Ping | null {
     return this.last;
+  }
+
+  get memory(): FilterMemory {
+    return { dissenters: this.dissenters, lastMove: this.lastMove };
   }
 
   /** The way the car last moved. Null until it has, and again after a silence or a jump. */
@@ -58,18 +74,19 @@ export class FixFilter {
 
   private noteMove(fix: Ping): void {
     const { last, lastMove } = this;
+    const { lat, lng } = fix;
     if (!last || !lastMove || isJump(fix, last) || secondsBetween(last, fix) > MAX_GAP_SECONDS) {
-      this.lastMove = { to: fix, heading: null };
-    } else if (metresBetween(lastMove.to, fix) >= MOVED_METRES) {
-      this.lastMove = { to: fix, heading: headingBetween(lastMove.to, fix) };
+      this.lastMove = { lat, lng, heading: null };
+    } else if (metresBetween(lastMove, fix) >= MOVED_METRES) {
+      this.lastMove = { lat, lng, heading: Math.round(headingBetween(lastMove, fix)) };
     }
   }
 
   private winsVote(fix: Ping): boolean {
     const previous = this.dissenters.at(-1);
     if (previous && isOvertaken(fix, previous)) return false;
-    if (previous && isJump(fix, previous)) this.dissenters = [];
-    this.dissenters.push(fix);
+    const agreeing = previous && isJump(fix, previous) ? [] : this.dissenters;
+    this.dissenters = [...agreeing, { lat: fix.lat, lng: fix.lng, at: fix.at }];
     return this.dissenters.length >= FIXES_TO_OUTVOTE;
   }
 }

@@ -1,39 +1,42 @@
-import { type CarPosition, knownHeading, type LatLng, type Ping } from '@homebell/domain';
-import type { Roads } from '../../area/roads/roads.ts';
-import type { TravelTimes } from '../../area/travel-times/travel-times.ts';
-import { FixFilter, secondsBetween } from './fix-filter.ts';
-import { Leg, type LegRoute } from './leg.ts';
+import { type Instant, knownHeading, type LatLng, type Ping } from '@homebell/domain';
+import { type FilterMemory, FixFilter, secondsBetween } from './fix-filter.ts';
+import type { Leg, RouteAsk } from './leg.ts';
 
-const RETRY_ROUTING_SECONDS = 15;
+const ASK_AGAIN_SECONDS = 15;
 
-/** All that another server needs to carry on. */
+/** What is kept from one ping to the next. Plain data, so that it can be stored as JSON. */
+export interface EtaProgress extends FilterMemory {
+  alongMetres: number | null;
+  arrivalMs: number | null;
+  /** The time of the fix for which a route was asked, until the route comes. */
+  askedAt: Instant | null;
+}
+
+/** All that any server needs to carry on. */
 interface SavedEta {
   position: Ping | null;
   /** The one or more stops that are left, in order. */
   stops: LatLng[];
-  route: LegRoute | null;
+  /** It is dropped if it doesn't lead through those stops. */
+  leg: Leg | null;
+  progress: EtaProgress | null;
 }
-
-const toPoint = ({ lat, lng }: LatLng) => ({ lat, lng });
 
 /** One ride's position and ETA, from its pings. docs/eta.md explains the method. */
 export class LiveEta {
   private readonly filter: FixFilter;
-  private stops: LatLng[];
-  private leg: Leg | null = null;
-  private isOnRoute = false;
+  private readonly stops: LatLng[];
+  private currentLeg: Leg | null = null;
+  private alongMetres: number | null = null;
   private arrivalMs: number | null = null;
-  private isRouting = false;
-  private routingFailedAt: Ping | null = null;
+  private askedAt: Instant | null;
+  private isOnRoute = false;
 
-  constructor(
-    private readonly roads: Roads,
-    private readonly travelTimes: TravelTimes,
-    { position, stops, route }: SavedEta,
-  ) {
-    this.filter = new FixFilter(position);
-    this.stops = stops.map(toPoint);
-    if (position && route) this.take(route, position);
+  constructor({ position, stops, leg, progress }: SavedEta) {
+    this.filter = new FixFilter(position, progress);
+    this.stops = stops;
+    this.askedAt = progress?.askedAt ?? null;
+    if (leg?.endsWith(stops)) this.follow(leg, progress);
   }
 
   /** The last fix that counted. */
@@ -46,10 +49,13 @@ export class LiveEta {
     return this.arrivalMs === null ? null : new Date(this.arrivalMs);
   }
 
-  get needsRoute(): boolean {
-    const { position, routingFailedAt } = this;
-    if (!position || this.isOnRoute || this.isRouting) return false;
-    return !routingFailedAt || secondsBetween(routingFailedAt, position) >= RETRY_ROUTING_SECONDS;
+  get leg(): Leg | null {
+    return this.currentLeg;
+  }
+
+  get progress(): EtaProgress {
+    const { alongMetres, arrivalMs, askedAt } = this;
+    return { alongMetres, arrivalMs, askedAt, ...this.filter.memory };
   }
 
   /** True if the ping counts, in which case the position and the ETA have moved on. */
@@ -59,58 +65,43 @@ export class LiveEta {
     return counts;
   }
 
-  /** Sets the stops that are left. The route is kept if it still leads through them. */
-  headFor(stops: LatLng[]): void {
-    this.stops = stops.map(toPoint);
-    if (!this.leg?.endsWith(stops)) this.leg = null;
+  /** The route to find, if one is needed. An ask that gets no answer is repeated after 15 s. */
+  askForRoute(): RouteAsk | null {
+    const { position, askedAt } = this;
+    if (!position || this.isOnRoute) return null;
+    if (askedAt && secondsBetween({ at: askedAt }, position) < ASK_AGAIN_SECONDS) return null;
+    this.askedAt = position.at;
+    const heading = knownHeading(position) ?? this.filter.course ?? undefined;
+    return { car: { lat: position.lat, lng: position.lng, heading }, stops: this.stops };
+  }
+
+  /** Takes the answer to an ask. False if the stops have changed since, and it is no use. */
+  take(leg: Leg): boolean {
+    this.askedAt = null;
+    const fits = leg.endsWith(this.stops);
+    if (fits) this.follow(leg, null);
+    return fits;
+  }
+
+  private follow(leg: Leg, progress: EtaProgress | null): void {
+    this.currentLeg = leg;
+    this.alongMetres = progress?.alongMetres ?? null;
+    this.arrivalMs = progress?.arrivalMs ?? null;
     this.update();
-  }
-
-  /**
-   * Takes a new route and gives it back to be stored, or null if the stops changed meanwhile.
-   * If routing fails this rejects, and the last route and ETA stay.
-   */
-  async reroute(): Promise<LegRoute | null> {
-    const { position, stops } = this;
-    if (!position) return null;
-    this.isRouting = true;
-    try {
-      const found = await this.roads.routeFromCar(this.facingForward(position), stops);
-      const route = { ...found, from: toPoint(position), stops };
-      return this.take(route, position) ? route : null;
-    } catch (error) {
-      this.routingFailedAt = position;
-      throw error;
-    } finally {
-      this.isRouting = false;
-    }
-  }
-
-  private facingForward(fix: Ping): CarPosition {
-    return { ...toPoint(fix), heading: knownHeading(fix) ?? this.filter.course ?? undefined };
-  }
-
-  private take(route: LegRoute, position: Ping): boolean {
-    const leg = new Leg(route, this.travelTimes.timetable(route, new Date(position.at)));
-    if (!leg.endsWith(this.stops)) return false;
-    this.leg = leg;
-    this.arrivalMs = null;
-    this.update();
-    return true;
   }
 
   private update(): void {
     const { leg, position, stops } = this;
-    if (!leg || !position) {
-      this.isOnRoute = false;
-      this.arrivalMs = null;
-      return;
-    }
+    if (!leg || !position) return;
     const fixMs = Date.parse(position.at);
-    this.isOnRoute = leg.follow(position, stops.length);
-    this.arrivalMs =
-      this.isOnRoute || this.arrivalMs === null
-        ? fixMs + Math.round(leg.secondsLeft(stops.length) * 1000)
-        : Math.max(this.arrivalMs, fixMs);
+    const { alongMetres, isOnRoute } = leg.match(position, this.alongMetres, stops.length);
+    this.isOnRoute = isOnRoute;
+    if (isOnRoute || this.arrivalMs === null) {
+      this.alongMetres = alongMetres;
+      this.arrivalMs = fixMs + Math.round(leg.secondsLeft(alongMetres, stops.length) * 1000);
+    } else {
+      // The last ETA stands until a new route comes, but never falls into the past.
+      this.arrivalMs = Math.max(this.arrivalMs, fixMs);
+    }
   }
 }
