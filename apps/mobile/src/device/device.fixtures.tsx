@@ -38,8 +38,12 @@ export function fakeDevice() {
     call: resolving(),
     openNavigation: resolving(),
     openSettings: resolving(),
-    /** Move it with `fireEvent(screen.getByTestId('map'), 'moved', point)`. */
-    MapCanvas: (props) => <View testID="map" {...props} />,
+    map: {
+      /** Move it with `fireEvent(screen.getByTestId('map'), 'moved', point)`. */
+      Canvas: (props) => <View testID="map" {...props} />,
+      Line: ({ id, ...props }) => <View testID={id} {...props} />,
+      Marker: (props) => <View testID="marker" {...props} />,
+    },
     Overlay: () => null,
   };
 }

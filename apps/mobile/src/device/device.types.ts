@@ -9,7 +9,7 @@ import type {
   PushToken,
 } from '@homebell/domain';
 import type { ComponentType } from 'react';
-import type { MapCanvasProps } from './map/map.types.ts';
+import type { MapKit } from './map/map.types.ts';
 
 /** After `denied` the system won't ask again, and only Settings can change it. */
 export type Permission = 'granted' | 'askable' | 'denied';
@@ -28,6 +28,7 @@ export interface Fix extends Omit<Ping, 'at'> {
   takenAtMs: number;
 }
 
+/** `always` also means precise: a driver who allows only an approximate position has denied it. */
 export type LocationScope = 'whileUsing' | 'always';
 
 export interface Locator {
@@ -42,7 +43,7 @@ export interface Locator {
   watch: (onFix: (fix: Fix) => void) => Unsubscribe;
 }
 
-/** Fixes that keep coming while the phone is locked or the app is closed. */
+/** About one fix a second, which keep coming while the phone is locked or the app is closed. */
 export interface LocationStream {
   /** Called once, at the entry point. The listener may run with no screen mounted. */
   onFixes: (listener: (fixes: Fix[]) => Promise<void>) => void;
@@ -120,8 +121,8 @@ export interface Device {
   call: (phone: string) => Promise<void>;
   openNavigation: (to: LatLng) => Promise<void>;
   openSettings: () => Promise<void>;
-  /** Screens use `AreaMap`, which draws on this. */
-  MapCanvas: ComponentType<MapCanvasProps>;
+  /** Screens use `AreaMap`, which draws with this. */
+  map: MapKit;
   /** What the device draws over the app, such as its date picker. */
   Overlay: ComponentType;
 }

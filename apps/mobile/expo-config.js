@@ -1,0 +1,80 @@
+const path = require('node:path');
+
+const INDIGO = '#4F46E5';
+
+const asset = (name) => path.join(__dirname, 'assets', name);
+
+const WHILE_USING =
+  'Homebell uses your location to mark a place and to tell support where you are in an SOS. Drivers share it to get rides nearby.';
+const ALWAYS =
+  "While you drive a ride, Homebell shows the car to the child's family, even when your phone is locked. It stops when the ride ends.";
+
+/** What the release and the development app have in common. */
+module.exports = function expoConfig({ name, appId, googleServicesFile }) {
+  return {
+    name,
+    slug: 'homebell',
+    version: require('./package.json').version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: asset('icon.png'),
+    ios: {
+      bundleIdentifier: appId,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+    },
+    android: {
+      package: appId,
+      googleServicesFile,
+      // The offline cache holds children's names and addresses.
+      allowBackup: false,
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      adaptiveIcon: {
+        foregroundImage: asset('icon-foreground.png'),
+        monochromeImage: asset('icon-foreground.png'),
+        backgroundColor: INDIGO,
+      },
+    },
+    plugins: [
+      '@maplibre/maplibre-react-native',
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: asset('splash.png'),
+          imageWidth: 112,
+          backgroundColor: '#F4F6FA',
+          dark: { backgroundColor: '#0B1120' },
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: WHILE_USING,
+          locationAlwaysAndWhenInUsePermission: ALWAYS,
+          locationAlwaysPermission: ALWAYS,
+          motionUsagePermission: false,
+          isIosBackgroundLocationEnabled: true,
+          isAndroidBackgroundLocationEnabled: true,
+          isAndroidForegroundServiceEnabled: true,
+          androidForegroundServiceIcon: asset('notification.png'),
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission:
+            "Homebell uses the camera for a child's or driver's photo, and for a driver's documents.",
+          photosPermission:
+            "Homebell uses the photo that you choose for a child, a driver or a driver's document.",
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-notifications',
+        { icon: asset('notification.png'), color: INDIGO, defaultChannel: 'rides' },
+      ],
+    ],
+  };
+};

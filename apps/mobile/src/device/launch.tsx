@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { App } from '../app/app.tsx';
+import { connectDevice } from '../app/connect-device.ts';
+import type { Device } from './device.types.ts';
+
+/**
+ * Every entry point ends here. The phone may start the app only to hand it fixes, and never mount
+ * a screen, so whatever those need is set up outside React.
+ */
+export function launch(device: Device): void {
+  connectDevice(device);
+  registerRootComponent(() => <App device={device} />);
+}

@@ -1,0 +1,71 @@
+import { mapStyle } from '@homebell/ui/map-style';
+import {
+  Camera,
+  type CameraRef,
+  GeoJSONSource,
+  Layer,
+  Map,
+  Marker as LibreMarker,
+} from '@maplibre/maplibre-react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { lineLayer } from '../map/line-layer.ts';
+import type { CanvasProps, LineProps, MapKit, MarkerProps } from '../map/map.types.ts';
+import { CAMERA_MOVE_MS } from '../map/viewport.ts';
+import { useBundledMap } from './bundled-map.ts';
+
+function Canvas({ scheme, viewport, isFollowing, onGrabbed, onMoved, children }: CanvasProps) {
+  const sources = useBundledMap();
+  const style = useMemo(() => sources && mapStyle({ ...sources, scheme }), [sources, scheme]);
+  const camera = useRef<CameraRef>(null);
+  const [firstViewport] = useState(viewport);
+  const [isLoaded, setLoaded] = useState(false);
+
+  useEffect(() => {
+    if (!isLoaded || !isFollowing) return;
+    const { bounds, padding } = viewport;
+    camera.current?.fitBounds(bounds, { padding, duration: CAMERA_MOVE_MS, easing: 'ease' });
+  }, [isLoaded, isFollowing, viewport]);
+
+  if (!style) return null;
+  return (
+    <Map
+      mapStyle={style}
+      // Android can't round the corners of the default surface, or slide it with its screen.
+      androidView="texture"
+      attribution={false}
+      logo={false}
+      touchPitch={false}
+      touchRotate={false}
+      onDidFinishLoadingStyle={() => setLoaded(true)}
+      onRegionWillChange={({ nativeEvent }) => {
+        if (nativeEvent.userInteraction) onGrabbed();
+      }}
+      onRegionDidChange={({ nativeEvent }) => {
+        const [lng, lat] = nativeEvent.center;
+        if (nativeEvent.userInteraction) onMoved({ lat, lng });
+      }}
+    >
+      <Camera ref={camera} initialViewState={firstViewport} />
+      {children}
+    </Map>
+  );
+}
+
+function Line(line: LineProps) {
+  const { data, layer } = lineLayer(line);
+  return (
+    <GeoJSONSource id={line.id} data={data}>
+      <Layer id={line.id} {...layer} />
+    </GeoJSONSource>
+  );
+}
+
+function Marker({ at, anchor, zIndex, children }: MarkerProps) {
+  return (
+    <LibreMarker lngLat={[at.lng, at.lat]} anchor={anchor} style={{ zIndex }}>
+      {children}
+    </LibreMarker>
+  );
+}
+
+export const nativeMap: MapKit = { Canvas, Line, Marker };
