@@ -19,10 +19,13 @@ function Canvas({ scheme, viewport, isFollowing, onGrabbed, onMoved, children }:
   const camera = useRef<CameraRef>(null);
   const [firstViewport] = useState(viewport);
   const [isLoaded, setLoaded] = useState(false);
+  // Android doesn't count the zoom that follows a double tap as the user's doing.
+  const wasTouched = useRef(false);
 
   useEffect(() => {
     if (!isLoaded || !isFollowing) return;
     const { bounds, padding } = viewport;
+    wasTouched.current = false;
     camera.current?.fitBounds(bounds, { padding, duration: CAMERA_MOVE_MS, easing: 'ease' });
   }, [isLoaded, isFollowing, viewport]);
 
@@ -37,12 +40,13 @@ function Canvas({ scheme, viewport, isFollowing, onGrabbed, onMoved, children }:
       touchPitch={false}
       touchRotate={false}
       onDidFinishLoadingStyle={() => setLoaded(true)}
+      onTouchStart={() => (wasTouched.current = true)}
       onRegionWillChange={({ nativeEvent }) => {
-        if (nativeEvent.userInteraction) onGrabbed();
+        if (nativeEvent.userInteraction || wasTouched.current) onGrabbed();
       }}
       onRegionDidChange={({ nativeEvent }) => {
         const [lng, lat] = nativeEvent.center;
-        if (nativeEvent.userInteraction) onMoved({ lat, lng });
+        if (nativeEvent.userInteraction || wasTouched.current) onMoved({ lat, lng });
       }}
     >
       <Camera ref={camera} initialViewState={firstViewport} />

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './test/journeys/harness/chromium.ts';
+
+export default defineConfig({
+  testDir: 'test/journeys',
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    actionTimeout: 30_000,
+    locale: 'en-GB',
+    // Far from the sample town, so that a time shown in the phone's own zone fails a journey.
+    timezoneId: 'Asia/Tokyo',
+    screenshot: 'only-on-failure',
+    // The map needs WebGL, which a machine with no graphics card draws in software.
+    launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
+  },
+  projects: [
+    { name: 'build', testMatch: 'build.setup.ts', timeout: 600_000 },
+    { name: 'journeys', testMatch: '*.spec.ts', dependencies: ['build'] },
+  ],
+});

@@ -1,0 +1,65 @@
+import { test as base, expect } from '@playwright/test';
+import { SERVER_URL_KEY, TOKEN_KEY } from '../../../dev/phone/src/browser/storage.ts';
+import { callerOf } from '../../harness/people.ts';
+import { toGeolocation } from './phone.ts';
+import { servePreview } from './preview.ts';
+import { startSchoolWeek, startServer } from './server.ts';
+
+const PHONE_SCREEN = { width: 390, height: 844 };
+
+function storing(origin, entries) {
+  const localStorage = Object.entries(entries)
+    .filter(([, value]) => value)
+    .map(([name, value]) => ({ name, value }));
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
+export const test = base.extend({
+  preview: [
+    async ({}, use) => {
+      const preview = await servePreview();
+      await use(preview);
+      preview.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** A server for this journey alone. The helpers in test/harness take it as it is. */
+  async server({}, use) {
+    const server = await startServer();
+    await use({ ...server, ...(await startSchoolWeek(server)), stranger: callerOf(server) });
+    await server.stop();
+  },
+
+  /** Opens an address in a browser of its own. An uncaught error there fails the journey. */
+  async openPage({ browser, server }, use) {
+    const contexts = [];
+    const errors = [];
+    await use(async (url, options) => {
+      const context = await browser.newContext({ baseURL: server.url, ...options });
+      contexts.push(context);
+      context.on('weberror', (failure) => errors.push(failure.error().stack));
+      const page = await context.newPage();
+      await page.goto(url);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors).toEqual([]);
+  },
+
+  /** Opens the app on a phone of its own, signed in if there is a user. */
+  async openApp({ openPage, preview, server }, use) {
+    await use(async (user, { path = '/', position, ...options } = {}) => {
+      const stored = { [SERVER_URL_KEY]: server.url, [TOKEN_KEY]: user?.token };
+      return openPage(path, {
+        baseURL: preview.url,
+        viewport: PHONE_SCREEN,
+        storageState: storing(preview.url, stored),
+        ...(position && { permissions: ['geolocation'], geolocation: toGeolocation(position) }),
+        ...options,
+      });
+    });
+  },
+});
+
+export { expect };

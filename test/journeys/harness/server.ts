@@ -1,0 +1,52 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import {
+  addLocalDays,
+  fromWallTime,
+  SERVER_TIME_HEADER,
+  toWallTime,
+  weekdayOf,
+} from '@homebell/domain';
+import { add } from 'date-fns';
+import { bodyOf, callerOf } from '../../harness/people.ts';
+
+export const AREA_DIR = '.area-journeys';
+
+/** The built dev server, in a process and a database of its own. */
+export async function startServer() {
+  const child = fork('dist/dev/journeys/scratch-server.js', {
+    execArgv: ['--conditions=built'],
+    env: { ...process.env, AREA_DIR },
+  });
+  const exited = once(child, 'exit');
+  const [url] = await Promise.race([once(child, 'message'), exited.then(() => [])]);
+  if (!url) throw new Error('The dev server did not start. Its output says why.');
+
+  async function stop() {
+    if (child.connected) child.disconnect();
+    await exited;
+  }
+  return { url, stop };
+}
+
+/** Sets the server's clock to 06:00 next Monday, and gives the means to move it on from there. */
+export async function startSchoolWeek(server) {
+  const stranger = callerOf(server);
+  const { timeZone } = await bodyOf(stranger.get('/service'));
+  const today = toWallTime(new Date(), timeZone).date;
+  const monday = addLocalDays(today, 8 - weekdayOf(today));
+
+  const clock = {
+    /** `day(0)` is that Monday's date. */
+    day: (days) => addLocalDays(monday, days),
+    /** `at('07:30', 2)` is that time on Wednesday, as an instant. */
+    at: (time, days = 0) => fromWallTime({ date: clock.day(days), time }, timeZone),
+    /** An instant as the app shows it, such as "07:30". */
+    timeOf: (instant) => toWallTime(instant, timeZone).time,
+    now: async () => new Date((await stranger.get('/service')).get(SERVER_TIME_HEADER)),
+    moveClockTo: (now) => bodyOf(stranger.post('/dev/clock', { now })),
+    moveClockBy: async (duration) => clock.moveClockTo(add(await clock.now(), duration)),
+  };
+  await clock.moveClockTo(clock.at('06:00'));
+  return clock;
+}
