@@ -10,7 +10,10 @@ function spanOf(degrees: number[]): [low: number, high: number] {
   const low = Math.min(...degrees);
   const high = Math.max(...degrees);
   const middle = (low + high) / 2;
-  return [Math.min(low, middle - LEAST_REACH_DEGREES), Math.max(high, middle + LEAST_REACH_DEGREES)];
+  return [
+    Math.min(low, middle - LEAST_REACH_DEGREES),
+    Math.max(high, middle + LEAST_REACH_DEGREES),
+  ];
 }
 
 export function boundsAround(points: LatLng[]): Viewport['bounds'] {

@@ -45,9 +45,9 @@ export const locator: Locator = {
   lastKnown: () => fixOrNull(Location.getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS })),
 
   watch(onFix) {
-    const watching = Location.watchPositionAsync(EVERY_SECOND, (found) => onFix(toFix(found))).catch(
-      () => null,
-    );
+    const watching = Location.watchPositionAsync(EVERY_SECOND, (found) =>
+      onFix(toFix(found)),
+    ).catch(() => null);
     return () => void watching.then((subscription) => subscription?.remove());
   },
 };

@@ -1,0 +1,58 @@
+import { type LatLng, metresBetween } from '@homebell/domain';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useArea } from '../../common/session/signed-in.context.ts';
+import type { Viewport } from './map.types.ts';
+import { boundsAround } from './viewport.ts';
+
+export interface MapInsets {
+  top?: number;
+  bottom?: number;
+}
+
+/** Room for a stop's label, which sits above its point. */
+const MARGIN = { top: 52, side: 64, bottom: 32 };
+const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+const SAME_SPOT_METRES = 2;
+
+/** The camera keeps `focus` in view until the user takes hold of the map. */
+export function useCamera(
+  focus: LatLng[],
+  { top = 0, bottom = 0 }: MapInsets = {},
+  onPinMoved?: (point: LatLng) => void,
+) {
+  const area = useArea();
+  const [isFollowing, setFollowing] = useState(true);
+  const hasPin = onPinMoved !== undefined;
+  const [west, south, east, north] = focus.length > 0 ? boundsAround(focus) : area.bounds;
+
+  const viewport = useMemo((): Viewport => {
+    const padding = {
+      top: top + MARGIN.top,
+      right: MARGIN.side,
+      bottom: bottom + MARGIN.bottom,
+      left: MARGIN.side,
+    };
+    return { bounds: [west, south, east, north], padding: hasPin ? NO_PADDING : padding };
+  }, [west, south, east, north, top, bottom, hasPin]);
+
+  // A pin goes to a new focus, such as a search result, but not to the echo of its own move.
+  const pin = useRef<LatLng | null>(null);
+  const [lat, lng] = [(south + north) / 2, (west + east) / 2];
+  useEffect(() => {
+    if (pin.current && metresBetween(pin.current, { lat, lng }) > SAME_SPOT_METRES) {
+      setFollowing(true);
+    }
+  }, [lat, lng]);
+
+  return {
+    viewport,
+    isFollowing,
+    follow: () => setFollowing(true),
+    onGrabbed: () => setFollowing(false),
+    onMoved: (centre: LatLng) => {
+      if (!onPinMoved) return;
+      pin.current = centre;
+      onPinMoved(centre);
+    },
+  };
+}
