@@ -1,5 +1,4 @@
 import { test as base, expect } from '@playwright/test';
-import { SERVER_URL_KEY, TOKEN_KEY } from '../../../dev/phone/src/browser/storage.ts';
 import { callerOf } from '../../harness/people.ts';
 import { toGeolocation } from './phone.ts';
 import { servePreview } from './preview.ts';
@@ -50,7 +49,7 @@ export const test = base.extend({
   /** Opens the app on a phone of its own, signed in if there is a user. */
   async openApp({ openPage, preview, server }, use) {
     await use(async (user, { path = '/', position, ...options } = {}) => {
-      const stored = { [SERVER_URL_KEY]: server.url, [TOKEN_KEY]: user?.token };
+      const stored = { 'homebell.serverUrl': server.url, 'homebell.token': user?.token };
       return openPage(path, {
         baseURL: preview.url,
         viewport: PHONE_SCREEN,

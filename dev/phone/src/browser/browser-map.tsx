@@ -1,3 +1,4 @@
+/// <reference types="expo/types/global" />
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { lineLayer } from '@homebell/mobile/device/map/line-layer.ts';
 import type {

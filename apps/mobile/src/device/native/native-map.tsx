@@ -15,7 +15,10 @@ import { useBundledMap } from './bundled-map.ts';
 
 function Canvas({ scheme, viewport, isFollowing, onGrabbed, onMoved, children }: CanvasProps) {
   const sources = useBundledMap();
-  const style = useMemo(() => sources && mapStyle({ ...sources, scheme }), [sources, scheme]);
+  const style = useMemo(
+    () => sources && JSON.stringify(mapStyle({ ...sources, scheme })),
+    [sources, scheme],
+  );
   const camera = useRef<CameraRef>(null);
   const [firstViewport] = useState(viewport);
   const [isLoaded, setLoaded] = useState(false);
