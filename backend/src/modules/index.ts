@@ -9,6 +9,7 @@ export * from './drivers/drivers.module.ts';
 export * from './files/files.module.ts';
 export * from './health/health.module.ts';
 export * from './notifications/notifications.module.ts';
+export * from './packages/packages.module.ts';
 export * from './payments/payments.module.ts';
 export * from './places/places.module.ts';
 export * from './rides/rides.module.ts';

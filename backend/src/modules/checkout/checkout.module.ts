@@ -1,11 +1,12 @@
 import { Module } from '@nestjs/common';
+import { PackagesModule } from '../packages/packages.module.ts';
 import { PaymentsModule } from '../payments/payments.module.ts';
 import { RidesModule } from '../rides/rides.module.ts';
 import { CheckoutController } from './checkout.controller.ts';
 import { Checkout } from './checkout.service.ts';
 
 @Module({
-  imports: [PaymentsModule, RidesModule],
+  imports: [PackagesModule, PaymentsModule, RidesModule],
   controllers: [CheckoutController],
   providers: [Checkout],
 })

@@ -13,6 +13,11 @@ export const FIRST_PICKUP: LocalTime = '05:00';
 export const LAST_PICKUP: LocalTime = '21:00';
 export const BOOKING_NOTICE_MINUTES = 30;
 
+const OUTSIDE_HOURS: Refusal = {
+  code: 'outsideHours',
+  message: `Pickups run from ${FIRST_PICKUP} to ${LAST_PICKUP}.`,
+};
+
 export interface PickupLimits {
   now: Date;
   timeZone: string;
@@ -41,16 +46,30 @@ export function refuseTime(code: string, rule: string, nearest: WallTime): TimeR
   return { code, message, nearest };
 }
 
-export function checkPickupTime(pickupAt: Date, limits: PickupLimits): TimeRefusal | null {
-  const earliest = earliestPickup(limits);
-  if (isBefore(pickupAt, addMinutes(limits.now, limits.noticeMinutes))) {
-    const rule = `A pickup must be at least ${limits.noticeMinutes} minutes away.`;
-    return refuseTime('tooSoon', rule, earliest);
-  }
-  const { date, time } = toWallTime(pickupAt, limits.timeZone);
-  if (isWithinPickupHours(time)) return null;
+const nearestWithinHours = (time: LocalTime) => (time < FIRST_PICKUP ? FIRST_PICKUP : LAST_PICKUP);
 
-  const sameDay = { date, time: time < FIRST_PICKUP ? FIRST_PICKUP : LAST_PICKUP };
-  const rule = `Pickups run from ${FIRST_PICKUP} to ${LAST_PICKUP}.`;
-  return refuseTime('outsideHours', rule, date < earliest.date ? earliest : sameDay);
+/** For a time that repeats, and so has no date. */
+export function checkPickupHours(time: LocalTime): Refusal | null {
+  if (isWithinPickupHours(time)) return null;
+  const nearest = `The nearest time that works is ${nearestWithinHours(time)}.`;
+  return { ...OUTSIDE_HOURS, message: `${OUTSIDE_HOURS.message} ${nearest}` };
+}
+
+export function findBrokenPickupRule(pickupAt: Date, limits: PickupLimits): Refusal | null {
+  if (isBefore(pickupAt, addMinutes(limits.now, limits.noticeMinutes))) {
+    const message = `A pickup must be at least ${limits.noticeMinutes} minutes away.`;
+    return { code: 'tooSoon', message };
+  }
+  return isWithinPickupHours(toWallTime(pickupAt, limits.timeZone).time) ? null : OUTSIDE_HOURS;
+}
+
+export function checkPickupTime(pickupAt: Date, limits: PickupLimits): TimeRefusal | null {
+  const broken = findBrokenPickupRule(pickupAt, limits);
+  if (!broken) return null;
+
+  const earliest = earliestPickup(limits);
+  const { date, time } = toWallTime(pickupAt, limits.timeZone);
+  const isDayOpen = broken === OUTSIDE_HOURS && date >= earliest.date;
+  const nearest = isDayOpen ? { date, time: nearestWithinHours(time) } : earliest;
+  return refuseTime(broken.code, broken.message, nearest);
 }

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import {
+  fareFor,
+  formatLocalDate,
+  formatMoney,
+  type LocalDate,
+  type PackageInput,
+  type PackagePeriod,
+  periodFrom,
+  ridesTotalFor,
+} from '@homebell/domain';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { enforce } from '../../../common/errors/api.error.ts';
+import { Config } from '../../../config/config.ts';
+import { lockActiveAccount } from '../../accounts/lock-account.ts';
+import { Orders } from '../../payments/orders.service.ts';
+import { findOwnPackage } from '../find-package.ts';
+import { PackageEntity } from '../package.entity.ts';
+import { SeriesEntity } from '../series.entity.ts';
+import { PackageQuotes } from './package-quotes.service.ts';
+
+const TITLES: Record<PackagePeriod, string> = {
+  weekly: 'Weekly school package',
+  monthly: 'Monthly school package',
+};
+
+/** Makes and discards unpaid packages. */
+@Injectable()
+export class PackageOrders {
+  constructor(
+    private readonly db: DataSource,
+    private readonly config: Config,
+    private readonly orders: Orders,
+    private readonly quotes: PackageQuotes,
+  ) {}
+
+  /** Makes a series with its first package, unpaid, and gives the package's id. */
+  order(parentId: string, { id = randomUUID(), ...input }: PackageInput): Promise<string> {
+    return this.db.transaction(async (tx) => {
+      await lockActiveAccount(tx, parentId);
+      if (await tx.existsBy(PackageEntity, { id })) return id;
+
+      const { series, quotedLegs } = await this.quotes.draft(tx, parentId, input);
+      for (const { clash } of quotedLegs) enforce(clash);
+      await this.open(tx, await tx.save(SeriesEntity, series), input.startDate, { id });
+      return id;
+    });
+  }
+
+  /** Fixes the period's price, by today's tariff. */
+  async open(
+    tx: EntityManager,
+    series: SeriesEntity,
+    startDate: LocalDate,
+    { id = randomUUID(), ...terms }: { id?: string; expiresAt?: Date } = {},
+  ): Promise<PackageEntity> {
+    const { parentId, period } = series;
+    const fareMinor = fareFor(this.config, series.km);
+    const ridesTotal = ridesTotalFor(series);
+    const sum = `${ridesTotal} rides × ${formatMoney(fareMinor, this.config.currency)}`;
+    const order = await this.orders.open(tx, {
+      parentId,
+      packageId: id,
+      description: `${TITLES[period]} from ${formatLocalDate(startDate, 'd MMM')}, ${sum}`,
+      amountMinor: fareMinor * ridesTotal,
+      ...terms,
+    });
+    await tx.insert(PackageEntity, {
+      id,
+      parentId,
+      seriesId: series.id,
+      orderId: order.id,
+      status: 'pendingPayment',
+      ...periodFrom(startDate, period),
+      ridesTotal,
+      fareMinor,
+      skippedLegs: [],
+      dayOffRideIds: [],
+      createdAt: order.createdAt,
+    });
+    return findOwnPackage(tx, parentId, id);
+  }
+
+  /** A series that was never paid for goes with its first package. */
+  async discard(tx: EntityManager, unpaid: PackageEntity): Promise<void> {
+    const { series } = unpaid;
+    await this.orders.discard(tx, unpaid.orderId);
+    if (unpaid.startDate === series.firstStartDate) await tx.delete(SeriesEntity, series.id);
+    else await tx.delete(PackageEntity, unpaid.id);
+  }
+}

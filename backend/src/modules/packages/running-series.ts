@@ -1,0 +1,35 @@
+import { type EntityManager, type FindOptionsWhere, In } from 'typeorm';
+import { refused } from '../../common/errors/api.error.ts';
+import { PackageEntity } from './package.entity.ts';
+import type { SeriesEntity } from './series.entity.ts';
+
+export const PACKAGE_ENDED = {
+  code: 'packageEnded',
+  message: 'This package has ended. Set up a new one to ride again.',
+};
+
+export const PACKAGE_UNPAID = {
+  code: 'packageUnpaid',
+  message: "This package hasn't been paid for yet.",
+};
+
+export const NOT_ENDED: FindOptionsWhere<PackageEntity> = {
+  status: In(['pendingPayment', 'active']),
+};
+
+/** A series runs until it has stopped renewing and its last period has ended. */
+function isAnyRunning(tx: EntityManager, series: FindOptionsWhere<SeriesEntity>) {
+  return tx.existsBy(PackageEntity, [
+    { series, ...NOT_ENDED },
+    { series: { ...series, renews: true } },
+  ]);
+}
+
+export async function runningPackageUsesPlace(tx: EntityManager, id: string): Promise<boolean> {
+  return (await isAnyRunning(tx, { homePlaceId: id })) || isAnyRunning(tx, { schoolPlaceId: id });
+}
+
+export async function requireRunningSeries(tx: EntityManager, of: PackageEntity): Promise<void> {
+  if (of.status === 'pendingPayment') throw refused(PACKAGE_UNPAID);
+  if (!(await isAnyRunning(tx, { id: of.seriesId }))) throw refused(PACKAGE_ENDED);
+}

@@ -1,0 +1,23 @@
+import type { TimesChange, TimingRequest } from '@homebell/domain';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useWrite } from '../queries/query.hooks.ts';
+import { timesApi } from './times.api.ts';
+
+/** The pickup for an arrival, or the drop-off for a pickup. */
+export const useRideTiming = (request: TimingRequest | null) =>
+  useQuery({
+    queryKey: ['quote', 'timing', request],
+    queryFn: request ? () => timesApi.timing(request) : skipToken,
+    gcTime: 0,
+  });
+
+export const useTimesPreview = (packageId: string, change: TimesChange | null) =>
+  useQuery({
+    queryKey: ['packages', packageId, 'times', change],
+    queryFn: change ? () => timesApi.preview(packageId, change) : skipToken,
+    gcTime: 0,
+  });
+
+export const useMoveRide = () => useWrite(timesApi.moveRide, ['rides', 'packages']);
+
+export const useChangeTimes = () => useWrite(timesApi.change, ['rides', 'packages']);
