@@ -12,12 +12,7 @@ import { fakeDevice } from '../../apps/mobile/src/device/device.fixtures.tsx';
 import { wait } from './actions.ts';
 import { BareStack } from './bare-stack.tsx';
 import { fakeServer } from './fake-server.ts';
-import { AREA, aUser } from './samples.ts';
-
-const SMALL_PHONE = {
-  frame: { x: 0, y: 0, width: 360, height: 640 },
-  insets: { top: 24, right: 0, bottom: 16, left: 0 },
-};
+import { AREA, aUser, SMALL_PHONE } from './samples.ts';
 
 /**
  * Opens a screen over the tabs for a signed-in user, and lets its first replies arrive.

@@ -23,6 +23,11 @@ export const AREA: ServiceInfo = {
   emergencyPhone: '999',
 };
 
+export const SMALL_PHONE = {
+  frame: { x: 0, y: 0, width: 360, height: 640 },
+  insets: { top: 24, right: 0, bottom: 16, left: 0 },
+};
+
 const builder =
   <Sample>(defaults: () => Sample) =>
   (changes: Partial<Sample> = {}): Sample => ({ ...defaults(), ...changes });

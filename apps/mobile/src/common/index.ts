@@ -1,3 +1,4 @@
+export { GoBack } from '../navigation/go-back.tsx';
 export type { FeatureRoutes, ScreenProps, TabProps } from '../navigation/route.types.ts';
 export { useAppNavigation, useOpenTab } from '../navigation/use-app-navigation.ts';
 export { DateField, TimeField } from './forms/date-time-fields.tsx';
@@ -14,7 +15,7 @@ export { usePlaceSheet } from './pickers/place-sheet.tsx';
 export { both } from './queries/both.ts';
 export { PagedList } from './queries/paged-list.tsx';
 export { Problem } from './queries/problem.tsx';
-export { QueryView } from './queries/query-view.tsx';
+export { QueryScreen, QueryView } from './queries/query-view.tsx';
 export { useIsOnline } from './queries/use-is-online.ts';
 export { type AppRole, useArea, useUser } from './session/signed-in.context.ts';
 export { useSignOut } from './session/use-sign-out.ts';

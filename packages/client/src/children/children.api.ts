@@ -9,5 +9,6 @@ export const childrenApi = {
   /** The form holds the image as `photo`. */
   setPhoto: ({ id, form }: { id: string; form: FormData }) =>
     http.upload<Child>(`/children/${id}/photo`, form),
+  removePhoto: (id: string) => http.delete(`/children/${id}/photo`),
   remove: (id: string) => http.delete(`/children/${id}`),
 };

@@ -10,4 +10,6 @@ export const useEditChild = () => useWrite(childrenApi.edit, ['children', 'rides
 
 export const useSetChildPhoto = () => useWrite(childrenApi.setPhoto, ['children', 'rides']);
 
+export const useRemoveChildPhoto = () => useWrite(childrenApi.removePhoto, ['children', 'rides']);
+
 export const useRemoveChild = () => useWrite(childrenApi.remove, ['children', 'rides', 'packages']);

@@ -14,3 +14,7 @@ export const useAddressSearch = (text: string) =>
   });
 
 export const useAddPlace = () => useWrite(placesApi.add, ['places']);
+
+export const useEditPlace = () => useWrite(placesApi.edit, ['places', 'packages', 'rides']);
+
+export const useRemovePlace = () => useWrite(placesApi.remove, ['places', 'children']);

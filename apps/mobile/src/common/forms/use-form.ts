@@ -16,6 +16,8 @@ interface FormOptions<Values> {
   validate?: (values: Values) => Partial<Record<Name<Values>, string | null | false>>;
   /** Keeps what is entered, across a restart too, until it is sent. */
   draftKey?: string;
+  /** Throws a draft away, such as one that was saved although the reply got lost. */
+  isDraftSpent?: (draft: Partial<Values>) => boolean;
   /** What this throws becomes the form's `problem`. */
   onSubmit: (values: Values) => unknown;
 }
@@ -33,7 +35,7 @@ export function useForm<Values extends object>(options: FormOptions<Values>) {
   const { draftKey } = options;
   const findErrors = useRules(options);
   const [problem, setProblem] = useState<unknown>(null);
-  const [draft, setDraft] = useState(() => (draftKey ? drafts.read<Values>(draftKey) : undefined));
+  const [draft, setDraft] = useState(() => usableDraft(options));
 
   const formik = useFormik<Values>({
     initialValues: { ...options.initialValues, ...draft },
@@ -79,6 +81,7 @@ export function useForm<Values extends object>(options: FormOptions<Values>) {
     dirty,
     problem,
     busy: formik.isSubmitting,
+    keepsDraft: draftKey !== undefined,
     isRestored: draft !== undefined,
     /** For one step of a longer form: shows these fields' errors, and says if there are none. */
     check: (...names: Name<Values>[]): boolean => {
@@ -99,6 +102,11 @@ export function useForm<Values extends object>(options: FormOptions<Values>) {
       formik.resetForm({ values: options.initialValues });
     },
   };
+}
+
+function usableDraft<Values extends object>({ draftKey, isDraftSpent }: FormOptions<Values>) {
+  const draft = draftKey ? drafts.read<Values>(draftKey) : undefined;
+  return draft && isDraftSpent?.(draft) ? undefined : draft;
 }
 
 function useRules<Values>({ textRules = {}, validate }: FormOptions<Values>) {

@@ -1,5 +1,5 @@
 import { RequestError } from '@homebell/client';
-import { Button, SkeletonCards, StateMessage } from '@homebell/ui';
+import { Button, Screen, SkeletonCards, StateMessage } from '@homebell/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from './problem.tsx';
@@ -29,6 +29,22 @@ export function QueryView<Data>({ query, skeleton, empty, children }: QueryViewP
   if (data === undefined) return skeleton ?? <SkeletonCards label={t('common.loading')} />;
   if (empty && Array.isArray(data) && data.length === 0) return empty;
   return children(data);
+}
+
+/** For a screen that has nothing to show without its data. `children` draws the whole screen. */
+export function QueryScreen<Data>({
+  query,
+  skeleton,
+  children,
+}: Omit<QueryViewProps<Data>, 'empty'>) {
+  if (query.data !== undefined && !RequestError.isRefusal(query.error)) return children(query.data);
+  return (
+    <Screen>
+      <QueryView query={query} skeleton={skeleton}>
+        {children}
+      </QueryView>
+    </Screen>
+  );
 }
 
 function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => void }) {

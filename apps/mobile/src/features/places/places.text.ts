@@ -1,0 +1,43 @@
+export const places = {
+  title: 'Places',
+  add: 'Add a place',
+  full: 'You can save up to {{count}} places.',
+  empty: {
+    title: 'No places yet',
+    message: 'Save home, school and clubs once, then pick them for any ride.',
+  },
+  search: {
+    label: 'Search for an address',
+    placeholder: 'Street, school or club',
+    nothing: 'Nothing matches that. Check the spelling, or drop a pin on the map.',
+    locate: 'Use my location',
+    locating: 'Finding you…',
+    locateWhy: 'Read once, only to place the pin',
+    locationRefused: "Homebell can't use your location. Type the address, or allow it in Settings.",
+    locationUnknown: "We couldn't tell where you are. Type the address instead.",
+    locationOutside: 'You are outside the area that Homebell serves. Type the address instead.',
+    dropPin: 'Drop a pin on the map',
+  },
+  pin: {
+    map: 'Map with a pin at its centre',
+    how: 'Move the map until the pin is where the car should stop.',
+    use: 'Use this spot',
+  },
+  form: {
+    editTitle: 'Edit place',
+    map: 'Map of this place',
+    movePin: 'Move the pin',
+    searchAgain: 'Search again',
+    label: 'Name',
+    home: 'Home',
+    school: 'School',
+    address: 'Address',
+    addressHint: 'Drivers read this, so add the gate or door if it helps.',
+    saved: 'Place saved',
+  },
+  remove: {
+    action: 'Delete place',
+    title: 'Delete {{label}}?',
+    message: 'Past rides keep their own copy of the address.',
+  },
+} as const;
