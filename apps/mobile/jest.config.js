@@ -5,6 +5,7 @@ function project(platform) {
     displayName: preset.displayName,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.{ts,tsx}'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/../../test/phone/set-up.ts'],
   };
 }
