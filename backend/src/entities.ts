@@ -9,6 +9,7 @@ export * from './modules/balances/balance-entry.entity.ts';
 export * from './modules/chat/chat-message.entity.ts';
 export * from './modules/chat/ticket.entity.ts';
 export * from './modules/children/child.entity.ts';
+export * from './modules/dispatch/offers/offer.entity.ts';
 export * from './modules/drivers/driver.entity.ts';
 export * from './modules/files/file.entity.ts';
 export * from './modules/notifications/muted-kind.entity.ts';

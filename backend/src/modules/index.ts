@@ -5,6 +5,7 @@ export * from './balances/balances.module.ts';
 export * from './chat/chat.module.ts';
 export * from './checkout/checkout.module.ts';
 export * from './children/children.module.ts';
+export * from './dispatch/dispatch.module.ts';
 export * from './drivers/drivers.module.ts';
 export * from './files/files.module.ts';
 export * from './health/health.module.ts';

@@ -12,6 +12,8 @@ export * from './connection/request.error.ts';
 export * from './connection/server-clock.ts';
 export * from './days-off/days-off.api.ts';
 export * from './days-off/days-off.hooks.ts';
+export * from './dispatch/dispatch.api.ts';
+export * from './dispatch/dispatch.hooks.ts';
 export * from './notifications/notifications.api.ts';
 export * from './notifications/notifications.hooks.ts';
 export * from './packages/packages.api.ts';

@@ -7,6 +7,8 @@ import { FileEntity } from '../files/file.entity.ts';
 /** It exists once the driver has submitted their documents. */
 @Entity('drivers')
 @Index(['verificationStatus', 'submittedAt', 'id'])
+@Index(['verificationStatus', 'licenceExpiry'])
+@Index(['id'], { where: 'online' })
 export class DriverEntity {
   /** The user's id. */
   @PrimaryColumn('uuid')

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { NoticeText, NotificationKind } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
-import type { EntityManager } from 'typeorm';
+import { Any, type EntityManager } from 'typeorm';
 import { Clock } from '../../infra/clock/clock.ts';
 import { EventBus } from '../../infra/events/event-bus.ts';
 import { MutedKindEntity } from './muted-kind.entity.ts';
@@ -24,23 +24,34 @@ export class Notifier {
   ) {}
 
   /** When `tx` commits, the notice reaches the user's list, open sockets and phones. */
-  async notify(tx: EntityManager, notice: Notice): Promise<void> {
-    const { userId } = notice;
+  notify(tx: EntityManager, notice: Notice): Promise<void> {
+    return this.notifyAll(tx, [notice]);
+  }
+
+  async notifyAll(tx: EntityManager, notices: Notice[]): Promise<void> {
+    if (notices.length === 0) return;
+    const userIds = notices.map(({ userId }) => userId);
+    const muted = await tx.findBy(MutedKindEntity, { userId: Any(userIds) });
+    const isMuted = (notice: Notice) =>
+      muted.some(({ userId, kind }) => userId === notice.userId && kind === notice.kind);
+
     const sentAt = this.clock.now();
-    const muted = await tx.findBy(MutedKindEntity, { userId });
-    const notification: NotificationEntity = {
+    const notifications: NotificationEntity[] = notices.map((notice) => ({
       ...notice,
       id: randomUUID(),
       rideId: notice.rideId ?? null,
       packageId: notice.packageId ?? null,
       sentAt,
       read: false,
-      pushDueAt: muted.some(({ kind }) => kind === notice.kind) ? null : sentAt,
+      pushDueAt: isMuted(notice) ? null : sentAt,
       pushTries: 0,
-    };
-    await tx.insert(NotificationEntity, notification);
+    }));
+    await tx.insert(NotificationEntity, notifications);
 
-    const data = presentNotification(notification);
-    await this.events.publish(tx, 'toUser', { userId, frame: { event: 'notification', data } });
+    const frames = notifications.map((notification) => ({
+      userId: notification.userId,
+      frame: { event: 'notification' as const, data: presentNotification(notification) },
+    }));
+    await this.events.publishAll(tx, 'toUser', frames);
   }
 }

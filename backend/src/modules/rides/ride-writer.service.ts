@@ -8,7 +8,7 @@ import {
   wrongStatus,
 } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
-import type { EntityManager } from 'typeorm';
+import { Any, type EntityManager } from 'typeorm';
 import { refused } from '../../common/errors/api.error.ts';
 import { Clock } from '../../infra/clock/clock.ts';
 import { EventBus } from '../../infra/events/event-bus.ts';
@@ -32,6 +32,8 @@ export interface StatusChange {
   note?: string;
   changes?: RideChanges;
 }
+
+type Announced = Pick<RideEntity, 'id' | 'parentId'> & Pick<RideChanges, 'driverId'>;
 
 const NOT_TRACKED = { position: null, etaAt: null, signalLost: false };
 
@@ -57,41 +59,56 @@ export class RideWriter {
     const history = rides.map(({ id, status }) => ({ rideId: id, status, ...origin }));
     await tx.insert(RideEntity, rides);
     await tx.insert(RideEventEntity, history);
-    for (const ride of rides) await this.announce(tx, ride.id, [ride.parentId]);
+    await this.announce(tx, rides);
   }
 
-  /** The only way in which a ride's status changes. */
   async changeStatus(tx: EntityManager, rideId: string, change: StatusChange): Promise<RideEntity> {
-    const { to, by, note, at = this.clock.now() } = change;
     const ride = await lockRide(tx, SYSTEM, rideId);
-    if (!canChangeStatus(ride.status, to, by.role)) throw refused(wrongStatus(ride.status));
+    return { ...ride, ...(await this.changeStatuses(tx, [ride], change)) };
+  }
 
-    const event = { rideId, status: to, actorRole: by.role, actorId: by.id, at, note };
-    await tx.insert(RideEventEntity, event);
-    if (ride.driverId && !isLiveStatus(to)) {
-      await this.alerts.clear(tx, rideId, ['signalLost', 'driverLate']);
+  /** The only way in which a status changes. It takes locked rides, and gives what it wrote. */
+  async changeStatuses(
+    tx: EntityManager,
+    rides: RideEntity[],
+    { to, by, note, changes, at = this.clock.now() }: StatusChange,
+  ): Promise<Partial<RideEntity>> {
+    for (const { id, status, driverId } of rides) {
+      if (!canChangeStatus(status, to, by.role)) throw refused(wrongStatus(status));
+      if (driverId && !isLiveStatus(to)) {
+        await this.alerts.clear(tx, id, ['signalLost', 'driverLate']);
+      }
     }
-    return this.write(tx, ride, {
+    const event = { status: to, actorRole: by.role, actorId: by.id, at, note };
+    const history = rides.map(({ id }) => ({ ...event, rideId: id }));
+    await tx.insert(RideEventEntity, history);
+
+    const written = {
       ...(isLiveStatus(to) ? {} : NOT_TRACKED),
-      ...change.changes,
+      ...changes,
       status: to,
       endedAt: isOpenStatus(to) ? null : at,
-    });
+    };
+    await this.write(tx, rides, written);
+    return written;
   }
 
   /** Changes anything but the status of a ride that the caller has locked. */
-  amend(tx: EntityManager, ride: RideEntity, changes: RideChanges): Promise<RideEntity> {
-    return this.write(tx, ride, changes);
-  }
-
-  private async write(tx: EntityManager, ride: RideEntity, changes: Partial<RideEntity>) {
-    await tx.update(RideEntity, ride.id, changes);
-    await this.announce(tx, ride.id, [ride.parentId, ride.driverId ?? changes.driverId]);
+  async amend(tx: EntityManager, ride: RideEntity, changes: RideChanges): Promise<RideEntity> {
+    await this.write(tx, [ride], changes);
     return { ...ride, ...changes };
   }
 
-  private announce(tx: EntityManager, rideId: string, people: (string | null | undefined)[]) {
-    const userIds = people.filter((id) => typeof id === 'string');
-    return this.events.publish(tx, 'rideChanged', { rideId, userIds });
+  private async write(tx: EntityManager, rides: RideEntity[], changes: Partial<RideEntity>) {
+    await tx.update(RideEntity, { id: Any(rides.map(({ id }) => id)) }, changes);
+    await this.announce(tx, rides, changes.driverId);
+  }
+
+  private announce(tx: EntityManager, rides: Announced[], newDriverId?: string | null) {
+    const announcements = rides.map(({ id, parentId, driverId }) => ({
+      rideId: id,
+      userIds: [parentId, driverId ?? newDriverId].filter((userId) => typeof userId === 'string'),
+    }));
+    return this.events.publishAll(tx, 'rideChanged', announcements);
   }
 }

@@ -39,6 +39,7 @@ const NeverOverlapping = (name: string, column: string) =>
 @Index(['driverId', 'scheduledAt', 'id'])
 @Index(['childId', 'scheduledAt', 'id'])
 @Index(['parentId'], { where: 'ended_at IS NULL' })
+@Index(['driverId'], { where: 'ended_at IS NULL AND driver_id IS NOT NULL' })
 @Index(['status', 'searchFrom'], { where: 'ended_at IS NULL' })
 export class RideEntity {
   @PrimaryGeneratedColumn('uuid')
@@ -115,6 +116,17 @@ export class RideEntity {
 
   @InstantColumn({ nullable: true })
   promisedAt!: Date | null;
+
+  @InstantColumn({ nullable: true })
+  startBy!: Date | null;
+
+  /** When a driver who has been reminded to start, and still hasn't, loses the ride. */
+  @InstantColumn({ nullable: true })
+  handBackAt!: Date | null;
+
+  /** The parent and support have been told that this driver is late. */
+  @Column('boolean', { default: false })
+  isReportedLate!: boolean;
 
   @InstantColumn({ nullable: true })
   runningLateAt!: Date | null;

@@ -40,6 +40,7 @@ export function presentRide(ride: RideEntity, viewing: RideViewing): Ride {
     scheduledAt: ride.scheduledAt.toISOString(),
     plannedEndAt: ride.plannedEndAt.toISOString(),
     promisedAt: instantOrNull(ride.promisedAt),
+    startBy: instantOrNull(ride.startBy),
     arriveBy: ride.arriveBy,
     movedFrom: instantOrNull(ride.movedFrom),
     isMakeUp: ride.isMakeUp,

@@ -4,6 +4,7 @@ import type { Instant } from '../time/local-time.ts';
 export const MUTABLE_NOTIFICATION_KINDS = [
   'assigned',
   'arriving',
+  'arrived',
   'pickedUp',
   'droppedOff',
   'late',
@@ -18,12 +19,15 @@ export type NotificationKind =
   | 'cancelled'
   | 'noDriver'
   | 'driverChanged'
+  | 'driverLate'
   | 'childAbsent'
   | 'renewalNeeded'
+  | 'rideClash'
   | 'refunded'
   | 'balance'
   | 'offer'
   | 'startReminder'
+  | 'handedBack'
   | 'runningLate'
   | 'wentOffline'
   | 'verification';

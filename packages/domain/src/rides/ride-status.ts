@@ -35,6 +35,8 @@ const STATUS_TABLE: Record<RideStatus, Partial<Record<RideStatus, ActorRole[]>>>
 
 /** The driver's position streams in these. */
 export const LIVE_STATUSES: RideStatus[] = ['driverArriving', 'arrived', 'onboard'];
+/** The ride has a driver, who doesn't have the child yet. */
+export const AWAITING_PICKUP_STATUSES: RideStatus[] = ['assigned', 'driverArriving', 'arrived'];
 export const OPEN_STATUSES: RideStatus[] = [
   'pendingPayment',
   'scheduled',

@@ -71,6 +71,8 @@ export interface Ride {
   plannedEndAt: Instant;
   /** The pickup that the driver promised: `scheduledAt`, or the ETA at acceptance if later. */
   promisedAt: Instant | null;
+  /** When the driver needs to start, to keep that promise. */
+  startBy: Instant | null;
   /** The arrival that the pickup was worked back from, if it was. */
   arriveBy: LocalTime | null;
   /** Where a ride that was moved on its own goes when it is put back. */

@@ -1,0 +1,76 @@
+import {
+  checkStep,
+  hasTakenStep,
+  type Instant,
+  LIVE_STATUSES,
+  type StepInput,
+  type StepKind,
+} from '@homebell/domain';
+import { Injectable } from '@nestjs/common';
+import { clamp, max } from 'date-fns';
+import { DataSource, type EntityManager, In, IsNull } from 'typeorm';
+import type { Member } from '../../../common/access/caller.decorator.ts';
+import { enforce, refused } from '../../../common/errors/api.error.ts';
+import { Clock } from '../../../infra/clock/clock.ts';
+import { DriverEntity } from '../../drivers/driver.entity.ts';
+import { lockRide } from '../../rides/find-ride.ts';
+import { RideEventEntity } from '../../rides/ride-event.entity.ts';
+import { RideEntity } from '../../rides/ride.entity.ts';
+import { lockActingDriver } from '../lock-driver.ts';
+import { StepRecorder } from './step-recorder.service.ts';
+import { StrayPickups } from './stray-pickups.service.ts';
+
+type SentStep = StepInput & { kind: StepKind };
+
+/** With two rides live at once, each family would watch the car drive to the other's door. */
+async function requireNoLiveRide(tx: EntityManager, driverId: string): Promise<void> {
+  if (await tx.existsBy(RideEntity, { driverId, endedAt: IsNull(), status: In(LIVE_STATUSES) })) {
+    throw refused({ code: 'rideUnderWay', message: "Finish the ride that you're on first." });
+  }
+}
+
+/** Judges the steps that a driver's phone sends, which may come late or more than once. */
+@Injectable()
+export class Steps {
+  constructor(
+    private readonly db: DataSource,
+    private readonly clock: Clock,
+    private readonly recorder: StepRecorder,
+    private readonly strayPickups: StrayPickups,
+  ) {}
+
+  async take(caller: Member, rideId: string, sent: SentStep): Promise<void> {
+    try {
+      await this.db.transaction((tx) => this.judgeAndRecord(tx, caller, rideId, sent));
+    } catch (error) {
+      if (sent.kind === 'pickUp') await this.strayPickups.alertIfStray(caller.id, rideId, sent);
+      throw error;
+    }
+  }
+
+  private async judgeAndRecord(tx: EntityManager, caller: Member, rideId: string, sent: SentStep) {
+    const driver = await lockActingDriver(tx, caller.id);
+    const ride = await lockRide(tx, caller, rideId);
+    if (hasTakenStep(ride, sent)) return;
+
+    const step = { ...sent, at: await this.timeOfTap(tx, ride, sent.at) };
+    enforce(checkStep(ride, step));
+    if (step.kind === 'start') await requireNoLiveRide(tx, driver.id);
+    await this.recorder.record(tx, ride, step, caller);
+
+    // The search goes by this position as soon as the ride is over.
+    const position = { lat: step.lat, lng: step.lng };
+    if (driver.online) await tx.update(DriverEntity, driver.id, { position });
+  }
+
+  /** The phone's word is taken, but a tap can't be before the step that it follows, or after now. */
+  private async timeOfTap(tx: EntityManager, ride: RideEntity, claimed?: Instant) {
+    const now = this.clock.now();
+    if (!claimed) return now.toISOString();
+
+    const events = await tx.findBy(RideEventEntity, { rideId: ride.id });
+    const stopsDoneAt = ride.stops.flatMap(({ doneAt }) => doneAt ?? []);
+    const lastStepAt = max([ride.createdAt, ...events.map(({ at }) => at), ...stopsDoneAt]);
+    return clamp(claimed, { start: lastStepAt, end: now }).toISOString();
+  }
+}
