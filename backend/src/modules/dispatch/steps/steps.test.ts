@@ -111,7 +111,9 @@ it("a resent Stop done doesn't finish the stop after it", async () => {
 it('a distant drop-off with no reason is refused', async () => {
   const { ride, driver } = await driveRide(server, 'onboard');
 
-  const request = sendStep(driver, ride, 'drop-off', northOf(ride.destination, 151), { reason: ' ' });
+  const request = sendStep(driver, ride, 'drop-off', northOf(ride.destination, 151), {
+    reason: ' ',
+  });
 
   expect(await refusalOf(request)).toMatchObject({ status: 409, code: 'reasonNeeded' });
 });
