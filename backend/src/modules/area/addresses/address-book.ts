@@ -7,12 +7,12 @@ import { readAddressFile } from './address-file.ts';
 import { AddressEntity } from './address.entity.ts';
 import { likeness, type Term } from './likeness.ts';
 import { loadAddresses } from './load-addresses.ts';
-import { type Candidate, matchesWithoutTypo, rankAddresses } from './rank-addresses.ts';
-import { readingsOf } from './readings.ts';
+import { type Candidate, rankAddresses } from './rank-addresses.ts';
+import { readingsOf, spellsOut, withoutNumbers } from './readings.ts';
+import { hasDigit } from './words.ts';
 
 const REMEMBERED_TERMS = 1000;
 const MAX_CANDIDATES = 100;
-const MAX_AHEAD_OF_GUESSES = 2;
 
 function distinctAddresses(candidates: Candidate[]): Address[] {
   const addresses = candidates.map(({ label, addressText, lat, lng }) => ({
@@ -52,16 +52,25 @@ export class AddressBook implements OnModuleInit {
   /** The matches among the area's addresses and the caller's own, the likeliest first. */
   async search(typed: string, ownPlaces: Address[]): Promise<Address[]> {
     const own = ownPlaces.map((place): Candidate => ({ ...place, kind: 'own' }));
-    const guesses: Candidate[] = [];
+    const found = await this.match(typed, own);
+    if (!hasDigit(typed) || found.some((address) => spellsOut(typed, address))) {
+      return distinctAddresses(found);
+    }
+
+    // Many streets have no numbers on the map. For 14 Mill Lane, Mill Lane beats 14 Hill Lane.
+    const unnumbered = await this.match(withoutNumbers(typed), own);
+    const missedStreets = unnumbered
+      .filter((address) => address.kind === 'street' && spellsOut(typed, address))
+      .filter(({ label }) => !found.some(({ addressText }) => addressText.includes(label)));
+    return distinctAddresses(found.length > 0 ? [...missedStreets, ...found] : unnumbered);
+  }
+
+  private async match(typed: string, own: Candidate[]): Promise<Candidate[]> {
     for (const terms of readingsOf(typed)) {
       const found = rankAddresses(terms, [...own, ...(await this.findCandidates(terms))]);
-      // Where the map has no 14 Mill Lane, Mill Lane itself is likelier than 14 Hill Lane.
-      if (found.some((address) => matchesWithoutTypo(terms, address))) {
-        return distinctAddresses([...found.slice(0, MAX_AHEAD_OF_GUESSES), ...guesses, ...found]);
-      }
-      guesses.push(...found);
+      if (found.length > 0) return found;
     }
-    return distinctAddresses(guesses);
+    return [];
   }
 
   /** Labels are asked for apart, or Newport Road would be lost among all the roads of Newport. */

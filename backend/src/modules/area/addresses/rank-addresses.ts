@@ -1,5 +1,5 @@
 import type { PublicAddress } from './address-file.ts';
-import { LIKENESS, likeness, type Term } from './likeness.ts';
+import { likeness, type Term } from './likeness.ts';
 import { type Searchable, searchableWords } from './words.ts';
 
 export interface Candidate extends Searchable {
@@ -39,9 +39,4 @@ export function rankAddresses(terms: Term[], candidates: Candidate[]): Candidate
     .filter((scored) => scored.score > 0)
     .sort((a, b) => b.score - a.score)
     .map((scored) => scored.candidate);
-}
-
-export function matchesWithoutTypo(terms: Term[], candidate: Candidate): boolean {
-  const words = Object.values(searchableWords(candidate)).flat();
-  return terms.every((term) => words.some((word) => likeness(term, word) > LIKENESS.typo));
 }

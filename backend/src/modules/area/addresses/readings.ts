@@ -1,4 +1,5 @@
-import type { Term } from './likeness.ts';
+import type { Address } from '@homebell/domain';
+import { LIKENESS, likeness, type Term } from './likeness.ts';
 import { hasDigit, toWords } from './words.ts';
 
 /** Words past these are ignored. They could only narrow what is already one address. */
@@ -30,19 +31,26 @@ function withShorterEndings(words: string[]): string[][] {
 export function readingsOf(typed: string): Term[][] {
   const asTyped = wordsOf(typed);
 
-  // The map lacks most flats, many postcodes, and every house number of some streets.
+  // The map lacks most flats and many postcodes.
   const house = wordsOf(typed.replace(FLAT, '').replace(NUMBER_AGAINST_STREET, '$1 $2'));
   const number = house.find(hasDigit);
   const withoutPostcode = house.filter((word) => word === number || !hasDigit(word));
-  const street = house.filter((word) => !hasDigit(word));
 
   const readings = [
     asTyped,
     ...withoutStraySpace(asTyped),
     house,
     ...withShorterEndings(withoutPostcode),
-    ...withShorterEndings(street),
   ];
   const distinct = new Map(readings.map((words) => [words.join(' '), words]));
   return [...distinct.values()].filter((words) => words.length > 0).map(toTerms);
+}
+
+export const withoutNumbers = (typed: string) =>
+  wordsOf(typed.replace(FLAT, '')).filter((word) => !hasDigit(word)).join(' ');
+
+/** Whether the search holds every word of the address's label, with no typo. */
+export function spellsOut(typed: string, { label }: Address): boolean {
+  const terms = toTerms(wordsOf(typed));
+  return toWords(label).every((word) => terms.some((term) => likeness(term, word) > LIKENESS.typo));
 }
