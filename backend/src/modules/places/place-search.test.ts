@@ -60,6 +60,14 @@ it('a house number is never taken for a typo', async () => {
   expect(await labelsFor('14 Willow Crescent')).toEqual(['14 Willow Crescent']);
 });
 
+it('the street that was typed comes before the same number on a similar one', async () => {
+  expect(await labelsFor('9 Copper Street')).toEqual(['Copper Street', '9 Cooper Street']);
+});
+
+it("a typo in a street's last word doesn't lead to its neighbours", async () => {
+  expect(await labelsFor('3 Cooper Gadrens')).toEqual(['3 Cooper Gardens']);
+});
+
 it('an unknown street finds nothing', async () => {
   expect(await labelsFor('Nonesuch Street')).toEqual([]);
 });

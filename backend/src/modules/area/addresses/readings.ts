@@ -47,7 +47,9 @@ export function readingsOf(typed: string): Term[][] {
 }
 
 export const withoutNumbers = (typed: string) =>
-  wordsOf(typed.replace(FLAT, '')).filter((word) => !hasDigit(word)).join(' ');
+  wordsOf(typed.replace(FLAT, ''))
+    .filter((word) => !hasDigit(word))
+    .join(' ');
 
 /** Whether the search holds every word of the address's label, with no typo. */
 export function spellsOut(typed: string, { label }: Address): boolean {
