@@ -23,5 +23,8 @@ export * from './modules/payments/refund.entity.ts';
 export * from './modules/places/place.entity.ts';
 export * from './modules/rides/ride-event.entity.ts';
 export * from './modules/rides/ride.entity.ts';
+export * from './modules/shares/share-link.entity.ts';
 export * from './modules/sos/sos-text.entity.ts';
 export * from './modules/sos/sos.entity.ts';
+export * from './modules/tracking/ping.entity.ts';
+export * from './modules/tracking/track.entity.ts';

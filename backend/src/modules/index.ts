@@ -14,4 +14,7 @@ export * from './packages/packages.module.ts';
 export * from './payments/payments.module.ts';
 export * from './places/places.module.ts';
 export * from './rides/rides.module.ts';
+export * from './shares/shares.module.ts';
+export * from './sockets/sockets.module.ts';
 export * from './sos/sos.module.ts';
+export * from './tracking/tracking.module.ts';

@@ -1,0 +1,42 @@
+import { isLiveStatus, type RideFrame, type RideProgress } from '@homebell/domain';
+import type { DataSource } from 'typeorm';
+
+/** All that a ride's sockets show. */
+export interface RideSnapshot extends RideProgress {
+  driverId: string | null;
+  polyline: string | null;
+}
+
+type SnapshotRow = Omit<RideSnapshot, 'etaAt'> & { id: string; etaAt: Date | null };
+
+const READ_SNAPSHOTS = `
+  SELECT id, status, position, driver_id AS "driverId", signal_lost AS "signalLost",
+    eta_at AS "etaAt",
+    (SELECT route ->> 'polyline' FROM track_routes WHERE ride_id = rides.id) AS polyline
+  FROM rides WHERE id = ANY($1)`;
+
+export async function readSnapshots(
+  db: DataSource,
+  rideIds: string[],
+): Promise<Map<string, RideSnapshot>> {
+  const rows = await db.query<SnapshotRow[]>(READ_SNAPSHOTS, [rideIds]);
+  return new Map(rows.map((row) => [row.id, { ...row, etaAt: row.etaAt?.toISOString() ?? null }]));
+}
+
+/** The frames that bring a client from one snapshot, or from nothing, to the next. */
+export function framesBetween(before: RideSnapshot | null, after: RideSnapshot): RideFrame[] {
+  const { status, signalLost, polyline, position, etaAt } = after;
+  const frames: RideFrame[] = [];
+  const isNewStatus = before?.status !== status;
+  if (isNewStatus || before.signalLost !== signalLost) {
+    frames.push({ event: 'status', data: { status, signalLost } });
+  }
+  if (!isLiveStatus(status)) return frames;
+
+  if (isNewStatus || before.polyline !== polyline)
+    frames.push({ event: 'route', data: { polyline } });
+  if (position && before?.position?.at !== position.at)
+    frames.push({ event: 'ping', data: position });
+  if (isNewStatus || before.etaAt !== etaAt) frames.push({ event: 'eta', data: { etaAt } });
+  return frames;
+}

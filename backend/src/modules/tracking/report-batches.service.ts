@@ -1,0 +1,110 @@
+import { isLiveStatus, wrongStatus } from '@homebell/domain';
+import { Injectable } from '@nestjs/common';
+import { Any, DataSource, type EntityManager } from 'typeorm';
+import { refused, unavailable } from '../../common/errors/api.error.ts';
+import { logFailure } from '../../common/errors/log-failure.ts';
+import { Clock } from '../../infra/clock/clock.ts';
+import { RideEntity } from '../rides/ride.entity.ts';
+import type { Outcome } from './batch-queue.ts';
+import type { RouteAsk } from './eta/leg.ts';
+import { LegRoutes } from './leg-routes.service.ts';
+import { TrackWriter } from './track-writer.service.ts';
+import { insertPings, lockTracks } from './track.queries.ts';
+import { refusalOfReport, type Report, type TrackedRide, type TrackRow } from './tracked-ride.ts';
+
+/** A car that needs a new route. */
+export interface Stray {
+  rideId: string;
+  driverId: string;
+  ask: RouteAsk;
+}
+
+interface BatchResult {
+  /** One for each report. */
+  outcomes: Outcome[];
+  strays: Stray[];
+}
+
+function findStrays(rides: TrackedRide[]): Stray[] {
+  return rides.flatMap(({ eta, before: { id, driverId } }) => {
+    const ask = eta.askForRoute();
+    return ask && driverId ? [{ rideId: id, driverId, ask }] : [];
+  });
+}
+
+/** Applies the reports of many rides in one transaction, with a fixed number of queries. */
+@Injectable()
+export class ReportBatches {
+  constructor(
+    private readonly db: DataSource,
+    private readonly clock: Clock,
+    private readonly routes: LegRoutes,
+    private readonly writer: TrackWriter,
+  ) {}
+
+  /** If a batch fails while the database is up, it is halved until the fault stands alone. */
+  async write(reports: Report[]): Promise<BatchResult> {
+    try {
+      return await this.db.transaction((tx) => this.apply(tx, reports));
+    } catch (error) {
+      if (reports.length > 1 && (await this.isDatabaseUp())) return this.writeInHalves(reports);
+      logFailure(ReportBatches.name, error);
+      const failure = unavailable("We couldn't store that just now. Please send it again.");
+      return { outcomes: reports.map(() => failure), strays: [] };
+    }
+  }
+
+  private async writeInHalves(reports: Report[]): Promise<BatchResult> {
+    const middle = Math.floor(reports.length / 2);
+    const first = await this.write(reports.slice(0, middle));
+    const second = await this.write(reports.slice(middle));
+    return {
+      outcomes: [...first.outcomes, ...second.outcomes],
+      strays: [...first.strays, ...second.strays],
+    };
+  }
+
+  private isDatabaseUp(): Promise<boolean> {
+    return this.db.query('SELECT 1').then(
+      () => true,
+      () => false,
+    );
+  }
+
+  private async apply(tx: EntityManager, reports: Report[]): Promise<BatchResult> {
+    const rideIds = reports.map(({ rideId }) => rideId);
+    const rows = await lockTracks(tx, rideIds);
+    const outcomes = await this.judge(tx, reports, rows);
+    const taken = reports.filter((_, index) => outcomes[index] === 'done');
+    const takenIds = new Set(taken.map(({ rideId }) => rideId));
+    const liveRows = rows.filter(({ id, status }) => takenIds.has(id) && isLiveStatus(status));
+
+    const rides = await this.routes.resume(tx, liveRows);
+    const ridesById = new Map(rides.map((ride) => [ride.before.id, ride]));
+    const now = this.clock.now();
+    for (const report of taken) ridesById.get(report.rideId)?.take(report, now);
+    const strays = findStrays(rides);
+
+    await insertPings(tx, taken);
+    await this.writer.save(tx, rides);
+    return { outcomes, strays };
+  }
+
+  /** A ride that another transaction holds waits for the next batch, and so delays no other. */
+  private async judge(tx: EntityManager, reports: Report[], rows: TrackRow[]): Promise<Outcome[]> {
+    const locked = new Map(rows.map((row) => [row.id, row]));
+    const otherIds = reports.map(({ rideId }) => rideId).filter((id) => !locked.has(id));
+    const others = otherIds.length > 0 ? await tx.findBy(RideEntity, { id: Any(otherIds) }) : [];
+
+    return reports.map((report) => {
+      const row = locked.get(report.rideId);
+      if (row) return refusalOfReport(row, report) ?? 'done';
+      const ride = others.find(({ id }) => id === report.rideId);
+      // A ride that has ended and has no track left is closed for good.
+      return (
+        refusalOfReport(ride, report) ??
+        (ride?.endedAt ? refused(wrongStatus(ride.status)) : 'later')
+      );
+    });
+  }
+}

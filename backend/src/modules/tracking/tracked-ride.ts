@@ -1,0 +1,80 @@
+import { isLiveStatus, type Ping, wrongStatus } from '@homebell/domain';
+import { type ApiError, notFound, refused } from '../../common/errors/api.error.ts';
+import type { ServerEvents } from '../../infra/events/server-events.ts';
+import type { RideEntity } from '../rides/ride.entity.ts';
+import type { Leg, LegRoute } from './eta/leg.ts';
+import { LiveEta } from './eta/live-eta.ts';
+import { stopsAhead } from './eta/stops-ahead.ts';
+import type { TrackEntity } from './track.entity.ts';
+
+type People = 'parentId' | 'childId' | 'driverId';
+type Times = 'scheduledAt' | 'promisedAt' | 'plannedEndAt' | 'endedAt' | 'etaAt';
+
+/** A track, with the columns of its ride that tracking uses. */
+export type TrackRow = TrackEntity &
+  Pick<RideEntity, People | Times | 'status' | 'stops' | 'position' | 'signalLost'>;
+
+export interface FoundRoute {
+  id: string;
+  route: LegRoute;
+  leg: Leg;
+}
+
+/** Something that was learnt about a driver's car: where it has been, or its way from there. */
+export interface Report {
+  rideId: string;
+  driverId: string;
+  pings: Ping[];
+  route?: FoundRoute;
+}
+
+/** Pings from before a ride's end are still taken after it, since they may have been on their way. */
+export function refusalOfReport(
+  ride: Pick<RideEntity, 'driverId' | 'status' | 'endedAt'> | undefined,
+  { driverId, pings }: Report,
+): ApiError | null {
+  if (ride?.driverId !== driverId) return notFound('ride');
+  const newest = pings.at(-1);
+  const isFromBeforeEnd = ride.endedAt && newest && new Date(newest.at) < ride.endedAt;
+  return isLiveStatus(ride.status) || isFromBeforeEnd ? null : refused(wrongStatus(ride.status));
+}
+
+/** A live ride for the length of one transaction: what was read, and what has happened since. */
+export class TrackedRide {
+  readonly eta: LiveEta;
+  readonly moves: ServerEvents['carMoved'][] = [];
+  newRoute: FoundRoute | null = null;
+  private heardAt: Date | null;
+
+  constructor(
+    readonly before: TrackRow,
+    leg: Leg | null,
+  ) {
+    const { position, progress } = before;
+    this.eta = new LiveEta({ position, progress, leg, stops: stopsAhead(before) });
+    this.heardAt = before.heardAt;
+  }
+
+  take({ pings, route }: Pick<Report, 'pings' | 'route'>, now: Date): void {
+    if (route && this.eta.take(route.leg)) this.newRoute = route;
+
+    const position = pings.filter((ping) => this.eta.accept(ping, now)).at(-1);
+    if (!position) return;
+    this.heardAt = now;
+    const etaAt = this.eta.arrivalAt?.toISOString() ?? null;
+    this.moves.push({ rideId: this.before.id, position, etaAt });
+  }
+
+  after(): TrackRow {
+    const { before, eta } = this;
+    return {
+      ...before,
+      position: eta.position,
+      etaAt: eta.arrivalAt,
+      signalLost: before.signalLost && this.moves.length === 0,
+      routeId: eta.leg && (this.newRoute?.id ?? before.routeId),
+      progress: eta.progress,
+      heardAt: this.heardAt,
+    };
+  }
+}
