@@ -1,7 +1,6 @@
-import { type LatLng, metresBetween, type Ping } from '@homebell/domain';
+import { AT_STOP_METRES, type LatLng, metresBetween, type Ping } from '@homebell/domain';
 import type { DrivenStretch } from '../../area/travel-times/lesson.ts';
 import { FixFilter, secondsBetween } from './fix-filter.ts';
-import { AT_STOP_METRES } from './leg.ts';
 
 const STRETCH_METRES = 25;
 

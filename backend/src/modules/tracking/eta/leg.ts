@@ -1,10 +1,14 @@
-import { type CarPosition, type LatLng, metresBetween, ON_ROUTE_METRES } from '@homebell/domain';
+import {
+  AT_STOP_METRES,
+  type CarPosition,
+  type LatLng,
+  metresBetween,
+  ON_ROUTE_METRES,
+} from '@homebell/domain';
 import type { RoadRoute } from '../../area/roads/road-route.ts';
 import type { Roads } from '../../area/roads/roads.ts';
 import type { Timetable } from '../../area/travel-times/timetable.ts';
 import { EXTRA_STOP_SECONDS, PULL_UP_SECONDS } from '../../area/travel-times/travel-times.ts';
-
-export const AT_STOP_METRES = 150;
 
 /** An ETA leans early, since a car that comes sooner than it said finds nobody at the door. */
 const EARLY_LEAN = 0.85;
