@@ -1,4 +1,5 @@
 export * from '../common/common.text.ts';
+export * from '../common/rides/ride-parts.text.ts';
 export * from '../device/device.text.ts';
 export * from '../features/account/account.text.ts';
 export * from '../features/children/children.text.ts';

@@ -1,0 +1,72 @@
+import { isOpenStatus, type Ride } from '@homebell/domain';
+import { Avatar, Card, Column, corners, Pill, Row, space, Text } from '@homebell/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { useAppNavigation } from '../../navigation/use-app-navigation.ts';
+import { useFormat } from '../time/use-format.ts';
+import { useNow } from '../time/use-now.ts';
+import { describeRide, describeRoute, namesIn } from './describe-ride.ts';
+
+interface RideCardProps {
+  ride: Ride;
+  /** For a list that covers more than one day. */
+  showDay?: boolean;
+  /** By default it opens the screen that suits the ride's status. */
+  onPress?: () => void;
+  /** Notes and buttons, under the summary. */
+  children?: ReactNode;
+}
+
+function screenFor({ status, driverId }: Ride) {
+  if (!isOpenStatus(status)) return 'PastRide';
+  return driverId ? 'LiveRide' : 'Ride';
+}
+
+/** A ride in any of a parent's lists. */
+export function RideCard({ ride, showDay, onPress, children }: RideCardProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { label, tone } = describeRide(ride, useNow());
+  const name = namesIn(ride).child;
+  const open = () => navigation.navigate(screenFor(ride), { rideId: ride.id });
+
+  return (
+    <Card>
+      <TouchableRipple role="button" borderless onPress={onPress ?? open} style={styles.target}>
+        <Row align="flex-start">
+          <Avatar {...ride.child} name={name} />
+          <Column gap="none" grow>
+            <Row gap="sm">
+              <Text variant="strong" numberOfLines={1} grow>
+                {name}
+              </Text>
+              {showDay && (
+                <Text variant="caption" ink="quiet">
+                  {format.day(ride.scheduledAt)}
+                </Text>
+              )}
+              <Text variant="strong">{format.time(ride.scheduledAt)}</Text>
+            </Row>
+            <Text variant="caption" ink="quiet" numberOfLines={2}>
+              {describeRoute(ride)}
+            </Text>
+            <Row gap="xs" wrap style={styles.pills}>
+              <Pill label={label} tone={tone} />
+              {!!ride.movedFrom && <Pill icon="clock-edit-outline" label={t('rideParts.moved')} />}
+              {ride.isMakeUp && <Pill icon="ticket-outline" label={t('rideParts.makeUp')} />}
+            </Row>
+          </Column>
+        </Row>
+      </TouchableRipple>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { margin: -space.lg, padding: space.lg, borderRadius: corners.card },
+  pills: { marginTop: space.sm },
+});

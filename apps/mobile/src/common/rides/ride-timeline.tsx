@@ -1,0 +1,52 @@
+import type { RideDetail } from '@homebell/domain';
+import { Column, corners, Row, space, Text, themedStyles } from '@homebell/ui';
+import { View } from 'react-native';
+import { useFormat } from '../time/use-format.ts';
+import { timelineSteps } from './timeline-steps.ts';
+
+export function RideTimeline({ ride }: { ride: RideDetail }) {
+  const styles = useStyles();
+  const format = useFormat();
+  const steps = timelineSteps(ride);
+  return (
+    <View role="list">
+      {steps.map(({ label, at, note }, index) => {
+        const next = steps[index + 1];
+        return (
+          <Row key={index} role="listitem" accessible align="stretch">
+            <View style={styles.rail}>
+              <View style={[styles.dot, !!at && styles.reached]} />
+              {next && <View style={[styles.link, !!next.at && styles.reached]} />}
+            </View>
+            <Column gap="none" grow style={next && styles.spaced}>
+              <Text ink={at ? 'plain' : 'quiet'}>{label}</Text>
+              {!!note && (
+                <Text variant="caption" ink="attention">
+                  {note}
+                </Text>
+              )}
+            </Column>
+            {!!at && <Text ink="quiet">{format.time(at)}</Text>}
+          </Row>
+        );
+      })}
+    </View>
+  );
+}
+
+const DOT_SIZE = 12;
+const DOT_OFFSET = 5;
+
+const useStyles = themedStyles((palette) => ({
+  rail: { top: DOT_OFFSET, alignItems: 'center' },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: corners.round,
+    borderWidth: 2,
+    borderColor: palette.outline,
+  },
+  link: { flex: 1, width: 2, backgroundColor: palette.border },
+  reached: { borderColor: palette.live.strong, backgroundColor: palette.live.strong },
+  spaced: { paddingBottom: space.md },
+}));

@@ -1,0 +1,36 @@
+import { type Instant, isOpenStatus, type RideDetail } from '@homebell/domain';
+import { t } from 'i18next';
+
+interface TimelineStep {
+  label: string;
+  /** Null for a step that is still to come. */
+  at: Instant | null;
+  note?: string | null;
+}
+
+function statusSteps({ timeline }: RideDetail) {
+  const firstAssigned = timeline.findIndex(({ status }) => status === 'assigned');
+  return timeline.flatMap(({ status, at, note }, index) => {
+    const isFirstSearch = status === 'searching' && (firstAssigned < 0 || index < firstAssigned);
+    if (status === 'pendingPayment' || status === 'scheduled' || isFirstSearch) return [];
+    return [{ label: t(`rideParts.steps.${status}`), at, note }];
+  });
+}
+
+function stopSteps({ stops }: RideDetail) {
+  return stops.flatMap(({ kind, label: place, doneAt: at }) =>
+    kind === 'stop' && at ? [{ label: t('rideParts.steps.stopped', { place }), at }] : [],
+  );
+}
+
+/** What has happened on the day, in order, and then the stops that are left. */
+export function timelineSteps(ride: RideDetail): TimelineStep[] {
+  const past = [...statusSteps(ride), ...stopSteps(ride)].sort((a, b) => a.at.localeCompare(b.at));
+  const ahead = ride.stops
+    .filter(({ doneAt }) => !doneAt && isOpenStatus(ride.status))
+    .map(({ kind, label: place }) => ({
+      label: t(`rideParts.steps.${kind}`, { place }),
+      at: null,
+    }));
+  return [...past, ...ahead];
+}
