@@ -5,5 +5,8 @@ export * from '../features/account/account.text.ts';
 export * from '../features/children/children.text.ts';
 export * from '../features/notifications/notifications.text.ts';
 export * from '../features/places/places.text.ts';
+export * from '../features/home/home.text.ts';
+export * from '../features/live-ride/live-ride.text.ts';
+export * from '../features/share-ride/share-ride.text.ts';
 export * from '../features/sign-in/sign-in.text.ts';
 export * from '../features/sos/sos.text.ts';

@@ -1,0 +1,70 @@
+import { useRides } from '@homebell/client';
+import { firstName, formatLocalDate } from '@homebell/domain';
+import { Button, Row, Screen, StateMessage } from '@homebell/ui';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { QueryView, useAppNavigation, useToday, useUser } from '../../common/index.ts';
+import { NoticeBell } from '../notifications/notice-bell.tsx';
+import { PushInvitation } from '../notifications/push-invitation.tsx';
+import { SosButton } from '../sos/sos-button.tsx';
+import { NextRide } from './next-ride.tsx';
+import { RenewalProblems } from './renewal-problems.tsx';
+import { TodaysRides } from './todays-rides.tsx';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
+  const today = useToday();
+  const rides = useRides({ from: today, to: today });
+  const bookQuickRide = () => navigation.navigate('QuickRide');
+
+  const footer = (
+    <Row>
+      <Button
+        grow
+        kind="tinted"
+        icon="car-outline"
+        label={t('home.quickRide')}
+        onPress={bookQuickRide}
+      />
+      <SosButton size={52} />
+    </Row>
+  );
+
+  const reminders = (
+    <>
+      <RenewalProblems />
+      <PushInvitation />
+    </>
+  );
+
+  const noRides = (
+    <>
+      {reminders}
+      <StateMessage
+        icon="calendar-blank-outline"
+        title={t('home.empty.title')}
+        message={t('home.empty.message')}
+      >
+        <Button label={t('home.empty.setUp')} onPress={() => navigation.navigate('PackageSetup')} />
+        <Button kind="text" label={t('home.empty.book')} onPress={bookQuickRide} />
+      </StateMessage>
+      <NextRide />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('home.greeting', { name: firstName(useUser().name) })}
+      subtitle={formatLocalDate(today, 'EEEE d MMMM')}
+      action={<NoticeBell />}
+      footer={footer}
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
+      <QueryView query={rides} empty={noRides}>
+        {(data) => <TodaysRides rides={data} reminders={reminders} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Ride } from '@homebell/domain';
+import { Avatar, Button, Card, Column, Line, Pill, Row, Text, themedStyles } from '@homebell/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation, useNow } from '../../common/index.ts';
+import { describeRide, namesIn } from '../../common/rides/describe-ride.ts';
+import { DriverRow } from '../../common/rides/driver-row.tsx';
+import { Eta } from '../live-ride/eta.tsx';
+import { RunningLate } from '../live-ride/running-late.tsx';
+import { SignalBanner } from '../live-ride/signal-banner.tsx';
+import { SosBanner } from '../live-ride/sos-banner.tsx';
+
+interface LiveCardProps {
+  ride: Ride;
+  /** The first live ride has the screen's one filled button. */
+  isFirst: boolean;
+  children: ReactNode;
+}
+
+export function LiveCard({ ride, isFirst, children }: LiveCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const names = namesIn(ride);
+
+  return (
+    <Card style={styles.card}>
+      <Column gap="sm">
+        <Row>
+          <Avatar {...ride.child} name={names.child} />
+          <Text variant="strong" grow>
+            {describeRide(ride, useNow()).sentence}
+          </Text>
+          <Pill tone="live" label={t('home.live')} />
+        </Row>
+        <Eta ride={ride} />
+      </Column>
+      <SosBanner ride={ride} />
+      <SignalBanner ride={ride} />
+      {children}
+      <Line />
+      {ride.driver && <DriverRow driver={ride.driver} />}
+      <Column gap="sm">
+        <Button
+          kind={isFirst ? 'filled' : 'tinted'}
+          icon="map-marker-radius-outline"
+          label={t('home.watch')}
+          aria-label={t('home.watchChild', names)}
+          onPress={() => navigation.navigate('LiveRide', { rideId: ride.id })}
+        />
+        <RunningLate ride={ride} />
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: { borderWidth: 1.5, borderColor: `${palette.live.strong}66` },
+}));

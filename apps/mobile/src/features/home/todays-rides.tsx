@@ -1,0 +1,66 @@
+import { useRide } from '@homebell/client';
+import type { Ride } from '@homebell/domain';
+import { Section } from '@homebell/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../common/index.ts';
+import { DriverRow } from '../../common/rides/driver-row.tsx';
+import { RideCard } from '../../common/rides/ride-card.tsx';
+import { RideProblems } from '../live-ride/ride-problems.tsx';
+import { RunningLate } from '../live-ride/running-late.tsx';
+import { groupRides, offersDayOff } from './group-rides.ts';
+import { LiveCard } from './live-card.tsx';
+import { NextRide } from './next-ride.tsx';
+import { NotGoingToday } from './not-going-today.tsx';
+
+interface TodaysRidesProps {
+  rides: Ride[];
+  /** They come after what is happening now, and before the rest of the day. */
+  reminders: ReactNode;
+}
+
+export function TodaysRides({ rides, reminders }: TodaysRidesProps) {
+  const { t } = useTranslation();
+  const { troubled, live, upcoming, finished } = groupRides(rides, useNow());
+
+  return (
+    <>
+      {troubled.map((ride) => (
+        <RideCard key={ride.id} ride={ride}>
+          <RideProblems ride={ride} />
+        </RideCard>
+      ))}
+      {live.map((ride, index) => (
+        <LiveCard key={ride.id} ride={ride} isFirst={index === 0}>
+          <DriverProblems ride={ride} />
+        </LiveCard>
+      ))}
+      {reminders}
+      {upcoming.length > 0 && (
+        <Section title={t('home.sections.upcoming')}>
+          {upcoming.map((ride) => (
+            <RideCard key={ride.id} ride={ride}>
+              {ride.driver && <DriverRow driver={ride.driver} />}
+              {ride.status !== 'scheduled' && <DriverProblems ride={ride} />}
+              <RunningLate ride={ride} />
+              {offersDayOff(ride, rides) && <NotGoingToday ride={ride} />}
+            </RideCard>
+          ))}
+        </Section>
+      )}
+      {upcoming.length === 0 && <NextRide />}
+      {finished.length > 0 && (
+        <Section title={t('home.sections.finished')}>
+          {finished.map((ride) => (
+            <RideCard key={ride.id} ride={ride} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+/** A change of driver shows only in the timeline, which a list of rides doesn't carry. */
+function DriverProblems({ ride }: { ride: Ride }) {
+  return <RideProblems ride={ride} timeline={useRide(ride.id).data?.timeline} />;
+}

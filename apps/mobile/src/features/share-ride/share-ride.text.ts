@@ -1,0 +1,17 @@
+export const shareRide = {
+  title: 'Share ride',
+  heading: "Let family follow {{child}}'s ride",
+  shown: "A link shows the live map, the driver and {{child}}'s first name. It needs no app.",
+  hidden: 'It shows no phone numbers, written addresses or chat.',
+  expiry: 'It stops working {{minutes}} minutes after the ride ends.',
+  create: 'Share a link',
+  message: "Follow {{child}}'s ride on Homebell:",
+  ended: 'This ride has ended.',
+  links: 'Active links',
+  noLinks: 'Nobody has a link yet. Send each person their own, and you can revoke them one by one.',
+  link: 'Link ending {{ending}}',
+  copy: 'Copy the link ending {{ending}}',
+  copied: 'Link copied',
+  revoke: 'Revoke',
+  revokeLink: 'Revoke the link ending {{ending}}',
+} as const;
