@@ -46,6 +46,7 @@ export async function startSchoolWeek(server) {
     now: async () => new Date((await stranger.get('/service')).get(SERVER_TIME_HEADER)),
     moveClockTo: (now) => bodyOf(stranger.post('/dev/clock', { now })),
     moveClockBy: async (duration) => clock.moveClockTo(add(await clock.now(), duration)),
+    runDueWork: () => clock.moveClockBy({}),
   };
   await clock.moveClockTo(clock.at('06:00'));
   return clock;

@@ -48,7 +48,8 @@ function ProblemBanner({ problem, ride }: { problem: RideProblem; ride: Ride }) 
     case 'replacing':
       return <Banner title={t('problems.replacing')} message={t('problems.findingAnother')} />;
     case 'replaced': {
-      const message = t('problems.lookOut', { ...names, ...ride.driver?.vehicle });
+      if (!ride.driver) return null;
+      const message = t('problems.lookOut', { ...names, ...ride.driver.vehicle });
       return <Banner title={t('problems.replaced')} message={message} />;
     }
     case 'noDriver':
