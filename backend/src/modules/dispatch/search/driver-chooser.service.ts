@@ -1,7 +1,6 @@
 import { latestPickup, metresBetween, pickupOf } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { differenceInSeconds } from 'date-fns';
-import { Clock } from '../../../infra/clock/clock.ts';
 import { Drives } from '../reach/drives.service.ts';
 import { type Approach, Reach } from '../reach/reach.service.ts';
 import type { Candidate, Fleet } from './fleet.ts';
@@ -28,7 +27,6 @@ const wasAsked = ({ refusedBy, missedBy }: WaitingRide, driverId: string) =>
 @Injectable()
 export class DriverChooser {
   constructor(
-    private readonly clock: Clock,
     private readonly drives: Drives,
     private readonly reach: Reach,
   ) {}
@@ -36,25 +34,25 @@ export class DriverChooser {
   async previous(ride: WaitingRide, fleet: Fleet): Promise<Match | null> {
     const driverId = ride.previousDriverId;
     if (!driverId || wasAsked(ride, driverId)) return null;
-    return this.matchIfEligible(ride, fleet.named(driverId, ride, this.clock.now()));
+    return this.matchIfEligible(ride, fleet.named(driverId, ride), fleet.now);
   }
 
   /** The nearest by road of those who haven't been asked. */
   async nearest(ride: WaitingRide, fleet: Fleet): Promise<Match | null> {
-    const now = this.clock.now();
+    const { now } = fleet;
     const pickup = pickupOf(ride);
     const secondsLeft = differenceInSeconds(latestPickup(ride, now), now);
     let withinMetres = secondsLeft * TOP_SPEED_METRES_PER_SECOND;
     let newDrives = 0;
     const matches: Match[] = [];
 
-    for (const candidate of fleet.nearestFirst(ride, now)) {
+    for (const candidate of fleet.nearestFirst(ride)) {
       const { from, freeAt } = candidate.gap;
       if (metresBetween(from, pickup) > withinMetres) break;
       if (wasAsked(ride, candidate.driver.id)) continue;
 
       if (!this.drives.isKnown(from, pickup, freeAt)) newDrives += 1;
-      const match = await this.matchIfEligible(ride, candidate);
+      const match = await this.matchIfEligible(ride, candidate, now);
       if (match) {
         matches.push(match);
         // No road is shorter than the straight line, so nobody further out can be nearer.
@@ -68,7 +66,7 @@ export class DriverChooser {
   /** One of those who let it lapse, each in turn. */
   async askedBefore(ride: WaitingRide, fleet: Fleet): Promise<Match | null> {
     for (const driverId of ride.missedBy.filter((id) => !ride.refusedBy.includes(id))) {
-      const match = await this.matchIfEligible(ride, fleet.named(driverId, ride, this.clock.now()));
+      const match = await this.matchIfEligible(ride, fleet.named(driverId, ride), fleet.now);
       if (match) return match;
     }
     return null;
@@ -77,11 +75,12 @@ export class DriverChooser {
   private async matchIfEligible(
     ride: WaitingRide,
     candidate: Candidate | null,
+    now: Date,
   ): Promise<Match | null> {
     if (!candidate) return null;
     const { driver, gap } = candidate;
     const approach = await this.reach.approach(gap, ride);
-    if (!approach || approach.surelyThereAt > latestPickup(ride, this.clock.now())) return null;
+    if (!approach || approach.surelyThereAt > latestPickup(ride, now)) return null;
     if (gap.next && !(await this.reach.onwardStart(ride, approach, gap.next))) return null;
     return { ride, driver, approach };
   }

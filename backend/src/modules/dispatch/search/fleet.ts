@@ -27,34 +27,37 @@ interface Origin {
 const originsOf = (driver: OnlineDriver): Origin[] =>
   [driver.position, ...driver.rides.map(destinationOf)].map((point) => ({ driver, point }));
 
-/** The online drivers as one round of offers sees them. */
+/** The online drivers as one round of offers sees them, at the moment when it began. */
 export class Fleet {
   private readonly origins: Origin[];
   private readonly index: KDBush;
   private readonly taken = new Set<OnlineDriver>();
 
-  constructor(private readonly drivers: Map<string, OnlineDriver>) {
+  constructor(
+    private readonly drivers: Map<string, OnlineDriver>,
+    readonly now: Date,
+  ) {
     this.origins = [...drivers.values()].flatMap(originsOf);
     this.index = new KDBush(this.origins.length);
     for (const { point } of this.origins) this.index.add(point.lng, point.lat);
     this.index.finish();
   }
 
-  named(driverId: string, ride: TimedRide, now: Date): Candidate | null {
+  named(driverId: string, ride: TimedRide): Candidate | null {
     const driver = this.drivers.get(driverId);
-    const gap = driver && findGap(driver, ride, now);
+    const gap = driver && findGap(driver, ride, this.now);
     return gap ? { driver, gap } : null;
   }
 
   /** Those not yet taken in this round, the nearest to the pickup as the crow flies first. */
-  *nearestFirst(ride: TimedRide, now: Date): Generator<Candidate> {
+  *nearestFirst(ride: TimedRide): Generator<Candidate> {
     const { lng, lat } = pickupOf(ride);
     const given = new Set<number>();
-    const isWanted = (id: number) => !given.has(id) && this.settingOffFrom(id, ride, now) !== null;
+    const isWanted = (id: number) => !given.has(id) && this.settingOffFrom(id, ride) !== null;
 
     for (let count = FIRST_LOOK_DRIVERS; this.taken.size < this.drivers.size; count *= 2) {
       const ids = around(this.index, lng, lat, count, Infinity, isWanted);
-      yield* ids.flatMap((id) => this.settingOffFrom(id, ride, now) ?? []);
+      yield* ids.flatMap((id) => this.settingOffFrom(id, ride) ?? []);
       if (ids.length < count) return;
       for (const id of ids) given.add(id);
     }
@@ -69,10 +72,10 @@ export class Fleet {
     driver.rides.push({ ...ride, promisedAt: pickupAt });
   }
 
-  private settingOffFrom(originId: number, ride: TimedRide, now: Date): Candidate | null {
+  private settingOffFrom(originId: number, ride: TimedRide): Candidate | null {
     const origin = this.origins[originId];
     if (!origin || this.isTaken(origin.driver)) return null;
-    const gap = findGap(origin.driver, ride, now);
+    const gap = findGap(origin.driver, ride, this.now);
     return gap?.from === origin.point ? { driver: origin.driver, gap } : null;
   }
 }

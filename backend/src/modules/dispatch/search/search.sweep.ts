@@ -37,8 +37,9 @@ export class SearchSweep implements Sweep {
   run(): Promise<number> {
     return this.db.transaction(async (turn) => {
       await takeTurn(turn, 'offer round');
-      const opened = await this.openSearches(this.clock.now());
-      return opened + (await this.makeOffers(turn, this.clock.now()));
+      const now = this.clock.now();
+      const opened = await this.openSearches(now);
+      return opened + (await this.makeOffers(turn, now));
     });
   }
 
@@ -66,7 +67,7 @@ export class SearchSweep implements Sweep {
     if (waiting.length === 0) return 0;
 
     const drivers = await findOnlineDrivers(turn, toWallTime(now, this.area.timeZone).date);
-    const round = new OfferRound(new Fleet(drivers), this.chooser, this.sender);
+    const round = new OfferRound(new Fleet(drivers, now), this.chooser, this.sender);
     const withoutPrevious = await round.offerTo('previous', waiting);
     const withNobodyNew = await round.offerTo('nearest', this.retries.takeDue(withoutPrevious));
     this.retries.add(await round.offerTo('askedBefore', withNobodyNew));
