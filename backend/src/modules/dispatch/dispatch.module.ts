@@ -3,6 +3,7 @@ import { AlertsModule } from '../alerts/alerts.module.ts';
 import { NotificationsModule } from '../notifications/notifications.module.ts';
 import { PaymentsModule } from '../payments/payments.module.ts';
 import { RidesModule } from '../rides/rides.module.ts';
+import { TrackingModule } from '../tracking/tracking.module.ts';
 import { ExpiredLicencesSweep } from './hand-backs/expired-licences.sweep.ts';
 import { HandBacks } from './hand-backs/hand-backs.service.ts';
 import { StandDowns } from './hand-backs/stand-downs.service.ts';
@@ -27,7 +28,7 @@ import { Steps } from './steps/steps.service.ts';
 import { StrayPickups } from './steps/stray-pickups.service.ts';
 
 @Module({
-  imports: [AlertsModule, NotificationsModule, PaymentsModule, RidesModule],
+  imports: [AlertsModule, NotificationsModule, PaymentsModule, RidesModule, TrackingModule],
   controllers: [OffersController, StepsController, RunningLateController],
   providers: [
     RideNotices,

@@ -15,6 +15,7 @@ import type { Actor } from '../../rides/actor.ts';
 import { Cancellations } from '../../rides/cancellations.service.ts';
 import { RideWriter } from '../../rides/ride-writer.service.ts';
 import type { RideEntity } from '../../rides/ride.entity.ts';
+import { Legs } from '../../tracking/legs.service.ts';
 import {
   childAbsent,
   driverArrived,
@@ -37,6 +38,7 @@ export class StepRecorder {
     private readonly cancellations: Cancellations,
     private readonly notices: RideNotices,
     private readonly alerts: Alerts,
+    private readonly legs: Legs,
   ) {}
 
   record(tx: EntityManager, ride: RideEntity, step: DriverStep, by: Actor): Promise<void> {
@@ -56,6 +58,7 @@ export class StepRecorder {
 
     if (step.kind === 'arrive') await this.notices.tellParent(tx, advanced, driverArrived);
     if (step.kind === 'pickUp') await this.notices.tellParent(tx, advanced, pickedUp(at));
+    await this.legs.follow(tx, advanced);
   }
 
   private async complete(tx: EntityManager, ride: RideEntity, step: DriverStep, by: Actor) {
