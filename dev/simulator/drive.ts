@@ -1,7 +1,6 @@
-import { type Ping, RouteLine, type RouteSummary } from '@homebell/domain';
+import { type Ping, PING_INTERVAL_SECONDS, RouteLine, type RouteSummary } from '@homebell/domain';
 import { addSeconds, differenceInMilliseconds } from 'date-fns';
 
-const PING_SECONDS = 5;
 const KPH_PER_METRE_A_SECOND = 3.6;
 
 /** A car that follows a route at an even speed. It is parked before it leaves and once it arrives. */
@@ -31,9 +30,11 @@ export class Drive {
 
   /** What the driver's phone sends after one instant, up to and including another. */
   pingsBetween(after: Date, until: Date): Ping[] {
-    const length = Math.floor(differenceInMilliseconds(until, after) / 1000 / PING_SECONDS);
+    const length = Math.floor(
+      differenceInMilliseconds(until, after) / 1000 / PING_INTERVAL_SECONDS,
+    );
     return Array.from({ length }, (_, index) =>
-      this.pingAt(addSeconds(after, (index + 1) * PING_SECONDS)),
+      this.pingAt(addSeconds(after, (index + 1) * PING_INTERVAL_SECONDS)),
     );
   }
 }

@@ -1,0 +1,88 @@
+import {
+  addLocalDays,
+  type Address,
+  type Child,
+  type LocalDate,
+  type Place,
+  type Purchase,
+  type Ride,
+} from '@homebell/domain';
+import { differenceInSeconds } from 'date-fns';
+import { daysInYear } from 'date-fns/constants';
+import type { ApiCaller } from '../simulator/api-caller.ts';
+import { CHILDREN } from './cast.ts';
+import type { FamilyPlaces } from './choose-places.ts';
+import { drawPortrait } from './portrait.ts';
+
+const NEARLY_OVER_SECONDS = 60;
+const SCHOOL_DAYS = [1, 2, 3, 4, 5];
+
+/** Does what the demo parent would do in the app. What they already have is used again. */
+export class DemoFamily {
+  constructor(
+    private readonly api: ApiCaller,
+    private readonly places: FamilyPlaces,
+  ) {}
+
+  async nextSchoolRun(): Promise<Ride | undefined> {
+    const rides = await this.api.list<Ride>('/rides', { phase: 'open' });
+    const isNearlyOver = ({ status, etaAt }: Ride) =>
+      status === 'onboard' &&
+      etaAt !== null &&
+      differenceInSeconds(etaAt, this.api.now) < NEARLY_OVER_SECONDS;
+    return rides.find((ride) => ride.type === 'schoolAm' && !isNearlyOver(ride));
+  }
+
+  readNotices(): Promise<void> {
+    return this.api.post('/notifications/read');
+  }
+
+  async buyPackages(startDate: LocalDate): Promise<void> {
+    const homePlaceId = await this.savePlace({ ...this.places.home, label: 'Home' });
+    for (const child of CHILDREN) {
+      const schoolPlaceId = await this.savePlace(this.places[child.school]);
+      const childId = await this.addChild(child, schoolPlaceId, startDate);
+      const { orderId } = await this.api.post<{ orderId: string }>('/packages', {
+        ...child.plan,
+        childId,
+        homePlaceId,
+        schoolPlaceId,
+        startDate,
+        weekdays: SCHOOL_DAYS,
+      });
+      const { providerRef } = await this.api.post<Purchase>('/dev/purchases', {
+        orderId,
+        approve: true,
+      });
+      await this.api.post('/payments/confirm', { orderId, providerRef });
+    }
+    await this.savePlace(this.places.club);
+  }
+
+  private async savePlace(address: Address): Promise<string> {
+    const places = await this.api.list<Place>('/places');
+    const saved = places.find(({ lat, lng }) => lat === address.lat && lng === address.lng);
+    return (saved ?? (await this.api.post<Place>('/places', address))).id;
+  }
+
+  private async addChild(
+    { name, age, notes, looks }: (typeof CHILDREN)[number],
+    schoolPlaceId: string,
+    today: LocalDate,
+  ): Promise<string> {
+    const known = (await this.api.list<Child>('/children')).find((child) => child.name === name);
+    if (known) return known.id;
+
+    const birthDate = addLocalDays(today, -Math.round((age + 0.4) * daysInYear));
+    const { id } = await this.api.post<Child>('/children', {
+      name,
+      birthDate,
+      notes,
+      schoolPlaceId,
+    });
+    const form = new FormData();
+    form.set('photo', new Blob([await drawPortrait(looks)]));
+    await this.api.put(`/children/${id}/photo`, form);
+    return id;
+  }
+}

@@ -1,0 +1,118 @@
+import {
+  decodePolyline,
+  encodePolyline,
+  isLiveStatus,
+  type LatLng,
+  metresBetween,
+  type NextStep,
+  nextStep,
+  type Offer,
+  type Ride,
+  type RouteSummary,
+  type Stop,
+} from '@homebell/domain';
+import { addMinutes, addSeconds, max, min, subMinutes, subSeconds } from 'date-fns';
+import type { ApiCaller } from './api-caller.ts';
+import { Drive } from './drive.ts';
+
+const BOARDING_SECONDS = 10;
+/** `startBy` allows for bad traffic, which a simulated car never meets. */
+const MAX_DAWDLE_MINUTES = 3;
+/** A stop further than this from the road has a driveway, as far as the car is concerned. */
+const KERBSIDE_METRES = 100;
+const MAX_UNSENT_MINUTES = 2;
+
+interface Leg {
+  rideId: string;
+  stop: Stop;
+  drive: Drive;
+  pingedAt: Date;
+}
+
+const pointOf = ({ lat, lng }: LatLng): LatLng => ({ lat, lng });
+
+function departureFor({ status, scheduledAt, startBy }: Ride, seconds: number, now: Date): Date {
+  if (status !== 'assigned') return now;
+  const justInTime = subSeconds(scheduledAt, seconds + BOARDING_SECONDS);
+  return max([now, min([justInTime, addMinutes(startBy ?? now, MAX_DAWDLE_MINUTES)])]);
+}
+
+function timeFor({ kind }: NextStep, ride: Ride, drive: Drive): Date {
+  if (kind === 'start') return drive.departAt;
+  if (kind === 'arrive') return drive.arriveAt;
+  return max([addSeconds(drive.arriveAt, BOARDING_SECONDS), ride.scheduledAt]);
+}
+
+/** `pickUp` is posted to `pick-up`. */
+const routeOf = ({ kind }: NextStep) => kind.replace(/[A-Z]/, '-$&').toLowerCase();
+
+/** Does what a driver's phone does, through the public API. It can take up a ride at any point. */
+export class SimulatedDriver {
+  private leg: Leg | null = null;
+  private isOnline: boolean | null = null;
+
+  constructor(
+    private readonly api: ApiCaller,
+    private readonly base: LatLng,
+  ) {}
+
+  /** Does all that is due by the server's clock, and resolves to how many buttons it pressed. */
+  async act({ online }: { online: boolean }): Promise<number> {
+    if (online !== this.isOnline)
+      await this.api.put('/driver/online', { online, ...pointOf(this.base) });
+    this.isOnline = online;
+
+    const offers = await this.api.list<Offer>('/driver/offers');
+    for (const { rideId } of offers) await this.api.post(`/rides/${rideId}/accept`);
+
+    const rides = await this.api.list<Ride>('/rides', { phase: 'open' });
+    const ride = rides.find(({ status }) => isLiveStatus(status)) ?? rides[0];
+    if (!ride) this.leg = null;
+    return offers.length + (ride ? await this.advance(ride) : 0);
+  }
+
+  private async advance(ride: Ride): Promise<number> {
+    const { now } = this.api;
+    const step = nextStep(ride);
+    if (!step) return 0;
+    const { stop } = step;
+    if (this.leg?.rideId !== ride.id || this.leg.stop.order !== stop.order) {
+      this.leg = await this.planLeg(ride, stop, now);
+    }
+    if (isLiveStatus(ride.status)) await this.sendPings(this.leg, now);
+
+    if (now < timeFor(step, ride, this.leg.drive)) return 0;
+    const tap = {
+      ...this.leg.drive.pingAt(now),
+      stopOrder: stop.kind === 'stop' ? stop.order : undefined,
+    };
+    await this.api.post(`/rides/${ride.id}/${routeOf(step)}`, tap);
+    return 1;
+  }
+
+  private async planLeg(ride: Ride, stop: Stop, now: Date): Promise<Leg> {
+    const car = this.leg?.drive.pingAt(now) ?? ride.position ?? this.base;
+    const route = await this.api.post<RouteSummary>('/route', { points: [car, stop].map(pointOf) });
+    const road = decodePolyline(route.polyline);
+    const driveway = metresBetween(road.at(-1) ?? car, stop) > KERBSIDE_METRES ? [stop] : [];
+    const polyline = encodePolyline([...road, ...driveway]);
+    const departAt = departureFor(ride, route.seconds, now);
+    return {
+      rideId: ride.id,
+      stop,
+      drive: new Drive({ ...route, polyline }, departAt),
+      pingedAt: departAt,
+    };
+  }
+
+  private async sendPings(leg: Leg, now: Date): Promise<void> {
+    const pings = leg.drive.pingsBetween(
+      max([leg.pingedAt, subMinutes(now, MAX_UNSENT_MINUTES)]),
+      now,
+    );
+    const latest = pings.at(-1);
+    if (!latest) return;
+    await this.api.post(`/rides/${leg.rideId}/pings`, { pings });
+    leg.pingedAt = new Date(latest.at);
+  }
+}

@@ -1,0 +1,23 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
+import { OperatorError } from '@homebell/backend/common/errors/operator.error';
+
+const RETRY_MS = 300;
+
+export async function requireFreePort(port: number, variable: string): Promise<void> {
+  const probe = createServer().listen(port);
+  await once(probe, 'listening').catch(() => {
+    throw new OperatorError(`Port ${port} is in use. Stop what is using it, or set ${variable}.`);
+  });
+  await once(probe.close(), 'close');
+}
+
+export async function untilAnswering(url: string): Promise<void> {
+  const answers = () =>
+    fetch(url).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+  while (!(await answers())) await setTimeout(RETRY_MS);
+}
