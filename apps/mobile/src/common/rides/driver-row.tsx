@@ -9,46 +9,44 @@ export function DriverRow({ driver }: { driver: DriverCard }) {
   const { make, model, plate } = driver.vehicle;
   return (
     <Row>
-      <Avatar name={driver.name} photoUrl={driver.photoUrl} size={48} />
+      <Avatar name={driver.name} photoUrl={driver.photoUrl} />
       <Column gap="none" grow>
-        <Row gap="sm">
-          <Text variant="strong" numberOfLines={1} style={styles.name}>
-            {driver.name}
+        <Text variant="strong" numberOfLines={2}>
+          {driver.name}
+        </Text>
+        <Rating driver={driver} />
+      </Column>
+      <Column gap="none" align="flex-end" style={styles.car}>
+        <View style={styles.plate}>
+          <Text
+            variant="label"
+            aria-label={t('rideParts.driver.plate', { plate })}
+            style={styles.plateText}
+          >
+            {plate}
           </Text>
-          <Rating driver={driver} />
-        </Row>
-        <Row gap="sm">
-          <Text variant="caption" ink="quiet" numberOfLines={1} style={styles.name}>
-            {make} {model}
-          </Text>
-          <View style={styles.plate}>
-            <Text
-              variant="label"
-              aria-label={t('rideParts.driver.plate', { plate })}
-              style={styles.plateText}
-            >
-              {plate}
-            </Text>
-          </View>
-        </Row>
+        </View>
+        <Text variant="caption" ink="quiet" align="right" numberOfLines={2}>
+          {make} {model}
+        </Text>
       </Column>
     </Row>
   );
 }
 
 function Rating({ driver: { ratingAvg, ratingCount: count } }: { driver: DriverCard }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation('translation', { keyPrefix: 'rideParts.driver' });
   const average = ratingAvg?.toFixed(1);
   return (
-    <Row gap="none">
-      <Icon name={average ? 'star' : 'star-outline'} size={16} ink="attention" />
+    <Row gap="xs">
+      {!!average && <Icon name="star" size={16} ink="attention" />}
       <Text
-        variant="label"
+        variant="caption"
         ink="quiet"
-        aria-label={average && t('rideParts.driver.rating', { average, count })}
-        style={styles.average}
+        aria-label={average && t('rating', { average, count })}
+        grow
       >
-        {average ?? t('rideParts.driver.unrated')}
+        {average ? `${average} (${count})` : t('unrated')}
       </Text>
     </Row>
   );
@@ -56,10 +54,8 @@ function Rating({ driver: { ratingAvg, ratingCount: count } }: { driver: DriverC
 
 // A number plate looks the same by day and by night.
 const styles = StyleSheet.create({
-  name: { flexShrink: 1 },
-  average: { marginLeft: 2 },
+  car: { maxWidth: '42%' },
   plate: {
-    maxWidth: '70%',
     paddingHorizontal: space.sm,
     paddingVertical: 2,
     borderRadius: 6,

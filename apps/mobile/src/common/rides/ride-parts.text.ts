@@ -40,7 +40,7 @@ export const rideParts = {
     dropoff: 'Drop-off at {{place}}',
   },
   driver: {
-    unrated: 'New',
+    unrated: 'No ratings yet',
     rating_one: 'Rated {{average}} out of 5, from {{count}} rating',
     rating_other: 'Rated {{average}} out of 5, from {{count}} ratings',
     plate: 'Number plate {{plate}}',

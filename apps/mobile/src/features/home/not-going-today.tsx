@@ -1,8 +1,9 @@
 import { useAddDaysOff, useDaysOffPreview } from '@homebell/client';
 import type { CancellationPreview, Ride } from '@homebell/domain';
-import { Bone, Button, Confirmation, FactRow, Line } from '@homebell/ui';
+import { Bone, Button, Confirmation, FactRow, Line, space, themedStyles } from '@homebell/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { newId, Problem, QueryView, useFormat, useToday } from '../../common/index.ts';
 import { CancellationCostNote } from '../../common/rides/cancellation-cost.tsx';
 import { namesIn } from '../../common/rides/describe-ride.ts';
@@ -10,6 +11,7 @@ import { namesIn } from '../../common/rides/describe-ride.ts';
 /** Gives the ride's child today off, which cancels both legs, once the parent has seen the cost. */
 export function NotGoingToday({ ride }: { ride: Ride }) {
   const { t } = useTranslation('translation', { keyPrefix: 'home.notGoing' });
+  const styles = useStyles();
   const today = useToday();
   const [id] = useState(newId);
   const [isAsking, setAsking] = useState(false);
@@ -29,14 +31,14 @@ export function NotGoingToday({ ride }: { ride: Ride }) {
 
   return (
     <>
-      <Button
-        kind="tinted"
-        tone="neutral"
-        icon="calendar-remove-outline"
-        label={t('open')}
-        aria-label={t('openFor', names)}
-        onPress={() => setAsking(true)}
-      />
+      <View style={styles.foot}>
+        <Button
+          kind="text"
+          label={t('open')}
+          aria-label={t('openFor', names)}
+          onPress={() => setAsking(true)}
+        />
+      </View>
       <Confirmation
         visible={isAsking}
         title={t('title', names)}
@@ -73,3 +75,14 @@ function RidesAndCost({ cost }: { cost: CancellationPreview }) {
     </>
   );
 }
+
+const useStyles = themedStyles((palette) => ({
+  // It runs out to the edges of the card that it ends.
+  foot: {
+    marginTop: space.xs,
+    marginHorizontal: -space.lg,
+    marginBottom: -space.lg,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
+}));

@@ -1,7 +1,11 @@
-import { isDriverLate, type Ride, type TimelineEntry } from '@homebell/domain';
+import {
+  AWAITING_PICKUP_STATUSES,
+  isDriverLate,
+  LATE_NOTICE_MINUTES,
+  type Ride,
+  type TimelineEntry,
+} from '@homebell/domain';
 import { addMinutes, max } from 'date-fns';
-
-const LATE_AFTER_MINUTES = 5;
 
 export type RideProblem =
   'unpaid' | 'noDriver' | 'childAbsent' | 'veryLate' | 'late' | 'replacing' | 'replaced';
@@ -11,18 +15,13 @@ function findLateness(ride: Ride, now: Date): RideProblem[] {
   if (!isAwaited || !ride.promisedAt) return [];
   if (isDriverLate(ride, now)) return ['veryLate'];
   const expectedAt = max([now, ride.etaAt ?? now]);
-  return expectedAt > addMinutes(ride.promisedAt, LATE_AFTER_MINUTES) ? ['late'] : [];
+  return expectedAt > addMinutes(ride.promisedAt, LATE_NOTICE_MINUTES) ? ['late'] : [];
 }
 
 function findDriverChange({ status }: Ride, timeline: TimelineEntry[]): RideProblem[] {
   const driversSoFar = timeline.filter((entry) => entry.status === 'assigned').length;
   if (status === 'searching') return driversSoFar > 0 ? ['replacing'] : [];
-  return isBeforePickup({ status }) && driversSoFar > 1 ? ['replaced'] : [];
-}
-
-/** A driver has taken the ride, and the child isn't in the car yet. */
-export function isBeforePickup({ status }: Pick<Ride, 'status'>): boolean {
-  return status === 'assigned' || status === 'driverArriving' || status === 'arrived';
+  return AWAITING_PICKUP_STATUSES.includes(status) && driversSoFar > 1 ? ['replaced'] : [];
 }
 
 /** What a parent should know or do about a ride. */

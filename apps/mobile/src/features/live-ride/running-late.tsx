@@ -1,16 +1,15 @@
 import { useSayRunningLate } from '@homebell/client';
-import type { Ride } from '@homebell/domain';
+import { AWAITING_PICKUP_STATUSES, type Ride } from '@homebell/domain';
 import { Banner, Button, haptics } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { Problem } from '../../common/index.ts';
 import { namesIn } from '../../common/rides/describe-ride.ts';
-import { isBeforePickup } from './find-ride-problems.ts';
 
 /** One tap tells the driver that the child needs a few more minutes. */
 export function RunningLate({ ride }: { ride: Ride }) {
   const { t } = useTranslation();
   const say = useSayRunningLate();
-  if (!isBeforePickup(ride)) return null;
+  if (!AWAITING_PICKUP_STATUSES.includes(ride.status)) return null;
   if (ride.runningLateAt) {
     return <Banner tone="done" message={t('liveRide.runningLate.told', namesIn(ride))} />;
   }
