@@ -59,6 +59,13 @@ export const test = base.extend({
       });
     });
   },
+
+  async openConsole({ openPage, server }, use) {
+    await use((agent, { path = '/console', ...options } = {}) => {
+      const storageState = storing(server.url, { 'homebell.console.token': agent.token });
+      return openPage(path, { storageState, ...options });
+    });
+  },
 });
 
 export { expect };

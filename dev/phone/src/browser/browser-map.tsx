@@ -1,14 +1,14 @@
 /// <reference types="expo/types/global" />
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { lineLayer } from '@homebell/mobile/device/map/line-layer.ts';
 import type {
   CanvasProps,
   LineProps,
   MapKit,
   MarkerProps,
 } from '@homebell/mobile/device/map/map.types.ts';
-import { CAMERA_MOVE_MS } from '@homebell/mobile/device/map/viewport.ts';
 import { mapStyle } from '@homebell/ui/map-style';
+import { lineLayer } from '@homebell/ui/map/line-layer';
+import { CAMERA_MOVE_MS } from '@homebell/ui/map/viewport';
 import { Layer, Map, type MapRef, Marker as LibreMarker, Source } from '@vis.gl/react-maplibre';
 import { addProtocol, setWorkerUrl } from 'maplibre-gl';
 import { Protocol } from 'pmtiles';

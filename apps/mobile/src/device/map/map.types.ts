@@ -1,4 +1,5 @@
 import type { AreaManifest, LatLng } from '@homebell/domain';
+import type { MapLine } from '@homebell/ui/map/line-layer';
 import type { ColorScheme } from '@homebell/ui/tokens';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 
@@ -19,11 +20,8 @@ export interface CanvasProps {
   children: ReactNode;
 }
 
-export interface LineProps {
+export interface LineProps extends MapLine {
   id: string;
-  points: LatLng[];
-  color: string;
-  opacity?: number;
 }
 
 export interface MarkerProps {

@@ -1,8 +1,8 @@
 import { type LatLng, metresBetween } from '@homebell/domain';
+import { boundsAround } from '@homebell/ui/map/viewport';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useArea } from '../../common/session/signed-in.context.ts';
 import type { Viewport } from './map.types.ts';
-import { boundsAround } from './viewport.ts';
 
 export interface MapInsets {
   top?: number;

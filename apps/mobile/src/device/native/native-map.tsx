@@ -1,4 +1,6 @@
 import { mapStyle } from '@homebell/ui/map-style';
+import { lineLayer } from '@homebell/ui/map/line-layer';
+import { CAMERA_MOVE_MS } from '@homebell/ui/map/viewport';
 import {
   Camera,
   type CameraRef,
@@ -8,9 +10,7 @@ import {
   Marker as LibreMarker,
 } from '@maplibre/maplibre-react-native';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { lineLayer } from '../map/line-layer.ts';
 import type { CanvasProps, LineProps, MapKit, MarkerProps } from '../map/map.types.ts';
-import { CAMERA_MOVE_MS } from '../map/viewport.ts';
 import { useBundledMap } from './bundled-map.ts';
 
 function Canvas({ scheme, viewport, isFollowing, onGrabbed, onMoved, children }: CanvasProps) {

@@ -1,5 +1,4 @@
-import type { LatLng } from '@homebell/domain';
-import type { Viewport } from './map.types.ts';
+import type { AreaManifest, LatLng } from '@homebell/domain';
 
 export const CAMERA_MOVE_MS = 800;
 
@@ -16,7 +15,7 @@ function spanOf(degrees: number[]): [low: number, high: number] {
   ];
 }
 
-export function boundsAround(points: LatLng[]): Viewport['bounds'] {
+export function boundsAround(points: LatLng[]): AreaManifest['bounds'] {
   const [west, east] = spanOf(points.map(({ lng }) => lng));
   const [south, north] = spanOf(points.map(({ lat }) => lat));
   return [west, south, east, north];

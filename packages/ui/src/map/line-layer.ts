@@ -1,9 +1,15 @@
-import type { LineProps } from './map.types.ts';
+import type { LatLng } from '@homebell/domain';
+
+export interface MapLine {
+  points: LatLng[];
+  color: string;
+  opacity?: number;
+}
 
 const LINE_WIDTH = 5;
 
 /** A line as MapLibre's source data and layer style. */
-export function lineLayer({ points, color, opacity = 1 }: LineProps) {
+export function lineLayer({ points, color, opacity = 1 }: MapLine) {
   const coordinates = points.map(({ lat, lng }) => [lng, lat]);
   const line = {
     type: 'Feature' as const,

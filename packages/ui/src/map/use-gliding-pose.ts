@@ -1,6 +1,5 @@
 import { type CarPosition, metresBetween, type RouteLine } from '@homebell/domain';
 import { useEffect, useRef, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { type CarPose, poseBetween, poseFor } from './car-pose.ts';
 
 const FRAME_MS = 40;
@@ -9,8 +8,11 @@ const LONGEST_GLIDE_MS = 5000;
 const JUMP_METRES = 500;
 
 /** Each glide lasts as long as the wait for its position did, so a moving car never stands still. */
-export function useGlidingPose(car: CarPosition, line: RouteLine | null): CarPose {
-  const isMotionReduced = useReducedMotion();
+export function useGlidingPose(
+  car: CarPosition,
+  line: RouteLine | null,
+  isMotionReduced: boolean,
+): CarPose {
   const [pose, setPose] = useState(() => poseFor(car, line, null));
   const glide = useRef({ shown: pose, target: pose, startMs: Date.now() });
   const { lat, lng, heading, speedKph } = car;
