@@ -13,6 +13,9 @@ import type { Config } from './config/config.ts';
 import { Clock } from './infra/clock/clock.ts';
 import type { Gateways } from './infra/gateways.ts';
 
+/** Node's own 5 s is the gap between two pings, and shorter than a proxy's usual 60 s. */
+const KEEP_ALIVE_MS = 65_000;
+
 interface AppOptions extends NestApplicationOptions {
   /** Modules that this entry point mounts beside the product's. */
   modules?: Type[];
@@ -37,6 +40,7 @@ export async function createApp(
     AppModule.forRoot(config, gateways, modules),
     { abortOnError: false, ...options },
   );
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
   app.disable('etag');
   app.use(helmet(), stampReplies(app.get(Clock)));
   app.useGlobalPipes(nestingPipe, inputPipe);

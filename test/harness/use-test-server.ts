@@ -1,6 +1,3 @@
-import { cp, mkdtemp, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { MANIFEST_FILE, readArea } from '@homebell/backend/modules/area/area';
 import { TravelHistory } from '@homebell/backend/modules/area/travel-times/travel-history';
 import { afterAll, afterEach, beforeAll, inject, onTestFinished, vi } from 'vitest';
 import { createScratchDatabase, dropDatabase } from '../../dev/database/databases.ts';
@@ -9,17 +6,11 @@ import { PushRecorder } from '../../dev/server/stand-ins/push-recorder.ts';
 import { SmsInbox } from '../../dev/server/stand-ins/sms-inbox.ts';
 import { FlaggedPaymentProvider } from '../billing/flagged-payment.provider.ts';
 import { FrozenClock } from './frozen-clock.ts';
+import { sampleTownIn } from './sample-town-in.ts';
 import { TestServer } from './test-server.ts';
 
 /** A Monday. The sample town keeps UTC until 28 March. */
 const SCHOOL_MORNING = '2027-03-08T06:00:00Z';
-
-async function sampleTownIn(timeZone) {
-  const areaDir = await mkdtemp(inject('areaDir'));
-  await cp(inject('areaDir'), areaDir, { recursive: true });
-  await writeFile(join(areaDir, MANIFEST_FILE), JSON.stringify({ ...readArea(areaDir), timeZone }));
-  return areaDir;
-}
 
 /** One statement, so that the order of the foreign keys doesn't matter. */
 async function emptyTables(db) {
