@@ -9,8 +9,9 @@ import { Clock } from '../../infra/clock/clock.ts';
 import { Roads } from '../area/roads/roads.ts';
 import { TravelTimes } from '../area/travel-times/travel-times.ts';
 import { findLegRoute, Leg, type LegRoute, type RouteAsk } from './eta/leg.ts';
+import type { FoundRoute } from './report.ts';
 import { TrackRouteEntity } from './track.entity.ts';
-import { type FoundRoute, TrackedRide, type TrackRow } from './tracked-ride.ts';
+import { TrackedRide, type TrackRow } from './tracked-ride.ts';
 
 const MAX_CACHED_LEGS = 20_000;
 const UNUSED_LEG_MINUTES = 5;

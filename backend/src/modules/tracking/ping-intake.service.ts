@@ -7,8 +7,8 @@ import { Clock } from '../../infra/clock/clock.ts';
 import { BatchQueue, type Outcome } from './batch-queue.ts';
 import { LegRoutes } from './leg-routes.service.ts';
 import { ReportBatches, type Stray } from './report-batches.service.ts';
+import type { Report } from './report.ts';
 import { tidyPings } from './tidy-pings.ts';
-import type { Report } from './tracked-ride.ts';
 
 const MAX_UNWRITTEN_PINGS = 20_000;
 /** Enough for a phone to catch up on four hours at once. */

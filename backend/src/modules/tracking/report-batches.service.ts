@@ -1,16 +1,17 @@
-import { isLiveStatus, wrongStatus } from '@homebell/domain';
+import { isLiveStatus } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager } from 'typeorm';
-import { refused, unavailable } from '../../common/errors/api.error.ts';
+import { unavailable } from '../../common/errors/api.error.ts';
 import { logFailure } from '../../common/errors/log-failure.ts';
 import { Clock } from '../../infra/clock/clock.ts';
-import { RideEntity } from '../rides/ride.entity.ts';
 import type { Outcome } from './batch-queue.ts';
 import type { RouteAsk } from './eta/leg.ts';
+import { judgeReports } from './judge-reports.ts';
 import { LegRoutes } from './leg-routes.service.ts';
+import type { Report } from './report.ts';
 import { TrackWriter } from './track-writer.service.ts';
 import { insertPings, lockTracks } from './track.queries.ts';
-import { refusalOfReport, type Report, type TrackedRide, type TrackRow } from './tracked-ride.ts';
+import type { TrackedRide } from './tracked-ride.ts';
 
 /** A car that needs a new route. */
 export interface Stray {
@@ -74,8 +75,7 @@ export class ReportBatches {
   private async apply(tx: EntityManager, reports: Report[]): Promise<BatchResult> {
     const rideIds = reports.map(({ rideId }) => rideId);
     const rows = await lockTracks(tx, rideIds);
-    const outcomes = await this.judge(tx, reports, rows);
-    const taken = reports.filter((_, index) => outcomes[index] === 'done');
+    const { outcomes, taken } = await judgeReports(tx, reports, rows);
     const takenIds = new Set(taken.map(({ rideId }) => rideId));
     const liveRows = rows.filter(({ id, status }) => takenIds.has(id) && isLiveStatus(status));
 
@@ -88,23 +88,5 @@ export class ReportBatches {
     await insertPings(tx, taken);
     await this.writer.save(tx, rides);
     return { outcomes, strays };
-  }
-
-  /** A ride that another transaction holds waits for the next batch, and so delays no other. */
-  private async judge(tx: EntityManager, reports: Report[], rows: TrackRow[]): Promise<Outcome[]> {
-    const locked = new Map(rows.map((row) => [row.id, row]));
-    const otherIds = reports.map(({ rideId }) => rideId).filter((id) => !locked.has(id));
-    const others = otherIds.length > 0 ? await tx.findBy(RideEntity, { id: Any(otherIds) }) : [];
-
-    return reports.map((report) => {
-      const row = locked.get(report.rideId);
-      if (row) return refusalOfReport(row, report) ?? 'done';
-      const ride = others.find(({ id }) => id === report.rideId);
-      // A ride that has ended and has no track left is closed for good.
-      return (
-        refusalOfReport(ride, report) ??
-        (ride?.endedAt ? refused(wrongStatus(ride.status)) : 'later')
-      );
-    });
   }
 }

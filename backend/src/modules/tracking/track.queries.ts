@@ -1,6 +1,7 @@
 import { Any, type EntityManager } from 'typeorm';
+import type { Report } from './report.ts';
 import { TrackRouteEntity } from './track.entity.ts';
-import type { Report, TrackRow } from './tracked-ride.ts';
+import type { TrackRow } from './tracked-ride.ts';
 
 // Plain SQL, because every ping passes through here and each statement serves a whole batch.
 

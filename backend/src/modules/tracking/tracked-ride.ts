@@ -1,10 +1,9 @@
-import { isLiveStatus, type Ping, wrongStatus } from '@homebell/domain';
-import { type ApiError, notFound, refused } from '../../common/errors/api.error.ts';
 import type { ServerEvents } from '../../infra/events/server-events.ts';
 import type { RideEntity } from '../rides/ride.entity.ts';
-import type { Leg, LegRoute } from './eta/leg.ts';
+import type { Leg } from './eta/leg.ts';
 import { LiveEta } from './eta/live-eta.ts';
 import { stopsAhead } from './eta/stops-ahead.ts';
+import type { FoundRoute, Report } from './report.ts';
 import type { TrackEntity } from './track.entity.ts';
 
 type People = 'parentId' | 'childId' | 'driverId';
@@ -13,31 +12,6 @@ type Times = 'scheduledAt' | 'promisedAt' | 'plannedEndAt' | 'endedAt' | 'etaAt'
 /** A track, with the columns of its ride that tracking uses. */
 export type TrackRow = TrackEntity &
   Pick<RideEntity, People | Times | 'status' | 'stops' | 'position' | 'signalLost'>;
-
-export interface FoundRoute {
-  id: string;
-  route: LegRoute;
-  leg: Leg;
-}
-
-/** Something that was learnt about a driver's car: where it has been, or its way from there. */
-export interface Report {
-  rideId: string;
-  driverId: string;
-  pings: Ping[];
-  route?: FoundRoute;
-}
-
-/** Pings from before a ride's end are still taken after it, since they may have been on their way. */
-export function refusalOfReport(
-  ride: Pick<RideEntity, 'driverId' | 'status' | 'endedAt'> | undefined,
-  { driverId, pings }: Report,
-): ApiError | null {
-  if (ride?.driverId !== driverId) return notFound('ride');
-  const newest = pings.at(-1);
-  const isFromBeforeEnd = ride.endedAt && newest && new Date(newest.at) < ride.endedAt;
-  return isLiveStatus(ride.status) || isFromBeforeEnd ? null : refused(wrongStatus(ride.status));
-}
 
 /** A live ride for the length of one transaction: what was read, and what has happened since. */
 export class TrackedRide {
