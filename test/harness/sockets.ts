@@ -37,7 +37,9 @@ class TestSocket {
 
 function dial(server, path, token) {
   const protocols = token ? [SOCKET_PROTOCOL, token] : [SOCKET_PROTOCOL];
-  const socket = new WebSocket(server.url.replace('http', 'ws') + path, protocols);
+  const socket = new WebSocket(server.url.replace('http', 'ws') + path, protocols, {
+    headers: server.headers,
+  });
   socket.on('error', () => {});
   onTestFinished(() => socket.terminate());
   return socket;
