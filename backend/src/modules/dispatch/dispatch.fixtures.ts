@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { stopsThrough } from '@homebell/domain';
 import { addMinutes } from 'date-fns';
-import { vi } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { addOnlineDriver, driveTo, northOf, offersOf } from '../../../../test/harness/driving.ts';
-import { readRide } from '../../../../test/harness/orders.ts';
+import { bookQuickRide, readRide } from '../../../../test/harness/orders.ts';
 import { addFamily } from '../../../../test/harness/people.ts';
 import { TravelTimes } from '../area/travel-times/travel-times.ts';
 import { SYSTEM } from '../rides/actor.ts';
 import { RideWriter } from '../rides/ride-writer.service.ts';
+import { Drives } from './reach/drives.service.ts';
 
 export const SCHOOL_FARE_MINOR = 700;
 const SCHOOL_RIDE_MINUTES = 10;
@@ -57,8 +58,17 @@ export async function driveRide(server, status) {
   return offered;
 }
 
+/** A family whose child `driver` has just driven. The driver is offline again. */
+export async function addFamilyWithDriver(server, details) {
+  const family = await addFamily(server, details);
+  return { family, driver: await driveTo(server, await bookQuickRide(family), 'completed') };
+}
+
 /** Makes every drive take this long, so that a limit can be met to the second. */
 export function fixDriveTimes(server, { cautiousSeconds, typicalSeconds = cautiousSeconds / 2 }) {
+  const forgetDrives = () => server.app.get(Drives).known.clear();
+  forgetDrives();
+  onTestFinished(forgetDrives);
   const travelTimes = server.app.get(TravelTimes);
   vi.spyOn(travelTimes, 'cautiousSeconds').mockReturnValue(cautiousSeconds);
   vi.spyOn(travelTimes, 'typicalSeconds').mockReturnValue(typicalSeconds);

@@ -39,7 +39,7 @@ export class LateDriversSweep implements Sweep {
     return sweepRows(this.db, RideEntity, due, async (tx, ride) => {
       const handBackAt = handBackDeadline(ride.startBy ?? now, promisedPickup(ride), now);
       await tx.update(RideEntity, ride.id, { handBackAt });
-      await this.notices.tellDriver(tx, ride, timeToStart(handBackAt));
+      if (handBackAt > now) await this.notices.tellDriver(tx, ride, timeToStart(handBackAt));
     });
   }
 

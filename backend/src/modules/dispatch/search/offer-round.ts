@@ -7,8 +7,8 @@ import type { OfferSender } from './offer-sender.service.ts';
 import type { WaitingRide } from './waiting-rides.ts';
 
 const OFFERS_PER_COMMIT = 100;
-/** Each keeps one of Valhalla's four threads busy. The rest are for live rides. */
-const SEARCHES_AT_ONCE = 2;
+/** Each keeps one of Valhalla's four threads busy. The last is left for live rides. */
+const SEARCHES_AT_ONCE = 3;
 
 type Choice = keyof DriverChooser;
 

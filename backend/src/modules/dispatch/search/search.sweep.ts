@@ -1,5 +1,6 @@
 import { toWallTime } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
+import { startOfSecond } from 'date-fns';
 import { DataSource, type EntityManager, IsNull, LessThanOrEqual, MoreThan } from 'typeorm';
 import { Clock } from '../../../infra/clock/clock.ts';
 import { ROW_LOCK, takeTurn } from '../../../infra/database/locks.ts';
@@ -67,7 +68,9 @@ export class SearchSweep implements Sweep {
     if (waiting.length === 0) return 0;
 
     const drivers = await findOnlineDrivers(turn, toWallTime(now, this.area.timeZone).date);
-    const round = new OfferRound(new Fleet(drivers, now), this.chooser, this.sender);
+    // Travel times are whole seconds, and a driver exactly 30 minutes away is near enough.
+    const fleet = new Fleet(drivers, startOfSecond(now));
+    const round = new OfferRound(fleet, this.chooser, this.sender);
     const withoutPrevious = await round.offerTo('previous', waiting);
     const withNobodyNew = await round.offerTo('nearest', this.retries.takeDue(withoutPrevious));
     this.retries.add(await round.offerTo('askedBefore', withNobodyNew));
