@@ -28,3 +28,4 @@ export * from './modules/sos/sos-text.entity.ts';
 export * from './modules/sos/sos.entity.ts';
 export * from './modules/tracking/ping.entity.ts';
 export * from './modules/tracking/track.entity.ts';
+export * from './modules/support/agent-action.entity.ts';

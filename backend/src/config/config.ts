@@ -43,6 +43,10 @@ export class Config extends DatabaseConfig implements Tariff {
   @IsUrl({ require_protocol: true, require_tld: false, protocols: ['http', 'https'] })
   publicUrl!: string;
 
+  /** The built console and share page. */
+  @IsString()
+  webDir: string = 'apps/web/dist';
+
   /** Signs file links and sign-in codes. All servers of a deployment share it. */
   @MinLength(32)
   secretKey!: string;

@@ -35,6 +35,8 @@ export * from './sos/sos.api.ts';
 export * from './sos/sos.hooks.ts';
 export * from './times/times.api.ts';
 export * from './times/times.hooks.ts';
+export * from './support/support.api.ts';
+export * from './support/support.hooks.ts';
 export * from './tracking/live-ride.ts';
 export * from './tracking/ride-channel.ts';
 export * from './tracking/send-pings.ts';

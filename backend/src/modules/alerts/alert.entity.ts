@@ -6,6 +6,8 @@ import { UserEntity } from '../accounts/user.entity.ts';
 /** Something about a ride that support must look at. */
 @Entity('alerts')
 @Index(['rideId', 'kind'], { unique: true, where: 'closed_at IS NULL' })
+@Index(['raisedAt', 'id'], { where: 'closed_at IS NULL' })
+@Index(['raisedAt', 'id'], { where: 'closed_at IS NOT NULL' })
 export class AlertEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;

@@ -7,6 +7,7 @@ import { type Charge, PaymentProvider } from '../../infra/payments/payment.provi
 import { lockAccount } from '../accounts/lock-account.ts';
 import { lockPayment } from './lock-payment.ts';
 import { PaymentEntity } from './payment.entity.ts';
+import { receiptNumberOf } from './receipt-number.ts';
 import { Refunds } from './refunds.service.ts';
 
 /** Starts what was bought. It runs once, in the transaction that marks the order paid. */
@@ -21,8 +22,6 @@ const ORDER_EXPIRED = {
   code: 'orderExpired',
   message: 'This order had ended before your payment arrived, so we have refunded it in full.',
 };
-
-const receiptNumberOf = (order: PaymentEntity) => `HB-${String(order.serial).padStart(7, '0')}`;
 
 /** The one way in which an order becomes paid, whether the phone or a renewal started it. */
 @Injectable()
@@ -86,7 +85,7 @@ export class Confirmations {
     await tx.update(PaymentEntity, order.id, {
       status: 'paid',
       declineReason: null,
-      receiptNo: receiptNumberOf(order),
+      receiptNo: receiptNumberOf(order.serial),
       providerRef,
       paidAt,
       discarded,

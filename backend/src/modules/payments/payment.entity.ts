@@ -14,6 +14,7 @@ import { UserEntity } from '../accounts/user.entity.ts';
 /** It holds nothing personal, so it can outlive the account, package or ride that it was for. */
 @Entity('payments')
 @Index(['parentId', 'createdAt', 'id'])
+@Index(['createdAt', 'id'], { where: 'paid_at IS NOT NULL' })
 @Check('refunds_within_amount', 'refunded_minor BETWEEN 0 AND amount_minor')
 export class PaymentEntity {
   @PrimaryGeneratedColumn('uuid')

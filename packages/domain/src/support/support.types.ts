@@ -45,6 +45,8 @@ export interface AgentNote {
 
 export interface QueueFilter<Status> extends PageRequest {
   status?: Status;
+  /** What to search for, in the queues that have a search. */
+  q?: string;
 }
 
 /** The work that is still to do, by queue and status. */
@@ -127,6 +129,11 @@ export interface Ticket {
 export interface TicketDetail extends Ticket {
   nextRides: Ride[];
   actions: AgentAction[];
+}
+
+export interface TicketClosure {
+  /** The last message that the agent saw. If another has come since, the ticket stays open. */
+  lastMessageId: string;
 }
 
 export interface TicketMessage extends ChatMessage {

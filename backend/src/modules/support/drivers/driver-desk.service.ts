@@ -1,0 +1,87 @@
+import {
+  type Page,
+  type ReviewedDocument,
+  type SupportDriver,
+  type SupportDriverDetail,
+  toE164,
+} from '@homebell/domain';
+import { Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { mapPage, readPage } from '../../../common/paging/read-page.ts';
+import { Area } from '../../area/area.ts';
+import { DriverEntity } from '../../drivers/driver.entity.ts';
+import { presentDriver } from '../../drivers/driver.view.ts';
+import { Drivers } from '../../drivers/drivers.service.ts';
+import { FileLinks } from '../../files/file-links.service.ts';
+import { FileEntity } from '../../files/file.entity.ts';
+import { AgentActions } from '../agent-actions.service.ts';
+import { presentContact } from '../contact.view.ts';
+import type { DriverFilterDto } from '../support.dto.ts';
+import { VERDICT_ACTIONS } from './verdicts.service.ts';
+import { versionOf } from './version-of.ts';
+
+/** SQL for a text without its letter case, accents, spaces, hyphens and apostrophes. */
+const folded = (text: string) =>
+  String.raw`regexp_replace(lower(normalize(${text}, NFD)), '[\u0300-\u036f\s''’-]', '', 'g')`;
+
+const MATCHES_SEARCH = `(
+  user.phone = :phone
+  OR strpos(${folded('user.name')}, ${folded(':q')}) > 0
+  OR strpos(${folded("driver.vehicle ->> 'plate'")}, ${folded(':q')}) > 0
+)`;
+
+@Injectable()
+export class DriverDesk {
+  constructor(
+    private readonly db: DataSource,
+    private readonly area: Area,
+    private readonly drivers: Drivers,
+    private readonly links: FileLinks,
+    private readonly actions: AgentActions,
+  ) {}
+
+  /** Those awaiting review come longest-waiting first. `q` is a phone, or part of a name or plate. */
+  async list({ status, q, ...request }: DriverFilterDto): Promise<Page<SupportDriver>> {
+    const query = this.db
+      .createQueryBuilder(DriverEntity, 'driver')
+      .innerJoinAndSelect('driver.user', 'user');
+    if (status) query.andWhere({ verificationStatus: status });
+    if (q) query.andWhere(MATCHES_SEARCH, { q, phone: toE164(q, this.area.country) });
+
+    const direction = status === 'pending' ? 'ASC' : 'DESC';
+    const page = await readPage(query, { by: 'submittedAt', direction }, request);
+    return mapPage(page, (driver) => this.present(driver));
+  }
+
+  async read(id: string): Promise<SupportDriverDetail> {
+    const driver = await this.drivers.read(id);
+    return {
+      ...this.present(driver),
+      documents: {
+        photo: await this.documentIn(driver.photoFileId),
+        licence: await this.documentIn(driver.licenceFileId),
+        registration: await this.documentIn(driver.registrationFileId),
+      },
+      version: versionOf(driver, driver.user.name),
+      actions: await this.actions.takenOn(id, Object.values(VERDICT_ACTIONS)),
+    };
+  }
+
+  private present(driver: DriverEntity): SupportDriver {
+    return {
+      ...presentDriver(driver, this.links),
+      contact: presentContact(driver.user),
+      submittedAt: driver.submittedAt.toISOString(),
+    };
+  }
+
+  private async documentIn(id: string | null): Promise<ReviewedDocument | null> {
+    const url = this.links.urlOf(id);
+    if (!id || !url) return null;
+    const isPdf = await this.db.manager.existsBy(FileEntity, {
+      id,
+      contentType: 'application/pdf',
+    });
+    return { url, isPdf };
+  }
+}
