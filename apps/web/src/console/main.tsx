@@ -1,0 +1,17 @@
+import '@mantine/core/styles.layer.css';
+import { MantineProvider } from '@mantine/core';
+import { BrowserRouter } from 'react-router';
+import { renderPage } from '../common/render-page.tsx';
+import { Console } from './console.tsx';
+import { connectConsole, queryClient } from './session/session.ts';
+import { theme, tokenVariables } from './theme.ts';
+
+connectConsole();
+renderPage(
+  queryClient,
+  <MantineProvider theme={theme} cssVariablesResolver={tokenVariables} defaultColorScheme="auto">
+    <BrowserRouter basename="/console">
+      <Console />
+    </BrowserRouter>
+  </MantineProvider>,
+);

@@ -1,0 +1,55 @@
+import { RequestError } from '@homebell/client';
+import { Button, Skeleton, Stack } from '@mantine/core';
+import { mdiAlertCircleOutline, mdiCloudAlertOutline } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { Banner, StateMessage } from '../../common/parts.tsx';
+
+interface Readable<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+interface QueryViewProps<Data> {
+  query: Readable<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** A query's skeleton, failure or content. What was read stays through an outage, but not a refusal. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
+  const { data, error } = query;
+  if (data !== undefined && !RequestError.isRefusal(error)) return children(data);
+  if (error) return <LoadFailure query={query} />;
+  return (
+    <Stack role="status" aria-label="Loading" gap="sm">
+      {[1, 0.7, 0.4].map((opacity) => (
+        <Skeleton key={opacity} h={72} opacity={opacity} />
+      ))}
+    </Stack>
+  );
+}
+
+export function LoadFailure({ query }: { query: Readable<unknown> }) {
+  return (
+    <StateMessage
+      icon={mdiCloudAlertOutline}
+      tone="danger"
+      title="That didn't load"
+      message={query.error?.message ?? ''}
+    >
+      <Button variant="light" onClick={() => void query.refetch()}>
+        Retry
+      </Button>
+    </StateMessage>
+  );
+}
+
+/** Why an action failed. It goes next to the button that took it. */
+export function Problem({ error }: { error: Error | null }) {
+  if (!error) return null;
+  return (
+    <Banner tone="danger" icon={mdiAlertCircleOutline}>
+      {error.message}
+    </Banner>
+  );
+}

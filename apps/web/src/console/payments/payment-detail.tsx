@@ -1,0 +1,87 @@
+import { useSupportPayment } from '@homebell/client';
+import {
+  type Payment,
+  refundableMinor,
+  type RefundReason,
+  type SupportPaymentDetail,
+} from '@homebell/domain';
+import { Anchor, Badge } from '@mantine/core';
+import { mdiCashRefund, mdiReceiptTextOutline } from '@mdi/js';
+import { Link } from 'react-router';
+import { IconTile, type Look } from '../../common/parts.tsx';
+import { ActionDialog } from '../parts/action-dialog.tsx';
+import { PeopleToCall } from '../parts/contacts.tsx';
+import { Card, DetailHeader, Facts } from '../parts/detail.tsx';
+import { History } from '../parts/history.tsx';
+import { QueryView } from '../parts/query-view.tsx';
+import { useFormat } from '../parts/use-format.ts';
+import { PaymentsLink } from './payments-link.tsx';
+import { RefundForm } from './refund-form.tsx';
+
+const REASONS: Record<RefundReason, string> = {
+  cancelled: 'The ride was cancelled',
+  noDriver: 'No driver was found',
+  unusedRides: "The package's unused rides",
+  orderExpired: 'It was paid after the order had ended',
+  paidTwice: 'The order was paid twice, so the second payment went back',
+  support: 'Given by support',
+};
+
+export function lookOfPayment({ status, refundedMinor }: Payment): Look & { label: string } {
+  if (status === 'refunded') return { label: 'Refunded', icon: mdiCashRefund, tone: 'neutral' };
+  if (refundedMinor > 0) return { label: 'Partly refunded', icon: mdiCashRefund, tone: 'action' };
+  if (status === 'paid') return { label: 'Paid', icon: mdiReceiptTextOutline, tone: 'done' };
+  return { label: 'Not paid', icon: mdiReceiptTextOutline, tone: 'attention' };
+}
+
+export function PaymentDetail({ id }: { id: string }) {
+  return (
+    <QueryView query={useSupportPayment(id)}>
+      {(payment) => <Receipt payment={payment} />}
+    </QueryView>
+  );
+}
+
+function Receipt({ payment }: { payment: SupportPaymentDetail }) {
+  const format = useFormat();
+  const look = lookOfPayment(payment);
+  const leftMinor = refundableMinor(payment);
+  const refunds = payment.refunds.map(({ amountMinor, agentName, note, reason, at }) => ({
+    title: `${format.money(amountMinor)}, ${agentName ? `by ${agentName}` : 'automatic'}`,
+    note: note ?? REASONS[reason],
+    at,
+  }));
+  const rideLink = payment.rideId && (
+    <Anchor component={Link} to={`/rides/${payment.rideId}`} fw={700}>
+      {payment.description}
+    </Anchor>
+  );
+
+  return (
+    <>
+      <DetailHeader
+        leading={<IconTile {...look} size={48} />}
+        title={payment.receiptNo ?? 'Order'}
+        badges={<Badge color={look.tone}>{look.label}</Badge>}
+        subtitle={`${format.money(payment.amountMinor)} · ${format.when(payment.at)}`}
+      >
+        <PaymentsLink parent={payment.parent} />
+        <ActionDialog label="Refund" title="Refund this payment" isOffered={leftMinor > 0} isMain>
+          <RefundForm payment={payment} />
+        </ActionDialog>
+      </DetailHeader>
+      <PeopleToCall contacts={[payment.parent]} />
+      <Card title="Payment">
+        <Facts
+          facts={{
+            For: rideLink ?? payment.description,
+            Amount: format.money(payment.amountMinor),
+            Refunded: format.money(payment.refundedMinor),
+            'Left to refund': format.money(leftMinor),
+          }}
+        />
+      </Card>
+      <History title="Refunds" entries={refunds} />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { useRideRemedy } from '@homebell/client';
+import {
+  canChangeStatus,
+  isOpenStatus,
+  RIDE_REMEDIES,
+  type RideRemedy,
+  type SupportRide,
+} from '@homebell/domain';
+import { Group } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { Banner } from '../../common/parts.tsx';
+import { ActionDialog, NoteForm } from '../parts/action-dialog.tsx';
+import { Card } from '../parts/detail.tsx';
+
+const WORDING: Record<RideRemedy, { label: string; title: string; effect: string }> = {
+  'hand-back': {
+    label: 'Change driver',
+    title: 'Find another driver',
+    effect:
+      'This driver loses the ride and the search starts again. The parent and the driver are told.',
+  },
+  complete: {
+    label: 'Complete',
+    title: 'Complete this ride',
+    effect:
+      'Do this only when you know that the child has arrived. The parent is told so, and pays the fare.',
+  },
+  cancel: {
+    label: 'Cancel',
+    title: 'Cancel this ride',
+    effect: 'The parent pays nothing for it. They and the driver are told.',
+  },
+};
+
+export function RideRemedies({ ride }: { ride: SupportRide }) {
+  return (
+    <div hidden={!isOpenStatus(ride.status)}>
+      <Card title="If the ride is stuck">
+        <Group gap="sm" grow preventGrowOverflow={false}>
+          <Remedy ride={ride} remedy="hand-back" />
+          <Remedy ride={ride} remedy="complete" />
+          <Remedy ride={ride} remedy="cancel">
+            {ride.status === 'onboard' && (
+              <Banner>The child is in the car, and tracking will stop.</Banner>
+            )}
+            {ride.strandsChild && (
+              <Banner>
+                This is today's ride home for a child whom we took to school. Agree with the parent
+                who will collect them.
+              </Banner>
+            )}
+          </Remedy>
+        </Group>
+      </Card>
+    </div>
+  );
+}
+
+interface RemedyProps {
+  ride: SupportRide;
+  remedy: RideRemedy;
+  /** Warnings to read first. */
+  children?: ReactNode;
+}
+
+function Remedy({ ride, remedy, children }: RemedyProps) {
+  const { label, title, effect } = WORDING[remedy];
+  const { mutateAsync } = useRideRemedy(ride.id, remedy);
+  const isOffered = canChangeStatus(ride.status, RIDE_REMEDIES[remedy], 'agent');
+  return (
+    <ActionDialog label={label} title={title} isOffered={isOffered}>
+      <NoteForm
+        effect={effect}
+        noteLabel="Why? The parent will read this"
+        submitLabel={title}
+        onSubmit={mutateAsync}
+      >
+        {children}
+      </NoteForm>
+    </ActionDialog>
+  );
+}

@@ -1,0 +1,62 @@
+import type { AgentAction, TicketMessage } from '@homebell/domain';
+import { Button, Divider, Stack, Text } from '@mantine/core';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { describeAction } from '../parts/history.tsx';
+import { QueryView } from '../parts/query-view.tsx';
+import { useFormat } from '../parts/use-format.ts';
+import classes from './conversation.module.css';
+
+interface ConversationProps {
+  query: UseInfiniteQueryResult<TicketMessage[]>;
+  actions: AgentAction[];
+}
+
+/** The messages read so far, with the closings that fall among them, oldest first. */
+function interleave(messages: TicketMessage[], actions: AgentAction[]) {
+  const start = messages.at(-1)?.sentAt ?? '';
+  return [
+    ...messages.map((message) => ({ ...message, at: message.sentAt })),
+    ...actions.filter(({ at }) => at >= start),
+  ].sort((one, other) => one.at.localeCompare(other.at));
+}
+
+export function Conversation({ query, actions }: ConversationProps) {
+  const format = useFormat();
+  return (
+    <div role="log" aria-label="Messages" tabIndex={0} className={classes.scroller}>
+      <QueryView query={query}>
+        {(messages) => (
+          <Stack>
+            {query.hasNextPage && (
+              <Button
+                variant="subtle"
+                loading={query.isFetchingNextPage}
+                onClick={() => void query.fetchNextPage()}
+              >
+                Show earlier messages
+              </Button>
+            )}
+            {interleave(messages, actions).map((entry) =>
+              'text' in entry ? (
+                <div key={entry.id} data-from={entry.authorRole} className={classes.message}>
+                  <p dir="auto" className={classes.bubble}>
+                    {entry.text}
+                  </p>
+                  <Text size="xs" c="dimmed">
+                    {entry.authorName} · {format.when(entry.at)}
+                  </Text>
+                </div>
+              ) : (
+                <Divider
+                  key={entry.id}
+                  role="none"
+                  label={`${describeAction(entry)} · ${format.when(entry.at)}`}
+                />
+              ),
+            )}
+          </Stack>
+        )}
+      </QueryView>
+    </div>
+  );
+}
