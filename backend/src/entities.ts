@@ -26,6 +26,6 @@ export * from './modules/rides/ride.entity.ts';
 export * from './modules/shares/share-link.entity.ts';
 export * from './modules/sos/sos-text.entity.ts';
 export * from './modules/sos/sos.entity.ts';
+export * from './modules/support/agent-action.entity.ts';
 export * from './modules/tracking/ping.entity.ts';
 export * from './modules/tracking/track.entity.ts';
-export * from './modules/support/agent-action.entity.ts';

@@ -18,5 +18,5 @@ export * from './rides/rides.module.ts';
 export * from './shares/shares.module.ts';
 export * from './sockets/sockets.module.ts';
 export * from './sos/sos.module.ts';
-export * from './tracking/tracking.module.ts';
 export * from './support/support.module.ts';
+export * from './tracking/tracking.module.ts';

@@ -4,6 +4,8 @@ export * from './area/area.api.ts';
 export * from './area/area.hooks.ts';
 export * from './balances/balances.api.ts';
 export * from './balances/balances.hooks.ts';
+export * from './chat/chat.api.ts';
+export * from './chat/chat.hooks.ts';
 export * from './children/children.api.ts';
 export * from './children/children.hooks.ts';
 export * from './connection/connection.ts';

@@ -2,6 +2,7 @@ export * from '../common/common.text.ts';
 export * from '../common/rides/ride-parts.text.ts';
 export * from '../device/device.text.ts';
 export * from '../features/account/account.text.ts';
+export * from '../features/chat/chat.text.ts';
 export * from '../features/children/children.text.ts';
 export * from '../features/home/home.text.ts';
 export * from '../features/live-ride/live-ride.text.ts';

@@ -1,4 +1,5 @@
 export * from '../features/account/account.routes.ts';
+export * from '../features/chat/chat.routes.ts';
 export * from '../features/children/children.routes.ts';
 export * from '../features/home/home.routes.ts';
 export * from '../features/live-ride/live-ride.routes.ts';

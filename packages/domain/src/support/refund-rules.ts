@@ -15,13 +15,15 @@ export function checkRefund(payment: Refundable, amountMinor: number): Refusal |
   return { code: 'refundTooLarge', message: `${left} is left to refund on this payment.` };
 }
 
-/** "£7.20", "CHF 7", "7,2" or "1,200.50". A comma before exactly three digits groups thousands. */
-const TYPED_AMOUNT =
-  /^(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3,4})?([1-9]\d{0,2}(?:,\d{3})+|\d*)(?:[.,](\d*))?\p{Sc}?$/u;
+/** "7.20", "7,2" or "1,200.50". A comma before exactly three digits groups thousands. */
+const FIGURES = /^([1-9]\d{0,2}(?:,\d{3})+|\d*)(?:[.,](\d*))?$/;
+
+const withoutSpaces = (text: string) => text.replace(/\s/g, '');
 
 /** A typed amount in minor units, or null if it isn't an exact amount of this currency above 0. */
 export function readAmount(typed: string, currency: string): number | null {
-  const [, whole, fraction = ''] = TYPED_AMOUNT.exec(typed.replace(/\s/g, '')) ?? [];
+  const symbol = withoutSpaces(formatMoney(0, currency)).replace(/0.*/, '');
+  const [, whole, fraction = ''] = FIGURES.exec(withoutSpaces(typed).replace(symbol, '')) ?? [];
   const decimals = Math.log10(minorUnitsPerMajor(currency));
   if (whole === undefined || fraction.length > decimals) return null;
   return Number(whole.replaceAll(',', '') + fraction.padEnd(decimals, '0')) || null;

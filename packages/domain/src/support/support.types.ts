@@ -71,7 +71,7 @@ export interface SupportSosDetail extends SupportSos {
 }
 
 export interface SupportRide extends RideDetail {
-  /** The parent, then the driver if there is one. */
+  /** The parent, then each driver that it has had, latest first. */
   contacts: Contact[];
   /** Cancelling it would take away the ride home of a child who is at school. */
   strandsChild: boolean;

@@ -1,4 +1,4 @@
-import { type Contact, formatPhone, type Role } from '@homebell/domain';
+import { type Contact, formatPhone, type Ride, type Role } from '@homebell/domain';
 import { ActionIcon, Anchor, Box, Group, Paper, Text } from '@mantine/core';
 import { mdiPhone } from '@mdi/js';
 import { Avatar, Icon } from '../../common/parts.tsx';
@@ -19,7 +19,15 @@ export function PhoneLink({ phone }: Pick<Contact, 'phone'>) {
   );
 }
 
-export function PeopleToCall({ contacts }: { contacts: Contact[] }) {
+interface PeopleToCallProps {
+  contacts: Contact[];
+  /** Tells the ride's driver from those that it had before. */
+  ride?: Ride;
+}
+
+export function PeopleToCall({ contacts, ride }: PeopleToCallProps) {
+  const describe = (id: string, role: Role) =>
+    ride && role === 'driver' && id !== ride.driverId ? 'Earlier driver' : ROLE_NAMES[role];
   return (
     <Columns>
       {contacts.map(({ id, name, role, phone }) => (
@@ -29,7 +37,7 @@ export function PeopleToCall({ contacts }: { contacts: Contact[] }) {
             <Box flex={1} miw={0}>
               <Text fw={700}>{name}</Text>
               <Text size="sm" c="dimmed">
-                {ROLE_NAMES[role]} · {phone ? formatPhone(phone) : 'Account deleted'}
+                {describe(id, role)} · {phone ? formatPhone(phone) : 'Account deleted'}
               </Text>
             </Box>
             {phone && (

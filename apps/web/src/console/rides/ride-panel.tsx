@@ -21,7 +21,7 @@ export function RidePanel({ rideId }: { rideId: string }) {
     <QueryView query={useSupportRide(rideId)}>
       {(ride) => (
         <>
-          <PeopleToCall contacts={ride.contacts} />
+          <PeopleToCall contacts={ride.contacts} ride={ride} />
           <RideMap ride={ride} />
           <RideRecord ride={ride} />
         </>

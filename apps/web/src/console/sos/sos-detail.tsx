@@ -93,7 +93,7 @@ function OnRide({ sos, rideId }: { sos: SupportSosDetail; rideId: string }) {
   const others = query.data?.contacts.filter(({ id }) => id !== sos.raisedBy) ?? [];
   return (
     <>
-      <PeopleToCall contacts={[sos.raiser, ...others]} />
+      <PeopleToCall contacts={[sos.raiser, ...others]} ride={query.data} />
       {sos.raiser.role === 'parent' && others.length > 0 && sos.status !== 'resolved' && (
         <Banner>The driver hasn't been told, and may be the reason. Call the parent first.</Banner>
       )}

@@ -7,3 +7,4 @@ export * from './1799359915013-sos-and-chat.ts';
 export * from './1799360007973-packages.ts';
 export * from './1799360052946-dispatch.ts';
 export * from './1799360157271-tracking.ts';
+export * from './1799360257358-support.ts';

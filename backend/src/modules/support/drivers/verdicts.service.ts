@@ -15,7 +15,7 @@ import { ROW_LOCK } from '../../../infra/database/locks.ts';
 import { EventBus } from '../../../infra/events/event-bus.ts';
 import { UserEntity } from '../../accounts/user.entity.ts';
 import { Area } from '../../area/area.ts';
-import { StandDowns } from '../../dispatch/stand-downs.service.ts';
+import { StandDowns } from '../../dispatch/hand-backs/stand-downs.service.ts';
 import { DriverEntity } from '../../drivers/driver.entity.ts';
 import { Notifier } from '../../notifications/notifier.service.ts';
 import { AgentActions } from '../agent-actions.service.ts';

@@ -1,4 +1,4 @@
-import type { SupportRide } from '@homebell/domain';
+import type { Contact, SupportRide } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { DataSource, In } from 'typeorm';
 import type { Member } from '../../../common/access/caller.decorator.ts';
@@ -6,7 +6,9 @@ import { Clock } from '../../../infra/clock/clock.ts';
 import { UserEntity } from '../../accounts/user.entity.ts';
 import { Area } from '../../area/area.ts';
 import { findRide } from '../../rides/find-ride.ts';
+import { RideEventEntity } from '../../rides/ride-event.entity.ts';
 import { RideReader } from '../../rides/ride-reader.service.ts';
+import type { RideEntity } from '../../rides/ride.entity.ts';
 import { cancellingStrandsChild } from '../../rides/strands-child.ts';
 import { AgentActions } from '../agent-actions.service.ts';
 import { presentContact } from '../contact.view.ts';
@@ -24,13 +26,9 @@ export class RideDesk {
   async read(agent: Member, id: string): Promise<SupportRide> {
     const { manager } = this.db;
     const ride = await findRide(manager, agent, id);
-    const people = await manager.find(UserEntity, {
-      where: { id: In([ride.parentId, ride.driverId]) },
-      order: { role: 'DESC' },
-    });
     return {
       ...(await this.reader.read(agent, id)),
-      contacts: people.map(presentContact),
+      contacts: await this.contactsOf(ride),
       strandsChild: await cancellingStrandsChild(
         manager,
         ride,
@@ -39,5 +37,16 @@ export class RideDesk {
       ),
       actions: await this.actions.takenOn(id),
     };
+  }
+
+  /** An earlier driver matters too: with no signal, they may have picked the child up anyway. */
+  private async contactsOf({ id, parentId }: RideEntity): Promise<Contact[]> {
+    const acceptances = await this.db.manager.find(RideEventEntity, {
+      where: { rideId: id, status: 'assigned' },
+      order: { id: 'DESC' },
+    });
+    const ids = [parentId, ...acceptances.map(({ actorId }) => actorId)];
+    const people = await this.db.manager.findBy(UserEntity, { id: In(ids) });
+    return people.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(presentContact);
   }
 }

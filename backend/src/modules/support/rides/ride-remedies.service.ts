@@ -4,7 +4,7 @@ import { DataSource, type EntityManager } from 'typeorm';
 import type { Member } from '../../../common/access/caller.decorator.ts';
 import { lockAccount } from '../../accounts/lock-account.ts';
 import { Area } from '../../area/area.ts';
-import { HandBacks } from '../../dispatch/hand-backs.service.ts';
+import { HandBacks } from '../../dispatch/hand-backs/hand-backs.service.ts';
 import { Notifier } from '../../notifications/notifier.service.ts';
 import { Cancellations } from '../../rides/cancellations.service.ts';
 import { childNameOf } from '../../rides/child-name.ts';
