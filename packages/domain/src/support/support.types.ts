@@ -87,6 +87,7 @@ export const RIDE_REMEDIES = {
 export type RideRemedy = keyof typeof RIDE_REMEDIES;
 
 export interface SupportDriver extends Driver {
+  id: string;
   contact: Contact;
   submittedAt: Instant;
 }

@@ -20,8 +20,8 @@ interface VerdictProps {
 }
 
 export function Verdicts({ driver, version }: VerdictProps) {
-  const reject = useRejectDriver(driver.userId);
-  const suspend = useSuspendDriver(driver.userId);
+  const reject = useRejectDriver(driver.id);
+  const suspend = useSuspendDriver(driver.id);
   const canBe = (verdict: Verdict) => !checkVerdict(driver.verificationStatus, verdict);
 
   return (
@@ -56,7 +56,7 @@ export function Verdicts({ driver, version }: VerdictProps) {
 
 function ApprovalForm({ driver, version }: VerdictProps) {
   const { today } = useFormat();
-  const approve = useApproveDriver(driver.userId);
+  const approve = useApproveDriver(driver.id);
   const form = useForm({
     initialValues: { backgroundCheckDate: '' },
     validate: {

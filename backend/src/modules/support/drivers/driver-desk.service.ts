@@ -70,6 +70,7 @@ export class DriverDesk {
   private present(driver: DriverEntity): SupportDriver {
     return {
       ...presentDriver(driver, this.links),
+      id: driver.id,
       contact: presentContact(driver.user),
       submittedAt: driver.submittedAt.toISOString(),
     };
