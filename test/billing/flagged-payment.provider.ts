@@ -47,15 +47,18 @@ export class FlaggedPaymentProvider implements PaymentProvider {
   readonly charges = new Map<string, Charge>();
   readonly refunds = new Map<string, { providerRef: string; amountMinor: number }>();
   private readonly flags = new Map<string, boolean>();
+  private readonly firstOrderIds = new Map<string, string>();
 
   /** What the phone's payment sheet does. Later renewals go the same way. */
   purchase(order: Order, approved: boolean): Purchase {
     this.flagRenewals(order.orderId, approved);
-    return this.sell({ ...order, approved, firstOrderId: order.orderId, attempt: randomUUID() });
+    const firstOrderId = this.firstOrderIdOf(order.orderId);
+    return this.sell({ ...order, approved, firstOrderId, attempt: randomUUID() });
   }
 
-  flagRenewals(firstOrderId: string, approved: boolean): void {
-    this.flags.set(firstOrderId, approved);
+  /** Takes any order of a series, and decides all its later renewals. */
+  flagRenewals(orderId: string, approved: boolean): void {
+    this.flags.set(this.firstOrderIdOf(orderId), approved);
   }
 
   findCharge(providerRef: string): Promise<Charge | null> {
@@ -69,7 +72,8 @@ export class FlaggedPaymentProvider implements PaymentProvider {
     if (!previous) return Promise.reject(new Error('There is no such purchase to renew.'));
 
     const { firstOrderId } = previous;
-    const approved = this.flags.get(previous.orderId) ?? this.flags.get(firstOrderId) ?? true;
+    this.firstOrderIds.set(orderId, firstOrderId);
+    const approved = this.flags.get(firstOrderId) ?? true;
     const sale = { orderId, amountMinor, currency, approved, firstOrderId, attempt };
     return Promise.resolve(this.sell(sale));
   }
@@ -77,6 +81,10 @@ export class FlaggedPaymentProvider implements PaymentProvider {
   refund(providerRef: string, amountMinor: number, idempotencyKey: string): Promise<void> {
     this.refunds.set(idempotencyKey, { providerRef, amountMinor });
     return Promise.resolve();
+  }
+
+  private firstOrderIdOf(orderId: string): string {
+    return this.firstOrderIds.get(orderId) ?? orderId;
   }
 
   private sell(sale: Sale): Purchase {

@@ -20,7 +20,7 @@ export class Checkout {
     const order = await this.orders.read(parentId, input.orderId);
     return this.confirmations.confirm(order, input.providerRef, async (tx) => {
       if (order.rideId) await this.quickRides.start(tx, order.rideId);
-      if (order.packageId) await this.packages.start(tx, parentId, order.packageId);
+      if (order.packageId) await this.packages.start(tx, order.id);
     });
   }
 }

@@ -5,6 +5,7 @@ import {
   formatWallTime,
   type Package,
   type PeriodDates,
+  type Refusal,
   type RenewalProblem,
   type SchoolLeg,
 } from '@homebell/domain';
@@ -41,7 +42,7 @@ export function clashNotice(bought: PackageEntity, child: ChildEntity, legs: Sch
   return {
     userId: bought.parentId,
     packageId: bought.id,
-    kind: 'cancelled',
+    kind: 'rideClash',
     title: `${counted(legs.length, 'school ride')} couldn't be booked`,
     body: `${firstName(child.name)} already has a ride on ${times}. You get ${counted(legs.length, 'credit')} instead.`,
   };
@@ -65,5 +66,15 @@ export function renewalNeededNotice(
     kind: 'renewalNeeded',
     title: `${childName} has no school rides for ${datesOf(problem)}`,
     body: `${causes[problem.kind]} You can renew now for ${price}.`,
+  };
+}
+
+export function renewalStoppedNotice(last: PackageEntity, childName: string, why: Refusal): Notice {
+  return {
+    userId: last.parentId,
+    packageId: last.id,
+    kind: 'renewalNeeded',
+    title: `We can't renew ${childName}'s school rides`,
+    body: `${why.message} You haven't been charged. Please message support.`,
   };
 }

@@ -54,6 +54,16 @@ export function findNextPeriod(series: RenewingPattern, calendar: SchoolCalendar
   return startDate;
 }
 
+/** The same, but a period is passed over only once its own renewal time has come. */
+export function findDuePeriod(series: RenewingPattern, calendar: SchoolCalendar): LocalDate {
+  const worthBuying = findNextPeriod(series, calendar);
+  let startDate = series.nextStartDate;
+  while (startDate < worthBuying && renewalTimeFor(startDate, calendar.timeZone) <= calendar.now) {
+    startDate = addLocalDays(startDate, daysInPeriod(series.period));
+  }
+  return startDate;
+}
+
 /**
  * The start of a period that renewal passed over, and that has a ride in it after all.
  * Renewal runs less than a period ahead, so only the last two can still have days to come.

@@ -1,6 +1,7 @@
 import { countRides, type PackageStatus, splitPrice } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
+import { EventBus } from '../../../infra/events/event-bus.ts';
 import { lockPayment } from '../../payments/lock-payment.ts';
 import { Refunds } from '../../payments/refunds.service.ts';
 import { ridesOfPackages } from '../find-package.ts';
@@ -8,7 +9,10 @@ import { PackageEntity } from '../package.entity.ts';
 
 @Injectable()
 export class Settlements {
-  constructor(private readonly refunds: Refunds) {}
+  constructor(
+    private readonly events: EventBus,
+    private readonly refunds: Refunds,
+  ) {}
 
   /**
    * Ends a package, leaving the parent having paid for its completed rides, late fees and open
@@ -22,5 +26,6 @@ export class Settlements {
 
     const unsettledRides = countRides(ending.ridesTotal, rides).ridesBooked;
     await tx.update(PackageEntity, ending.id, { status, unsettledRides });
+    await this.events.refreshUser(tx, ending.parentId, 'packages');
   }
 }

@@ -179,7 +179,7 @@ describe('an unpaid package', () => {
     await pay(parent, ordered.orderId);
 
     expect(await readPackage(parent, ordered)).toMatchObject({ ridesBooked: 5, credits: 1 });
-    expect(await noticesOf(parent, 'cancelled')).toHaveLength(1);
+    expect(await noticesOf(parent, 'rideClash')).toHaveLength(1);
   });
 
   it('is refunded at once if the same run was bought meanwhile', async () => {

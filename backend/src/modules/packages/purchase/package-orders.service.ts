@@ -10,12 +10,13 @@ import {
   ridesTotalFor,
 } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, type FindOptionsWhere } from 'typeorm';
 import { enforce } from '../../../common/errors/api.error.ts';
 import { Config } from '../../../config/config.ts';
+import { EventBus } from '../../../infra/events/event-bus.ts';
 import { lockActiveAccount } from '../../accounts/lock-account.ts';
 import { Orders } from '../../payments/orders.service.ts';
-import { findOwnPackage } from '../find-package.ts';
+import { findOwnPackage, findPackages } from '../find-package.ts';
 import { PackageEntity } from '../package.entity.ts';
 import { SeriesEntity } from '../series.entity.ts';
 import { PackageQuotes } from './package-quotes.service.ts';
@@ -31,6 +32,7 @@ export class PackageOrders {
   constructor(
     private readonly db: DataSource,
     private readonly config: Config,
+    private readonly events: EventBus,
     private readonly orders: Orders,
     private readonly quotes: PackageQuotes,
   ) {}
@@ -88,5 +90,13 @@ export class PackageOrders {
     await this.orders.discard(tx, unpaid.orderId);
     if (unpaid.startDate === series.firstStartDate) await tx.delete(SeriesEntity, series.id);
     else await tx.delete(PackageEntity, unpaid.id);
+    await this.events.refreshUser(tx, unpaid.parentId, 'packages');
+  }
+
+  /** Leaves alone any of them that is paid. */
+  async discardAll(tx: EntityManager, where: FindOptionsWhere<PackageEntity>): Promise<void> {
+    for (const unpaid of await findPackages(tx, { ...where, status: 'pendingPayment' })) {
+      await this.discard(tx, unpaid);
+    }
   }
 }

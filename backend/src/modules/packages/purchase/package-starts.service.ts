@@ -14,7 +14,7 @@ import { SYSTEM } from '../../rides/actor.ts';
 import { openRidesOfChild } from '../../rides/open-rides.ts';
 import { type NewRide, RideWriter } from '../../rides/ride-writer.service.ts';
 import { Settlements } from '../ending/settlements.service.ts';
-import { findOwnPackage } from '../find-package.ts';
+import { findPackages } from '../find-package.ts';
 import { PackageEntity, type SkippedLeg } from '../package.entity.ts';
 import { clashNotice, renewedNotice } from '../package.notices.ts';
 import { SchoolCalendars } from '../school-calendars.service.ts';
@@ -36,13 +36,15 @@ export class PackageStarts {
     private readonly notifier: Notifier,
   ) {}
 
-  async start(tx: EntityManager, parentId: string, packageId: string): Promise<void> {
-    const bought = await findOwnPackage(tx, parentId, packageId);
+  async start(tx: EntityManager, orderId: string): Promise<void> {
+    const [bought] = await findPackages(tx, { orderId });
+    if (!bought) throw new Error(`Order ${orderId} has no package.`);
+
     const isRenewal = bought.startDate !== bought.series.firstStartDate;
     const run = await this.runs.read(tx, bought.series);
     const { rides, skippedLegs } = await this.planRides(tx, bought, run);
     await this.writer.create(tx, rides, SYSTEM);
-    await tx.update(PackageEntity, packageId, { status: 'active', skippedLegs });
+    await tx.update(PackageEntity, bought.id, { status: 'active', skippedLegs });
 
     const clashes = skippedLegs.filter(({ reason }) => reason === 'clash');
     if (isRenewal) await this.notifier.notify(tx, renewedNotice(bought, run.child, rides.length));

@@ -50,8 +50,8 @@ export function presentRenewalProblem(facts: RenewalFacts): RenewalProblem | nul
     declineReason: orderFor(startDate, facts)?.declineReason ?? null,
   });
 
+  if (series.stalledBy) return problemWith(findNextPeriod(series, calendar), series.stalledBy);
   const bought = periods.filter(({ status }) => status === 'active').map((one) => one.startDate);
   const skipped = findSkippedPeriod(series, bought, calendar);
-  if (skipped) return problemWith(skipped, 'skipped');
-  return series.stalledBy && problemWith(findNextPeriod(series, calendar), series.stalledBy);
+  return skipped ? problemWith(skipped, 'skipped') : null;
 }

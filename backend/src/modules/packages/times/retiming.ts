@@ -1,0 +1,65 @@
+import {
+  checkClash,
+  checkLegOrder,
+  type PlannedLeg,
+  type Refusal,
+  type StayReason,
+  type TimesPreview,
+  toWallTime,
+} from '@homebell/domain';
+import { isEqual } from 'date-fns';
+import type { RideEntity } from '../../rides/ride.entity.ts';
+import type { SchoolRide } from '../find-package.ts';
+
+/** A ride, where its package's new times would put it, and why it doesn't go there. */
+export interface Retiming {
+  ride: SchoolRide;
+  leg: PlannedLeg;
+  stayReason: StayReason | null;
+}
+
+const changesPickup = ({ ride, leg }: Retiming) =>
+  !isEqual(ride.movedFrom ?? ride.scheduledAt, leg.scheduledAt);
+
+export const isMoving = (retiming: Retiming) => !retiming.stayReason && changesPickup(retiming);
+
+/** Checks each ride that moves against the child's other open rides, as they would then be. */
+export function checkRetimings(
+  retimings: Retiming[],
+  child: { name: string; openRides: RideEntity[] },
+  timeZone: string,
+): Refusal | null {
+  const moved = retimings.filter(isMoving).map(({ ride, leg }) => ({ ...ride, ...leg }));
+  const afterwards = child.openRides.map((ride) => moved.find(({ id }) => id === ride.id) ?? ride);
+  for (const ride of moved) {
+    const others = afterwards.filter(({ id }) => id !== ride.id);
+    const inPackage = others.filter(({ packageId }) => packageId === ride.packageId);
+    const refusal =
+      checkClash(child.name, ride, others, timeZone) ?? checkLegOrder(ride, inPackage, timeZone);
+    if (refusal) return refusal;
+  }
+  return null;
+}
+
+export function presentRetimings(
+  retimings: Retiming[],
+  timeZone: string,
+): Omit<TimesPreview, 'refusal'> {
+  const describe = ({ id, type, scheduledAt }: SchoolRide) => ({
+    rideId: id,
+    type,
+    ...toWallTime(scheduledAt, timeZone),
+  });
+  return {
+    moving: retimings.filter(isMoving).map(({ ride, leg }) => ({
+      ...describe(ride),
+      newTime: leg.time,
+      plannedEndAt: leg.plannedEndAt.toISOString(),
+    })),
+    staying: retimings
+      .filter(changesPickup)
+      .flatMap(({ ride, stayReason }) =>
+        stayReason ? { ...describe(ride), reason: stayReason } : [],
+      ),
+  };
+}

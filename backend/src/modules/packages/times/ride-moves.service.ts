@@ -1,0 +1,55 @@
+import {
+  checkMovable,
+  FREE_CHANGE_MINUTES,
+  fromWallTime,
+  type RideMove,
+  searchWindowFor,
+} from '@homebell/domain';
+import { Injectable } from '@nestjs/common';
+import { addSeconds, isEqual } from 'date-fns';
+import { DataSource } from 'typeorm';
+import type { Member } from '../../../common/access/caller.decorator.ts';
+import { enforce } from '../../../common/errors/api.error.ts';
+import { Clock } from '../../../infra/clock/clock.ts';
+import { lockAccount } from '../../accounts/lock-account.ts';
+import { Area } from '../../area/area.ts';
+import { Roads } from '../../area/roads/roads.ts';
+import { TravelTimes } from '../../area/travel-times/travel-times.ts';
+import { lockRide } from '../../rides/find-ride.ts';
+import { RideWriter } from '../../rides/ride-writer.service.ts';
+import { Slots } from './slots.service.ts';
+
+/** Moves one package ride or later quick ride. No offer has gone out for it yet. */
+@Injectable()
+export class RideMoves {
+  constructor(
+    private readonly db: DataSource,
+    private readonly clock: Clock,
+    private readonly area: Area,
+    private readonly roads: Roads,
+    private readonly travelTimes: TravelTimes,
+    private readonly slots: Slots,
+    private readonly writer: RideWriter,
+  ) {}
+
+  async move(parent: Member, rideId: string, move: RideMove): Promise<void> {
+    await this.db.transaction(async (tx) => {
+      await lockAccount(tx, parent.id);
+      const ride = await lockRide(tx, parent, rideId);
+      const now = this.clock.now();
+      enforce(checkMovable(ride, now));
+      const route = await this.roads.route(ride.stops);
+      await this.slots.require(tx, ride, { ...move, route, noticeMinutes: FREE_CHANGE_MINUTES });
+
+      const scheduledAt = fromWallTime(move, this.area.timeZone);
+      const usualPickupAt = ride.movedFrom ?? ride.scheduledAt;
+      await this.writer.amend(tx, ride, {
+        scheduledAt,
+        plannedEndAt: addSeconds(scheduledAt, this.travelTimes.cautiousSeconds(route, scheduledAt)),
+        arriveBy: move.arriveBy ?? null,
+        movedFrom: isEqual(scheduledAt, usualPickupAt) ? null : usualPickupAt,
+        ...searchWindowFor(ride.type, scheduledAt, now),
+      });
+    });
+  }
+}
