@@ -26,9 +26,13 @@ void SplashScreen.preventAutoHideAsync();
 /** Call `connectDevice(device)` first. */
 export function App({ device }: { device: Device }) {
   const { t } = useTranslation();
-  // After the stored replies are read, so that it can throw out those of a user who has left.
-  const restore = () => restoreSession(device.tokenStore);
   useConnectivity();
+
+  /** Runs once the stored replies are read. However recent they are, each is read afresh. */
+  async function restore() {
+    await queryClient.invalidateQueries({ refetchType: 'none' });
+    await restoreSession(device.tokenStore);
+  }
 
   return (
     <GestureHandlerRootView>

@@ -1,7 +1,10 @@
-import { connectTo } from '@homebell/client';
+import { connectTo, restoreClockOffset } from '@homebell/client';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { endSession } from '../common/session/session.ts';
 import type { Device } from '../device/device.types.ts';
 import { loadText } from '../i18n/i18n.ts';
+
+const CLOCK_OFFSET_KEY = 'clockOffsetMs';
 
 /** The entry point calls this before `<App>`, as the location task may run with no screen at all. */
 export function connectDevice({ serverUrl, tokenStore }: Device): void {
@@ -10,5 +13,7 @@ export function connectDevice({ serverUrl, tokenStore }: Device): void {
     baseUrl: serverUrl,
     readToken: tokenStore.read,
     onSignedOut: () => void endSession(tokenStore),
+    onClockSet: (offsetMs) => void AsyncStorage.setItem(CLOCK_OFFSET_KEY, String(offsetMs)),
   });
+  void AsyncStorage.getItem(CLOCK_OFFSET_KEY).then((stored) => restoreClockOffset(Number(stored)));
 }

@@ -4,6 +4,8 @@ export interface Connection {
   readToken(): Promise<string | null>;
   /** The server no longer knows the token. */
   onSignedOut(): void;
+  /** The clock's offset from the server's has changed. See `restoreClockOffset`. */
+  onClockSet?(offsetMs: number): void;
 }
 
 let current: Connection | undefined;

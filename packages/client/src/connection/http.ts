@@ -24,7 +24,8 @@ async function request<Reply>(config: AxiosRequestConfig): Promise<Reply> {
     });
 
   const serverTime: unknown = response.headers[SERVER_TIME_HEADER];
-  if (typeof serverTime === 'string') learnServerTime(serverTime, sentAtMs);
+  const newOffsetMs = typeof serverTime === 'string' ? learnServerTime(serverTime, sentAtMs) : null;
+  if (newOffsetMs !== null) connection.onClockSet?.(newOffsetMs);
   // A late 401 for an earlier sign-in must not end the present one.
   if (response.status === 401 && token && token === (await connection.readToken())) {
     connection.onSignedOut();

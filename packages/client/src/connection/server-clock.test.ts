@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { learnServerTime, serverNow } from './server-clock.ts';
+import { learnServerTime, restoreClockOffset, serverNow } from './server-clock.ts';
 
 beforeEach(() => {
   vi.useFakeTimers({ now: new Date('2020-01-01T00:00:00Z') });
@@ -20,4 +20,19 @@ it('a slow reply does not set the clock back', () => {
   learnServerTime('2027-03-15T07:30:01Z', sentAtMs);
 
   expect(serverNow()).toEqual(new Date('2027-03-15T07:30:08Z'));
+});
+
+it('a launch with no connection runs on the stored offset', async () => {
+  vi.resetModules();
+  const relaunched = await import('./server-clock.ts');
+
+  relaunched.restoreClockOffset(90_000);
+
+  expect(relaunched.serverNow()).toEqual(new Date('2020-01-01T00:01:30Z'));
+});
+
+it('a stored offset never overrides a reply', () => {
+  restoreClockOffset(90_000);
+
+  expect(serverNow()).toEqual(new Date('2027-03-15T07:30:00Z'));
 });

@@ -9,4 +9,5 @@ export const useReadNotices = () => useWrite(noticesApi.readAll, ['notifications
 export const useNoticeSettings = () =>
   useQuery({ queryKey: ['notifications', 'settings'], queryFn: noticesApi.settings });
 
-export const useSaveNoticeSettings = () => useWrite(noticesApi.saveSettings, ['notifications']);
+export const useSaveNoticeSettings = () =>
+  useWrite(noticesApi.saveSettings, ['notifications'], 'noticeSettings');

@@ -27,16 +27,19 @@ export type Resource =
 /**
  * A write, and the resources that it outdates. They are read again after a failure too, since a
  * refusal often means that the screen was out of date, and a lost reply may hide a success.
+ * Writes that name the same `queue` are sent one after another.
  */
 export function useWrite<Reply, Input = void>(
   write: (input: Input) => Promise<Reply>,
   outdates: Resource[],
+  queue?: string,
 ) {
   const queryClient = useQueryClient();
   const refresh = () =>
     Promise.all(outdates.map((name) => queryClient.invalidateQueries({ queryKey: [name] })));
   return useMutation({
     mutationFn: (input: Input) => write(input),
+    scope: queue ? { id: queue } : undefined,
     onSuccess: refresh,
     onError: () => void refresh(),
   });

@@ -31,6 +31,8 @@ export function TextField({ label, hint, error, icon, onChange, ...input }: Text
           aria-label={label}
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={2}
+          // iOS brings a multiline field above the keyboard only if it doesn't scroll itself.
+          scrollEnabled={false}
           placeholderTextColor={palette.quietText}
           cursorColor={palette.action.strong}
           onChangeText={onChange}

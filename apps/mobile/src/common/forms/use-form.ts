@@ -62,7 +62,7 @@ export function useForm<Values extends object>(options: FormOptions<Values>) {
 
   function set(changes: Partial<Values>): void {
     setProblem(null);
-    void formik.setValues({ ...values, ...changes });
+    for (const [name, value] of Object.entries(changes)) void formik.setFieldValue(name, value);
   }
 
   function field<Key extends Name<Values>>(name: Key): Binding<Values[Key]> {

@@ -19,7 +19,7 @@ const open = (children, params?) =>
 it('a child is listed with age and school', async () => {
   await open(listOf(aChild({ schoolPlaceId: SCHOOL.id })));
 
-  expect(await screen.findByText('8 years old · Oakfield Primary')).toBeOnTheScreen();
+  expect(await screen.findByText('8 years old Oakfield Primary')).toBeOnTheScreen();
 });
 
 it('a skeleton shows while the list loads', async () => {

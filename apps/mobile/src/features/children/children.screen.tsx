@@ -44,7 +44,7 @@ function ChildRow({ child }: { child: Child }) {
     <ListRow
       leading={<Avatar {...child} size={48} />}
       title={child.name}
-      subtitle={school ? `${age} · ${school.label}` : age}
+      subtitle={school ? `${age}\n${school.label}` : age}
       onPress={() => navigation.navigate('ChildForm', { childId: child.id })}
     />
   );

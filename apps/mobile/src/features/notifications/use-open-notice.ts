@@ -9,7 +9,7 @@ type Destination = {
   [Name in keyof StackParams]: { name: Name; params?: StackParams[Name] };
 }[keyof StackParams];
 
-const ABOUT_A_MOVING_CAR: NotificationKind[] = ['arriving', 'pickedUp', 'late', 'sos'];
+const ABOUT_A_MOVING_CAR: NotificationKind[] = ['arriving', 'arrived', 'pickedUp', 'late', 'sos'];
 const ABOUT_THE_NEXT_STEP: NotificationKind[] = ['startReminder', 'runningLate'];
 
 function parentDestination({ kind, rideId, packageId }: PushTap): Destination {

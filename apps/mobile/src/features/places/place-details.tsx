@@ -27,7 +27,13 @@ export function PlaceDetails({ form, point, place, onMovePin, onSearch }: PlaceD
           <AreaMap
             still
             label={t('places.form.map')}
-            stops={[{ ...point, kind: 'dropoff', label: '' }]}
+            stops={[
+              {
+                ...point,
+                kind: 'dropoff',
+                label: form.values.label.trim() || t('places.form.unnamed'),
+              },
+            ]}
             style={styles.map}
           />
           <Row gap="none">
@@ -82,5 +88,5 @@ export function PlaceDetails({ form, point, place, onMovePin, onSearch }: PlaceD
 }
 
 const styles = StyleSheet.create({
-  map: { height: 150 },
+  map: { height: 176 },
 });

@@ -20,12 +20,13 @@ export const places = {
   },
   pin: {
     map: 'Map with a pin at its centre',
-    how: 'Move the map until the pin is where the car should stop.',
+    how: 'Move the map to where the car should stop.',
     use: 'Use this spot',
   },
   form: {
     editTitle: 'Edit place',
     map: 'Map of this place',
+    unnamed: 'Here',
     movePin: 'Move the pin',
     searchAgain: 'Search again',
     label: 'Name',

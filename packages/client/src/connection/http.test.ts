@@ -1,0 +1,45 @@
+import axios from 'axios';
+import { expect, it, vi } from 'vitest';
+import { connectTo } from './connection.ts';
+import { http } from './http.ts';
+
+function connect(adapter, readToken = async () => 'token') {
+  const onSignedOut = vi.fn();
+  axios.defaults.adapter = adapter;
+  connectTo({ baseUrl: 'https://homebell.test', readToken, onSignedOut });
+  return onSignedOut;
+}
+
+const answering = (status, data?) => vi.fn(async () => ({ status, data, headers: {} }));
+
+it('a 401 signs the user out', async () => {
+  const onSignedOut = connect(answering(401));
+
+  await expect(http.get('/me')).rejects.toMatchObject({ status: 401 });
+
+  expect(onSignedOut).toHaveBeenCalledOnce();
+});
+
+it("a late 401 for an earlier sign-in doesn't end the present one", async () => {
+  const tokens = ['earlier', 'present'];
+  const onSignedOut = connect(answering(401), async () => tokens.shift());
+
+  await expect(http.get('/me')).rejects.toMatchObject({ status: 401 });
+
+  expect(onSignedOut).not.toHaveBeenCalled();
+});
+
+it("a proxy's error page counts as an unreachable server", async () => {
+  connect(answering(502, '<html>Bad Gateway</html>'));
+
+  await expect(http.get('/me')).rejects.toMatchObject({ refusal: { code: 'unreachable' } });
+});
+
+it('a request is given up after 10 seconds', async () => {
+  const adapter = answering(204);
+  connect(adapter);
+
+  await http.post('/auth/otp');
+
+  expect(adapter).toHaveBeenCalledWith(expect.objectContaining({ timeout: 10_000 }));
+});

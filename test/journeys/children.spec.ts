@@ -1,0 +1,55 @@
+import { addParent, itemsOf } from '../harness/people.ts';
+import { expect, test } from './harness/journey.ts';
+import { answerPicker, tap } from './harness/phone.ts';
+
+async function enterAri(phone) {
+  await tap(phone, 'Add a child');
+  await phone.getByLabel('Name', { exact: true }).fill('Ari');
+  await tap(phone, 'Date of birth: Choose a date');
+  await answerPicker(phone, `${new Date().getFullYear() - 8}-05-04`);
+}
+
+const rowOfAri = (phone) => phone.getByRole('button', { name: /^Ari \d years old/ });
+
+test('a new parent signs up and adds Ari', async ({ openApp }) => {
+  const phone = await openApp();
+  await phone.getByLabel('Mobile number').fill('07400 123456');
+  await tap(phone, 'Continue');
+  const [code] = (await phone.getByTestId('sms').innerText()).match(/\d{6}/);
+  await phone.getByLabel('Code').first().pressSequentially(code);
+  await phone.getByRole('radio', { name: "I'm a parent" }).click();
+  await phone.getByLabel('Your name').fill('Maya Evans');
+  await tap(phone, 'Continue');
+
+  await enterAri(phone);
+  await tap(phone, 'Save');
+
+  await expect(rowOfAri(phone)).toBeVisible();
+});
+
+test('a half-entered child survives a restart', async ({ server, openApp }) => {
+  const phone = await openApp(await addParent(server), { path: '/account' });
+  await tap(phone, 'Children');
+  await enterAri(phone);
+
+  await phone.goto('/account');
+  await tap(phone, 'Children');
+  await tap(phone, 'Add a child');
+
+  await expect(phone.getByLabel('Name', { exact: true })).toHaveValue('Ari');
+});
+
+test('a retry after a lost reply makes no second child', async ({ server, openApp }) => {
+  const parent = await addParent(server);
+  const phone = await openApp(parent, { path: '/account' });
+  await tap(phone, 'Children');
+  await enterAri(phone);
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await phone.route(`${server.url}/children`, loseReply, { times: 1 });
+  await tap(phone, 'Save');
+
+  await tap(phone, 'Retry');
+
+  await expect(rowOfAri(phone)).toBeVisible();
+  expect(await itemsOf(parent.get('/children'))).toHaveLength(1);
+});
