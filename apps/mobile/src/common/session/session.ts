@@ -20,10 +20,10 @@ function forgetUser(): void {
 }
 
 export async function restoreSession(tokenStore: TokenStore): Promise<void> {
-  // A keychain that can't be read, as after a restore to a new phone, means signing in again.
-  const token = await tokenStore.read().catch(() => null);
+  // A keychain that can't be read now may be readable at the next launch, so nothing is thrown out.
+  const token = await tokenStore.read().catch(() => undefined);
   await userStoresRestored();
-  if (!token) forgetUser();
+  if (token === null) forgetUser();
   useSessionStatus.setState(token ? 'signedIn' : 'signedOut');
 }
 
