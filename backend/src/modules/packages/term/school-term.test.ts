@@ -1,0 +1,70 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { buyPackage } from '../../../../../test/harness/packages.ts';
+import { addFamily, bodyOf } from '../../../../../test/harness/people.ts';
+import { useTestServer } from '../../../../../test/harness/use-test-server.ts';
+import { netPaid, openRidesOf, packagesOf } from '../packages.fixtures.ts';
+import { TermModel } from './term-model.fixtures.ts';
+import { instantAt, TERM_START, TERM_STEPS, waitUntil } from './term-steps.fixtures.ts';
+
+const server = useTestServer({ now: TERM_START, timeZone: 'UTC' });
+
+const TERM_HOURS = 12 * 7 * 24;
+const STEPS_IN_A_TERM = 90;
+
+const anyStep = fc.record({
+  name: fc.constantFrom(...Object.keys(TERM_STEPS)),
+  pick: fc.nat(59),
+  days: fc.nat(9),
+  hour: fc.integer({ min: 5, max: 21 }),
+});
+
+const anyTerm = fc.record({
+  weekdays: fc.subarray([1, 2, 3, 4, 5], { minLength: 2, maxLength: 4 }),
+  steps: fc.array(anyStep, { minLength: STEPS_IN_A_TERM, maxLength: STEPS_IN_A_TERM }),
+});
+
+async function startTerm({ period, periodDays }, weekdays) {
+  const family = await addFamily(server);
+  const times = { startDate: TERM_START.slice(0, 10), amTime: '08:00', pmTime: '15:00' };
+  const bought = await buyPackage(family, { ...times, period, weekdays });
+  const model = new TermModel({ periodDays, weekdays, fare: bought.fareMinor });
+  return { ...family, server, bought, model };
+}
+
+async function expectServerToMatch({ model, parent }) {
+  model.waitUntil(model.now);
+  expect(await netPaid(server)).toBe(model.netPaid);
+
+  const packages = await packagesOf(parent);
+  packages.sort((one, other) => one.startDate.localeCompare(other.startDate));
+  expect(packages).toMatchObject(model.counts);
+  expect(packages.filter(({ credits }) => credits < 0)).toEqual([]);
+
+  const pickups = (await openRidesOf(parent)).map(({ scheduledAt }) => scheduledAt);
+  expect(pickups).toEqual(model.openRides.map(({ at }) => instantAt(at)));
+}
+
+it.each([
+  { period: 'weekly', periodDays: 7, seed: 1 },
+  { period: 'monthly', periodDays: 28, seed: 2 },
+])(
+  'credits and money follow the rules at each step of a $period term (seed $seed)',
+  { timeout: 120_000 },
+  async (kind) => {
+    const followsTheRules = fc.asyncProperty(anyTerm, async ({ weekdays, steps }) => {
+      const term = await startTerm(kind, weekdays);
+      for (const step of steps) {
+        await TERM_STEPS[step.name](term, step);
+        await expectServerToMatch(term);
+      }
+      await waitUntil(term, TERM_HOURS);
+      await bodyOf(term.parent.post(`/packages/${term.bought.id}/cancel`));
+      term.model.cancelSeries();
+      await expectServerToMatch(term);
+    });
+
+    const once = { seed: kind.seed, numRuns: 1, unbiased: true, endOnFailure: true };
+    await fc.assert(followsTheRules, once);
+  },
+);
