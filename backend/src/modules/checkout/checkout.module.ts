@@ -9,5 +9,6 @@ import { Checkout } from './checkout.service.ts';
   imports: [PackagesModule, PaymentsModule, RidesModule],
   controllers: [CheckoutController],
   providers: [Checkout],
+  exports: [Checkout],
 })
 export class CheckoutModule {}
