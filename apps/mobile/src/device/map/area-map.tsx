@@ -50,7 +50,7 @@ export function AreaMap(props: AreaMapProps) {
           />
           {car && <MovingCar car={car} line={line} />}
           {stops.map((stop, index) => (
-            <StopMarker key={index} stop={stop} number={index} />
+            <StopMarker key={stop.order ?? index} stop={stop} number={stop.order ?? index} />
           ))}
         </map.Canvas>
       </View>

@@ -3,7 +3,7 @@ import { corners, Icon, shadows, space, Text, themedStyles } from '@homebell/ui'
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../device.context.tsx';
 
-export type MapStop = Pick<Stop, 'lat' | 'lng' | 'kind' | 'label'>;
+export type MapStop = Pick<Stop, 'lat' | 'lng' | 'kind' | 'label'> & Partial<Pick<Stop, 'order'>>;
 
 const PIN_SIZE = 48;
 
@@ -57,7 +57,7 @@ const useStyles = themedStyles((palette) => ({
     boxShadow: shadows.card,
   },
   endLabel: { backgroundColor: palette.action.strong },
-  stalk: { width: 2, height: 12, backgroundColor: palette.action.strong },
+  stalk: { width: 2, height: 20, backgroundColor: palette.action.strong },
   foot: {
     width: 12,
     height: 12,

@@ -29,12 +29,10 @@ function groupOf(ride: Ride, rides: Ride[], now: Date): Group {
   return leftChild && now < troubleEnd(ride) && !isRebooked(ride, rides) ? 'troubled' : 'finished';
 }
 
-/** Sorts a day's rides into Home's sections. An order that was never paid for isn't a ride. */
+/** Sorts a day's rides into Home's sections. */
 export function groupRides(rides: Ride[], now: Date): Record<Group, Ride[]> {
   const groups: Record<Group, Ride[]> = { troubled: [], live: [], upcoming: [], finished: [] };
-  for (const ride of rides) {
-    if (ride.cancelReason !== 'unpaid') groups[groupOf(ride, rides, now)].push(ride);
-  }
+  for (const ride of rides) groups[groupOf(ride, rides, now)].push(ride);
   return groups;
 }
 

@@ -1,5 +1,5 @@
 import { useRides } from '@homebell/client';
-import { firstName, formatLocalDate } from '@homebell/domain';
+import { firstName, formatLocalDate, isLiveStatus } from '@homebell/domain';
 import { Button, Row, Screen, StateMessage } from '@homebell/ui';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +11,20 @@ import { NextRide } from './next-ride.tsx';
 import { RenewalProblems } from './renewal-problems.tsx';
 import { TodaysRides } from './todays-rides.tsx';
 
+/** An order that was never paid for isn't a ride. */
+function useTodaysRides() {
+  const today = useToday();
+  const { data, error, refetch } = useRides({ from: today, to: today });
+  return { data: data?.filter(({ cancelReason }) => cancelReason !== 'unpaid'), error, refetch };
+}
+
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const today = useToday();
-  const rides = useRides({ from: today, to: today });
+  const rides = useTodaysRides();
+  const liveRide = rides.data?.find(({ status }) => isLiveStatus(status));
   const bookQuickRide = () => navigation.navigate('QuickRide');
 
   const footer = (
@@ -28,7 +36,7 @@ export function HomeScreen() {
         label={t('home.quickRide')}
         onPress={bookQuickRide}
       />
-      <SosButton size={52} />
+      <SosButton size={52} rideId={liveRide?.id} />
     </Row>
   );
 

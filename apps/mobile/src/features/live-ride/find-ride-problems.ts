@@ -8,7 +8,14 @@ import {
 import { addMinutes, max } from 'date-fns';
 
 export type RideProblem =
-  'unpaid' | 'noDriver' | 'childAbsent' | 'veryLate' | 'late' | 'replacing' | 'replaced';
+  | 'unpaid'
+  | 'noDriver'
+  | 'childAbsent'
+  | 'distantDropOff'
+  | 'veryLate'
+  | 'late'
+  | 'replacing'
+  | 'replaced';
 
 function findLateness(ride: Ride, now: Date): RideProblem[] {
   const isAwaited = ride.status === 'assigned' || ride.status === 'driverArriving';
@@ -24,10 +31,16 @@ function findDriverChange({ status }: Ride, timeline: TimelineEntry[]): RideProb
   return AWAITING_PICKUP_STATUSES.includes(status) && driversSoFar > 1 ? ['replaced'] : [];
 }
 
+/** A driver gives a reason only for a drop-off that is far from the destination. */
+export function dropOffReason(timeline: TimelineEntry[]): string {
+  return timeline.find(({ status, by }) => status === 'completed' && by === 'driver')?.note ?? '';
+}
+
 /** What a parent should know or do about a ride. */
 export function findRideProblems(ride: Ride, timeline: TimelineEntry[], now: Date): RideProblem[] {
   if (ride.status === 'pendingPayment') return ['unpaid'];
   if (ride.status === 'noDriver') return ['noDriver'];
   if (ride.cancelReason === 'childAbsent') return ['childAbsent'];
+  if (dropOffReason(timeline)) return ['distantDropOff'];
   return [...findDriverChange(ride, timeline), ...findLateness(ride, now)];
 }

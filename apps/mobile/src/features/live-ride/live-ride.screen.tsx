@@ -12,8 +12,8 @@ import { SignalBanner } from './signal-banner.tsx';
 import { SosBanner } from './sos-banner.tsx';
 
 const PANEL_SHARE_OF_SCREEN = 0.44;
-/** Enough for the minutes, the driver and the four actions, with a hint of what follows. */
-const LEAST_PANEL_HEIGHT = 312;
+/** Enough for the minutes, the driver, the four actions and one more button. */
+const LEAST_PANEL_HEIGHT = 320;
 
 /** Pings never redraw this. The map and the ETA each listen for their own part of them. */
 export function LiveRideScreen({ route }: ScreenProps<'LiveRide'>) {

@@ -1,5 +1,5 @@
 import { corners, MOTION_MS, shadows, space, themedStyles } from '@homebell/ui';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -23,6 +23,12 @@ export function MapPanel({ restingHeight, header, children }: MapPanelProps) {
   const raisedHeight = useSafeAreaFrame().height * RAISED_SHARE_OF_SCREEN;
   const [isRaised, setRaised] = useState(false);
   const size = { minHeight: restingHeight, maxHeight: isRaised ? raisedHeight : restingHeight };
+  const content = useRef<ScrollView>(null);
+
+  function toggle() {
+    setRaised(!isRaised);
+    content.current?.scrollTo({ y: 0, animated: false });
+  }
 
   return (
     <Animated.View style={[styles.panel, size, !useReducedMotion() && SLIDE]}>
@@ -30,13 +36,14 @@ export function MapPanel({ restingHeight, header, children }: MapPanelProps) {
         role="button"
         aria-label={t(isRaised ? 'liveRide.showLess' : 'liveRide.showMore')}
         hitSlop={{ bottom: space.xl }}
-        onPress={() => setRaised(!isRaised)}
+        onPress={toggle}
         style={styles.gripTarget}
       >
         <View style={styles.grip} />
       </Pressable>
       <View style={styles.header}>{header}</View>
       <ScrollView
+        ref={content}
         onScrollBeginDrag={() => setRaised(true)}
         contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
       >

@@ -1,5 +1,5 @@
 import { useLiveRide, useRoadRoute, useTrail } from '@homebell/client';
-import { type Ping, pickupOf, type Ride, RouteLine } from '@homebell/domain';
+import { type Ping, type Ride, RouteLine, type Stop, stopsAhead } from '@homebell/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { namesIn } from '../../common/rides/describe-ride.ts';
@@ -12,9 +12,7 @@ interface RideMapProps {
 }
 
 /** The car and the rest of its leg, so the camera closes in as the car nears its stop. */
-function wayAhead(ride: Ride, car: Ping, polyline: string | null) {
-  const stops =
-    ride.status === 'onboard' ? ride.stops.filter(({ doneAt }) => !doneAt) : [pickupOf(ride)];
+function wayAhead(car: Ping, stops: Stop[], polyline: string | null) {
   const line = polyline ? new RouteLine(polyline) : null;
   return [car, ...stops, ...(line?.slice(line.locate(car, null).alongMetres) ?? [])];
 }
@@ -27,13 +25,14 @@ export function OpenRideMap({ ride, insets }: RideMapProps) {
     position: live.position,
     polyline: live.status === 'arrived' ? null : live.polyline,
   }));
+  const stops = position ? stopsAhead(ride) : ride.stops;
   return (
     <AreaMap
       label={t('liveRide.map', namesIn(ride))}
-      stops={ride.stops}
+      stops={stops}
       route={polyline ?? planned}
       car={position}
-      focus={position ? wayAhead(ride, position, polyline) : undefined}
+      focus={position ? wayAhead(position, stops, polyline) : undefined}
       insets={insets}
       style={StyleSheet.absoluteFill}
     />

@@ -2,7 +2,7 @@ import { chatDriverOf, type RideDetail } from '@homebell/domain';
 import { ActionTile, Button, Column, IconTile, Row, Section, Text } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useArea, useFormat, useNow } from '../../common/index.ts';
-import { describeRide, describeRoute, namesIn } from '../../common/rides/describe-ride.ts';
+import { describeRide, namesIn } from '../../common/rides/describe-ride.ts';
 import { DriverRow } from '../../common/rides/driver-row.tsx';
 import { RideTimeline } from '../../common/rides/ride-timeline.tsx';
 import { SosTile } from '../sos/sos-button.tsx';
@@ -88,9 +88,7 @@ export function EndedRidePanel({ ride, restingHeight }: RidePanelProps) {
       />
       <Column gap="none" grow>
         <Headline ride={ride} />
-        <Text variant="caption" ink="quiet" numberOfLines={2}>
-          {format.dayAndTime(ride.endedAt ?? ride.scheduledAt)} · {describeRoute(ride)}
-        </Text>
+        <Text ink="quiet">{format.dayAndTime(ride.endedAt ?? ride.scheduledAt)}</Text>
       </Column>
     </Row>
   );

@@ -1,19 +1,25 @@
-import type { Ride, TimelineEntry } from '@homebell/domain';
+import { destinationOf, type Ride, type TimelineEntry } from '@homebell/domain';
 import { Banner, Button, Column } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useArea, useFormat, useNow } from '../../common/index.ts';
 import { namesIn } from '../../common/rides/describe-ride.ts';
 import { useDial } from '../sos/use-dial.ts';
-import { findRideProblems, type RideProblem } from './find-ride-problems.ts';
+import { dropOffReason, findRideProblems, type RideProblem } from './find-ride-problems.ts';
 
 /** Whatever has gone wrong with a ride, each with its next step. */
 export function RideProblems({ ride, timeline = [] }: { ride: Ride; timeline?: TimelineEntry[] }) {
   return findRideProblems(ride, timeline, useNow()).map((problem) => (
-    <ProblemBanner key={problem} problem={problem} ride={ride} />
+    <ProblemBanner key={problem} problem={problem} ride={ride} timeline={timeline} />
   ));
 }
 
-function ProblemBanner({ problem, ride }: { problem: RideProblem; ride: Ride }) {
+interface ProblemBannerProps {
+  problem: RideProblem;
+  ride: Ride;
+  timeline: TimelineEntry[];
+}
+
+function ProblemBanner({ problem, ride, timeline }: ProblemBannerProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'liveRide' });
   const navigation = useAppNavigation();
   const time = useFormat().time(ride.promisedAt ?? ride.scheduledAt);
@@ -52,6 +58,13 @@ function ProblemBanner({ problem, ride }: { problem: RideProblem; ride: Ride }) 
       const message = t('problems.lookOut', { ...names, ...ride.driver.vehicle });
       return <Banner title={t('problems.replaced')} message={message} />;
     }
+    case 'distantDropOff':
+      return (
+        <Banner
+          title={t('problems.distantDropOff', { ...names, place: destinationOf(ride).label })}
+          message={t('problems.driverSaid', { ...names, reason: dropOffReason(timeline) })}
+        />
+      );
     case 'noDriver':
       return (
         <Banner

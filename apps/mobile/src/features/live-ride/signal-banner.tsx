@@ -4,7 +4,6 @@ import { Banner } from '@homebell/ui';
 import { differenceInSeconds, secondsToMinutes } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../common/index.ts';
-import { namesIn } from '../../common/rides/describe-ride.ts';
 
 const AGE_TICK_MS = 1000;
 
@@ -22,7 +21,7 @@ function Outage({ ride, isOurs }: { ride: Ride; isOurs: boolean }) {
   const { t } = useTranslation();
   const age = usePositionAge(ride);
   if (isOurs) return <Banner icon="sync" title={t('liveRide.reconnecting')} message={age} />;
-  const message = `${t('liveRide.supportKnows', namesIn(ride))} ${age}`;
+  const message = `${age} ${t('liveRide.supportKnows')}`;
   return <Banner icon="signal-off" title={t('liveRide.signalLost')} message={message} />;
 }
 

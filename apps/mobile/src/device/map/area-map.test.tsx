@@ -1,0 +1,66 @@
+import { encodePolyline, metresBetween } from '@homebell/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { create } from 'zustand';
+import { AREA, HOME, renderScreen, SCHOOL, tap } from '../../../../../test/phone/index.ts';
+import { AreaMap } from './area-map.tsx';
+
+const map = () => screen.getByTestId('map');
+
+const showMap = (props?) => renderScreen(() => <AreaMap label="Map" {...props} />);
+
+function drag(to) {
+  fireEvent(map(), 'grabbed');
+  fireEvent(map(), 'moved', to);
+}
+
+it('an empty map shows the whole area', async () => {
+  await showMap();
+
+  expect(map().props.viewport.bounds).toEqual(AREA.bounds);
+});
+
+it('the route is bold only from the car on', async () => {
+  await showMap({ route: encodePolyline([HOME, SCHOOL]), car: AREA.center });
+
+  const [start] = screen.getByTestId('route-ahead').props.points;
+  expect(metresBetween(start, AREA.center)).toBeLessThan(15);
+});
+
+it('the camera stops following when the user moves the map', async () => {
+  await showMap({ car: HOME });
+
+  drag(SCHOOL);
+
+  expect(map().props.isFollowing).toBe(false);
+});
+
+it('Recentre makes the camera follow again', async () => {
+  await showMap({ car: HOME });
+  drag(SCHOOL);
+
+  await tap('Recentre the map');
+
+  expect(map().props.isFollowing).toBe(true);
+});
+
+describe('a pin that was moved by hand', () => {
+  const usePin = create(() => ({ point: HOME }));
+  const setPin = (point) => usePin.setState({ point });
+  const PinMap = () => <AreaMap label="Map" focus={[usePin().point]} onPinMoved={setPin} />;
+
+  beforeEach(async () => {
+    setPin(HOME);
+    await renderScreen(PinMap);
+    drag(AREA.center);
+  });
+
+  it("keeps the user's zoom", () => {
+    expect(map().props.isFollowing).toBe(false);
+  });
+
+  it('still goes to a search result', () => {
+    act(() => setPin(SCHOOL));
+
+    expect(map().props.isFollowing).toBe(true);
+  });
+});

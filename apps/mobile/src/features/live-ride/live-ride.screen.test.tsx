@@ -1,0 +1,154 @@
+import { screen } from '@testing-library/react-native';
+import { AREA, renderScreen, tap, UNREACHABLE, wait } from '../../../../../test/phone/index.ts';
+import { at, entry, openLiveRide } from './live-ride.fixtures.ts';
+import { LiveRideScreen } from './live-ride.screen.tsx';
+
+const PING = { lat: 52.191, lng: -1.509, at: '2027-03-15T07:00:05.000Z' };
+const DRIVERS_SOS = { id: 'sos-1', raisedBy: 'driver-1', status: 'open' };
+
+const carPosition = () => screen.getAllByTestId('marker')[0].props.at;
+
+it.each(['Ari is on the way to school', '6 min', '07:06', 'Sam Okafor', '4.8 (52)', 'AB12 CDE'])(
+  'a live ride shows "%s"',
+  async (text) => {
+    await openLiveRide();
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  },
+);
+
+it('a ping moves the car', async () => {
+  const { hear } = await openLiveRide();
+
+  await hear('ping', PING);
+
+  expect(carPosition()).toMatchObject({ lat: PING.lat, lng: PING.lng });
+});
+
+it('a new ETA changes the minutes', async () => {
+  const { hear } = await openLiveRide();
+
+  await hear('eta', { etaAt: at('07:09') });
+
+  expect(screen.getByText('9 min')).toBeOnTheScreen();
+});
+
+it('a ping and its ETA leave the rest of the screen undrawn', async () => {
+  const { hear } = await openLiveRide();
+  const drawn = screen.getByText('Sam Okafor').props;
+
+  await hear('ping', PING);
+  await hear('eta', { etaAt: at('07:09') });
+
+  expect(screen.getByText('Sam Okafor').props).toBe(drawn);
+});
+
+it('an ETA that has passed reads as one minute', async () => {
+  await openLiveRide({ etaAt: at('06:58') });
+
+  expect(screen.getByText('1 min')).toBeOnTheScreen();
+});
+
+it('a lost connection keeps the last position, and says how old it is', async () => {
+  const { sockets, ride } = await openLiveRide();
+
+  await sockets.goDown();
+  await wait(20_000);
+
+  expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+  expect(screen.getByText('Car last seen 20 s ago.')).toBeOnTheScreen();
+  expect(carPosition().lat).toBe(ride.position.lat);
+});
+
+it('"Reconnecting…" goes once the server is back', async () => {
+  const { sockets } = await openLiveRide();
+  await sockets.goDown();
+
+  sockets.comeBack();
+  await wait(5000);
+
+  expect(screen.queryByText('Reconnecting…')).toBeNull();
+});
+
+it("the driver's lost signal stops the countdown", async () => {
+  const { hear } = await openLiveRide();
+
+  await hear('status', { status: 'onboard', signalLost: true });
+
+  expect(screen.getByText('Signal lost')).toBeOnTheScreen();
+  expect(screen.getByText('Last estimate')).toBeOnTheScreen();
+  expect(screen.queryByText('6 min')).toBeNull();
+});
+
+it("the driver's SOS is shown", async () => {
+  const { hear } = await openLiveRide();
+
+  await hear('sos', DRIVERS_SOS);
+
+  expect(screen.getByText('Sam pressed SOS')).toBeOnTheScreen();
+});
+
+it('a resolved SOS is no longer shown', async () => {
+  const { hear } = await openLiveRide();
+  await hear('sos', DRIVERS_SOS);
+
+  await hear('sos', { ...DRIVERS_SOS, status: 'resolved' });
+
+  expect(screen.queryByText('Sam pressed SOS')).toBeNull();
+});
+
+it('the drop-off takes the car off the map and asks for a rating', async () => {
+  const { hear, changeOnServer } = await openLiveRide();
+
+  changeOnServer({ status: 'completed', endedAt: at('07:06') });
+  await hear('status', { status: 'completed', signalLost: false });
+
+  expect(screen.queryByLabelText('The car')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Rate Sam' })).toBeOnTheScreen();
+});
+
+it("a distant drop-off shows the driver's reason", async () => {
+  await openLiveRide({ status: 'completed', timeline: [entry('completed', '07:00', 'Road shut')] });
+
+  expect(screen.getByText('Sam said: “Road shut”')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Share', 'ShareRide'],
+  ['Chat', 'RideChat'],
+  ['Ride details', 'Ride'],
+])('"%s" opens %s', async (button, name) => {
+  const { currentRoute, ride } = await openLiveRide();
+
+  await tap(button);
+
+  expect(currentRoute()).toEqual({ name, params: { rideId: ride.id } });
+});
+
+it('"Call support" dials the support number', async () => {
+  const { device } = await openLiveRide();
+
+  await tap('Call support');
+
+  expect(device.call).toHaveBeenCalledWith(AREA.supportPhone);
+});
+
+it('one tap tells the driver that the child is running late', async () => {
+  const { server, ride, changeOnServer } = await openLiveRide({ status: 'driverArriving' });
+  server.reply({
+    [`POST /rides/${ride.id}/running-late`]: () => changeOnServer({ runningLateAt: at('07:00') }),
+  });
+
+  await tap("Tell Sam we're running late");
+
+  expect(screen.getByText('Sam has been told that Ari is running late.')).toBeOnTheScreen();
+});
+
+it("a ride that can't be read offers Retry and the way back", async () => {
+  const api = { 'GET /rides/ride-1': UNREACHABLE };
+
+  await renderScreen(LiveRideScreen, { params: { rideId: 'ride-1' }, api });
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+});
