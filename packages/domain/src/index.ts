@@ -63,4 +63,5 @@ export * from './support/verdict-rules.ts';
 export * from './text/text-rules.ts';
 export * from './time/local-time.ts';
 export * from './tracking/eta-notices.ts';
+export * from './tracking/stops-ahead.ts';
 export * from './tracking/tracking.types.ts';
