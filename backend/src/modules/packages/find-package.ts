@@ -1,11 +1,16 @@
 import type { SchoolRideType } from '@homebell/domain';
 import { type EntityManager, type FindOptionsWhere, In } from 'typeorm';
-import { notFound } from '../../common/errors/api.error.ts';
+import { notFound, refused } from '../../common/errors/api.error.ts';
 import { ROW_LOCK } from '../../infra/database/locks.ts';
 import { RideEntity } from '../rides/ride.entity.ts';
 import { PackageEntity } from './package.entity.ts';
 
 export type SchoolRide = RideEntity & { type: SchoolRideType };
+
+const PACKAGE_UNPAID = {
+  code: 'packageUnpaid',
+  message: "This package hasn't been paid for yet.",
+};
 
 /** Earliest first. Whoever changes packages holds the parent's account, so none is locked. */
 export function findPackages(
@@ -23,6 +28,16 @@ export async function findOwnPackage(
 ): Promise<PackageEntity> {
   const [found] = await findPackages(tx, { id, parentId });
   if (!found) throw notFound('package');
+  return found;
+}
+
+export async function findPaidPackage(
+  tx: EntityManager,
+  parentId: string,
+  id: string,
+): Promise<PackageEntity> {
+  const found = await findOwnPackage(tx, parentId, id);
+  if (found.status === 'pendingPayment') throw refused(PACKAGE_UNPAID);
   return found;
 }
 

@@ -24,6 +24,7 @@ it("every route answers 404 for what is another family's", async () => {
 
   const replies = await Promise.all([
     other.get(`/packages/${id}`),
+    other.delete(`/packages/${id}`),
     other.get(`/packages/${id}/statement`),
     other.get(`/packages/${id}/cancellation`),
     other.post(`/packages/${id}/cancel`),

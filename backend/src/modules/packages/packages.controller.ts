@@ -1,5 +1,5 @@
 import type { Package, PackageQuote, Page } from '@homebell/domain';
-import { Body, Controller, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
 import { Allow } from '../../common/access/allow.decorator.ts';
 import { Caller, type Member } from '../../common/access/caller.decorator.ts';
 import { IdParam } from '../../common/input/id-param.decorator.ts';
@@ -36,5 +36,11 @@ export class PackagesController {
   @Post()
   async order(@Caller() parent: Member, @Body() input: PackageDto): Promise<Package> {
     return this.reader.read(parent.id, await this.orders.order(parent.id, input));
+  }
+
+  @Delete(':id')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  discard(@Caller() parent: Member, @IdParam('package') id: string): Promise<void> {
+    return this.orders.discardAsParent(parent.id, id);
   }
 }

@@ -29,11 +29,16 @@ export const setRenewal = (parent, { id }, renews) =>
 export const lateFeeOf = ({ fareMinor }) => Math.round(fareMinor / 5);
 
 /** What the provider has taken, less what it has given back. */
-export async function netPaid(server) {
-  await server.runDueWork();
+export function netPaidSoFar(server) {
   const sum = (entries) => entries.reduce((total, { amountMinor }) => total + amountMinor, 0);
   const charges = [...server.payments.charges.values()].filter(({ status }) => status === 'paid');
   return sum(charges) - sum([...server.payments.refunds.values()]);
+}
+
+/** The same, once the charges and refunds that are due have been sent. */
+export async function netPaid(server) {
+  await server.runDueWork();
+  return netPaidSoFar(server);
 }
 
 export function changeBaseFare(server, byMinor) {

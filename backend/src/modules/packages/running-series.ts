@@ -8,11 +8,6 @@ export const PACKAGE_ENDED = {
   message: 'This package has ended. Set up a new one to ride again.',
 };
 
-export const PACKAGE_UNPAID = {
-  code: 'packageUnpaid',
-  message: "This package hasn't been paid for yet.",
-};
-
 export const NOT_ENDED: FindOptionsWhere<PackageEntity> = {
   status: In(['pendingPayment', 'active']),
 };
@@ -29,7 +24,6 @@ export async function runningPackageUsesPlace(tx: EntityManager, id: string): Pr
   return (await isAnyRunning(tx, { homePlaceId: id })) || isAnyRunning(tx, { schoolPlaceId: id });
 }
 
-export async function requireRunningSeries(tx: EntityManager, of: PackageEntity): Promise<void> {
-  if (of.status === 'pendingPayment') throw refused(PACKAGE_UNPAID);
-  if (!(await isAnyRunning(tx, { id: of.seriesId }))) throw refused(PACKAGE_ENDED);
+export async function requireRunningSeries(tx: EntityManager, id: string): Promise<void> {
+  if (!(await isAnyRunning(tx, { id }))) throw refused(PACKAGE_ENDED);
 }

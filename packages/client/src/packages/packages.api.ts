@@ -17,6 +17,8 @@ export const packagesApi = {
   statement: (id: string) => http.get<PackageStatement>(`/packages/${id}/statement`),
   quote: (input: PackageInput) => http.post<PackageQuote>('/packages/quote', input),
   order: (input: PackageInput) => http.post<Package>('/packages', input),
+  /** Refused once the package is paid for. */
+  discard: (id: string) => http.delete(`/packages/${id}`),
   bookMakeUp: ({ packageId, ...input }: MakeUpRideInput & { packageId: string }) =>
     http.post<RideDetail>(`/packages/${packageId}/make-up-rides`, input),
   setRenewal: ({ id, ...choice }: RenewalChoice & { id: string }) =>

@@ -19,14 +19,16 @@ export const usePackageQuote = (input: PackageInput | null) =>
     gcTime: 0,
   });
 
-export const usePackageCancellationCost = (id: string) =>
+export const usePackageCancellationCost = (id: string | null) =>
   useQuery({
     queryKey: ['packages', id, 'cancellation'],
-    queryFn: () => packagesApi.cancellationCost(id),
+    queryFn: id ? () => packagesApi.cancellationCost(id) : skipToken,
     gcTime: 0,
   });
 
 export const useOrderPackage = () => useWrite(packagesApi.order, ['packages']);
+
+export const useDiscardPackage = () => useWrite(packagesApi.discard, ['packages', 'payments']);
 
 export const useBookMakeUpRide = () => useWrite(packagesApi.bookMakeUp, ['packages', 'rides']);
 

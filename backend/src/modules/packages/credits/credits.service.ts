@@ -13,9 +13,9 @@ import { lockActiveAccount } from '../../accounts/lock-account.ts';
 import { Area } from '../../area/area.ts';
 import { RideWriter } from '../../rides/ride-writer.service.ts';
 import { RideEntity } from '../../rides/ride.entity.ts';
-import { findOwnPackage, ridesOfPackages } from '../find-package.ts';
+import { findOwnPackage, findPaidPackage, ridesOfPackages } from '../find-package.ts';
 import type { PackageEntity } from '../package.entity.ts';
-import { PACKAGE_ENDED, PACKAGE_UNPAID } from '../running-series.ts';
+import { PACKAGE_ENDED } from '../running-series.ts';
 import { rideForLeg, SchoolRuns } from '../school-runs.service.ts';
 import { Slots } from '../times/slots.service.ts';
 import { presentStatement } from './statement.view.ts';
@@ -23,7 +23,6 @@ import { presentStatement } from './statement.view.ts';
 const NO_CREDIT = { code: 'noCredit', message: 'This package has no credits left.' };
 
 async function requireCredit(tx: EntityManager, bought: PackageEntity): Promise<void> {
-  if (bought.status === 'pendingPayment') throw refused(PACKAGE_UNPAID);
   if (bought.status !== 'active') throw refused(PACKAGE_ENDED);
   const { credits } = countRides(bought.ridesTotal, await ridesOfPackages(tx, [bought]));
   if (credits === 0) throw refused(NO_CREDIT);
@@ -53,7 +52,7 @@ export class Credits {
       await lockActiveAccount(tx, parent.id);
       if (await tx.existsBy(RideEntity, { id })) return id;
 
-      const bought = await findOwnPackage(tx, parent.id, packageId);
+      const bought = await findPaidPackage(tx, parent.id, packageId);
       await requireCredit(tx, bought);
       const run = await this.runs.read(tx, bought.series);
       const ride = { id, type, packageId, parentId: parent.id, childId: run.child.id };

@@ -92,12 +92,18 @@ it('cancelling ends the next period too, and stops renewal', async () => {
   expect(await packagesOf(parent)).toMatchObject([ended, ended]);
 });
 
-it('cancelling an unpaid package discards it', async () => {
+it('an unpaid package can be discarded', async () => {
   const unpaid = await orderPackage(family, { weekdays: [2] });
 
-  await bodyOf(parent.post(`/packages/${unpaid.id}/cancel`));
+  await bodyOf(parent.delete(`/packages/${unpaid.id}`));
 
   expect(await packagesOf(parent)).toMatchObject([{ id: bought.id }]);
+});
+
+it("a paid package can't be discarded", async () => {
+  const refusal = await refusalOf(parent.delete(`/packages/${bought.id}`));
+
+  expect(refusal).toMatchObject({ status: 409, code: 'packagePaid' });
 });
 
 describe('with the first ride inside 60 minutes', () => {

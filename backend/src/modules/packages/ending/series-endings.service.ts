@@ -14,10 +14,14 @@ import { lockAccount } from '../../accounts/lock-account.ts';
 import { Area } from '../../area/area.ts';
 import { Cancellations } from '../../rides/cancellations.service.ts';
 import { forgetDaysOffOfChild } from '../erase-packages.ts';
-import { findOwnPackage, findPackages, ridesOfPackages, type SchoolRide } from '../find-package.ts';
+import {
+  findPackages,
+  findPaidPackage,
+  ridesOfPackages,
+  type SchoolRide,
+} from '../find-package.ts';
 import type { PackageEntity } from '../package.entity.ts';
 import { isCancellable, previewCancelling } from '../preview-cancelling.ts';
-import { PackageOrders } from '../purchase/package-orders.service.ts';
 import { RenewalChoices } from '../renewal/renewal-choices.service.ts';
 import { SeriesEntity } from '../series.entity.ts';
 import { Settlements } from './settlements.service.ts';
@@ -46,7 +50,6 @@ export class SeriesEndings {
     private readonly db: DataSource,
     private readonly clock: Clock,
     private readonly area: Area,
-    private readonly orders: PackageOrders,
     private readonly renewal: RenewalChoices,
     private readonly cancellations: Cancellations,
     private readonly settlements: Settlements,
@@ -54,9 +57,8 @@ export class SeriesEndings {
 
   async preview(parent: Member, packageId: string): Promise<CancellationPreview> {
     const { manager } = this.db;
-    const { seriesId, status } = await findOwnPackage(manager, parent.id, packageId);
-    const isPaid = status !== 'pendingPayment';
-    const periods = isPaid ? await findPackages(manager, { seriesId, status: 'active' }) : [];
+    const { seriesId } = await findPaidPackage(manager, parent.id, packageId);
+    const periods = await findPackages(manager, { seriesId, status: 'active' });
     const rides = await ridesOfPackages(manager, periods);
     const now = this.clock.now();
     return {
@@ -66,13 +68,11 @@ export class SeriesEndings {
     };
   }
 
-  /** An unpaid package is only discarded, so giving up on "Renew now" leaves its series running. */
   async cancel(parent: Member, packageId: string, consent: CancellationConsent): Promise<void> {
     await this.db.transaction(async (tx) => {
       await lockAccount(tx, parent.id);
-      const chosen = await findOwnPackage(tx, parent.id, packageId);
-      if (chosen.status === 'pendingPayment') await this.orders.discard(tx, chosen);
-      else await this.end(tx, chosen.series, { by: parent, reason: 'packageCancelled', consent });
+      const { series } = await findPaidPackage(tx, parent.id, packageId);
+      await this.end(tx, series, { by: parent, reason: 'packageCancelled', consent });
     });
   }
 

@@ -11,10 +11,10 @@ import {
 } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, type FindOptionsWhere } from 'typeorm';
-import { enforce } from '../../../common/errors/api.error.ts';
+import { enforce, refused } from '../../../common/errors/api.error.ts';
 import { Config } from '../../../config/config.ts';
 import { EventBus } from '../../../infra/events/event-bus.ts';
-import { lockActiveAccount } from '../../accounts/lock-account.ts';
+import { lockAccount, lockActiveAccount } from '../../accounts/lock-account.ts';
 import { Orders } from '../../payments/orders.service.ts';
 import { findOwnPackage, findPackages } from '../find-package.ts';
 import { PackageEntity } from '../package.entity.ts';
@@ -24,6 +24,11 @@ import { PackageQuotes } from './package-quotes.service.ts';
 const TITLES: Record<PackagePeriod, string> = {
   weekly: 'Weekly school package',
   monthly: 'Monthly school package',
+};
+
+const PACKAGE_PAID = {
+  code: 'packagePaid',
+  message: 'This package has been paid for. To end it, cancel it.',
 };
 
 /** Makes and discards unpaid packages. */
@@ -82,6 +87,15 @@ export class PackageOrders {
       createdAt: order.createdAt,
     });
     return findOwnPackage(tx, parentId, id);
+  }
+
+  async discardAsParent(parentId: string, packageId: string): Promise<void> {
+    await this.db.transaction(async (tx) => {
+      await lockAccount(tx, parentId);
+      const chosen = await findOwnPackage(tx, parentId, packageId);
+      if (chosen.status !== 'pendingPayment') throw refused(PACKAGE_PAID);
+      await this.discard(tx, chosen);
+    });
   }
 
   /** A series that was never paid for goes with its first package. */

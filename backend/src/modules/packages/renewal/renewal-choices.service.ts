@@ -8,7 +8,7 @@ import { lockAccount, lockActiveAccount } from '../../accounts/lock-account.ts';
 import { Area } from '../../area/area.ts';
 import { Notifier } from '../../notifications/notifier.service.ts';
 import { childNameOf } from '../../rides/child-name.ts';
-import { findOwnPackage, findPackages } from '../find-package.ts';
+import { findPackages, findPaidPackage } from '../find-package.ts';
 import { PackageReader } from '../package-reader.service.ts';
 import { PackageEntity } from '../package.entity.ts';
 import { renewalNeededNotice } from '../package.notices.ts';
@@ -36,10 +36,10 @@ export class RenewalChoices {
   async set(parentId: string, packageId: string, renews: boolean): Promise<void> {
     await this.db.transaction(async (tx) => {
       await lockAccount(tx, parentId);
-      const chosen = await findOwnPackage(tx, parentId, packageId);
+      const chosen = await findPaidPackage(tx, parentId, packageId);
       if (chosen.series.renews === renews) return;
 
-      await requireRunningSeries(tx, chosen);
+      await requireRunningSeries(tx, chosen.seriesId);
       if (renews) await this.turnOn(tx, chosen.series);
       else await this.turnOff(tx, chosen.series);
     });
@@ -49,7 +49,7 @@ export class RenewalChoices {
   renewNow(parentId: string, packageId: string): Promise<string> {
     return this.db.transaction(async (tx) => {
       await lockActiveAccount(tx, parentId);
-      const { series } = await findOwnPackage(tx, parentId, packageId);
+      const { series } = await findPaidPackage(tx, parentId, packageId);
       const { renewalProblem } = await this.reader.read(parentId, packageId, tx);
       if (!renewalProblem) throw refused(NOTHING_TO_RENEW);
 

@@ -121,6 +121,8 @@ export class TermModel {
       for (const ride of lost) this.cancel(ride);
       period.lost.push(...lost);
     }
+    const isStalledAhead = this.isDeclined && this.nextStart > dayOf(this.now);
+    if (isStalledAhead && !this.hasSchoolDay(this.nextStart)) this.moveOnFrom(this.nextStart);
   }
 
   removeDaysOff(range) {

@@ -110,12 +110,14 @@ export const TERM_STEPS = {
     server.payments.flagRenewals(bought.orderId, model.cardWorks);
   },
 
-  async renewNow({ server, model, parent, bought }) {
+  async renewNow(term) {
+    const { server, model, parent, bought } = term;
     if (model.offeredStart === undefined) return;
     const { orderId } = await bodyOf(parent.post(`/packages/${bought.id}/renew`));
     await pay(parent, orderId);
     model.buy(model.offeredStart);
     model.cardWorks = true;
     server.payments.flagRenewals(bought.orderId, true);
+    await waitUntil(term, model.now);
   },
 };

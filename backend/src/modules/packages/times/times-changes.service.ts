@@ -19,7 +19,12 @@ import { Area } from '../../area/area.ts';
 import { openRidesOfChild } from '../../rides/open-rides.ts';
 import { RideWriter } from '../../rides/ride-writer.service.ts';
 import type { RideChanges } from '../../rides/ride.entity.ts';
-import { findOwnPackage, findPackages, ridesOfPackages, type SchoolRide } from '../find-package.ts';
+import {
+  findPackages,
+  findPaidPackage,
+  ridesOfPackages,
+  type SchoolRide,
+} from '../find-package.ts';
 import type { PackageEntity } from '../package.entity.ts';
 import { requireRunningSeries } from '../running-series.ts';
 import { SchoolCalendars } from '../school-calendars.service.ts';
@@ -52,7 +57,7 @@ export class TimesChanges {
   ) {}
 
   async preview(parentId: string, packageId: string, input: TimesChange): Promise<TimesPreview> {
-    const chosen = await findOwnPackage(this.db.manager, parentId, packageId);
+    const chosen = await findPaidPackage(this.db.manager, parentId, packageId);
     const { retimings, refusal } = await this.plan(this.db.manager, chosen, input, { lock: false });
     return { ...presentRetimings(retimings, this.area.timeZone), refusal };
   }
@@ -60,7 +65,7 @@ export class TimesChanges {
   async apply(parentId: string, packageId: string, input: TimesChange): Promise<void> {
     await this.db.transaction(async (tx) => {
       await lockAccount(tx, parentId);
-      const chosen = await findOwnPackage(tx, parentId, packageId);
+      const chosen = await findPaidPackage(tx, parentId, packageId);
       const { timetable, retimings, refusal } = await this.plan(tx, chosen, input, { lock: true });
       enforce(refusal);
 
@@ -80,7 +85,7 @@ export class TimesChanges {
   ) {
     const { series } = chosen;
     const { timeZone } = this.area;
-    await requireRunningSeries(tx, chosen);
+    await requireRunningSeries(tx, chosen.seriesId);
     const change = this.readChange(chosen, input);
     const timetable = withTimesChange(series.timetable, change);
     const run = await this.runs.read(tx, series);
