@@ -1,7 +1,9 @@
 import {
   addLocalDays,
   type Address,
+  type AreaManifest,
   type Child,
+  type LatLng,
   type LocalDate,
   type Place,
   type Purchase,
@@ -21,27 +23,34 @@ const SCHOOL_DAYS = [1, 2, 3, 4, 5];
 export class DemoFamily {
   constructor(
     private readonly api: ApiCaller,
+    private readonly area: AreaManifest,
     private readonly places: FamilyPlaces,
   ) {}
 
   async nextSchoolRun(): Promise<Ride | undefined> {
     const rides = await this.api.list<Ride>('/rides', { phase: 'open' });
-    const isNearlyOver = ({ status, etaAt }: Ride) =>
-      status === 'onboard' &&
-      etaAt !== null &&
-      differenceInSeconds(etaAt, this.api.now) < NEARLY_OVER_SECONDS;
-    return rides.find((ride) => ride.type === 'schoolAm' && !isNearlyOver(ride));
+    return rides.find(
+      (ride) => ride.type === 'schoolAm' && this.isInArea(ride) && !this.isNearlyOver(ride),
+    );
   }
 
   readNotices(): Promise<void> {
     return this.api.post('/notifications/read');
   }
 
+  /** A database that is kept after a new import still has the old town's packages. */
+  async cancelPackagesElsewhere(): Promise<void> {
+    const rides = await this.api.list<Ride>('/rides', { phase: 'open' });
+    const left = rides.filter((ride) => ride.status === 'scheduled' && !this.isInArea(ride));
+    const packageOfChild = new Map(left.map(({ childId, packageId }) => [childId, packageId]));
+    for (const id of packageOfChild.values()) await this.api.post(`/packages/${id}/cancel`);
+  }
+
   async buyPackages(startDate: LocalDate): Promise<void> {
     const homePlaceId = await this.savePlace({ ...this.places.home, label: 'Home' });
     for (const child of CHILDREN) {
       const schoolPlaceId = await this.savePlace(this.places[child.school]);
-      const childId = await this.addChild(child, schoolPlaceId, startDate);
+      const childId = await this.enrol(child, schoolPlaceId, startDate);
       const { orderId } = await this.api.post<{ orderId: string }>('/packages', {
         ...child.plan,
         childId,
@@ -59,19 +68,32 @@ export class DemoFamily {
     await this.savePlace(this.places.club);
   }
 
+  private isInArea({ stops }: Ride): boolean {
+    const [west, south, east, north] = this.area.bounds;
+    return stops.some(
+      ({ lat, lng }: LatLng) => lat >= south && lat <= north && lng >= west && lng <= east,
+    );
+  }
+
+  private isNearlyOver({ status, etaAt }: Ride): boolean {
+    if (status !== 'onboard' || !etaAt) return false;
+    return differenceInSeconds(etaAt, this.api.now) < NEARLY_OVER_SECONDS;
+  }
+
   private async savePlace(address: Address): Promise<string> {
     const places = await this.api.list<Place>('/places');
     const saved = places.find(({ lat, lng }) => lat === address.lat && lng === address.lng);
     return (saved ?? (await this.api.post<Place>('/places', address))).id;
   }
 
-  private async addChild(
+  private async enrol(
     { name, age, notes, looks }: (typeof CHILDREN)[number],
     schoolPlaceId: string,
     today: LocalDate,
   ): Promise<string> {
     const known = (await this.api.list<Child>('/children')).find((child) => child.name === name);
-    if (known) return known.id;
+    if (known)
+      return (await this.api.call<Child>('PATCH', `/children/${known.id}`, { schoolPlaceId })).id;
 
     const birthDate = addLocalDays(today, -Math.round((age + 0.4) * daysInYear));
     const { id } = await this.api.post<Child>('/children', {

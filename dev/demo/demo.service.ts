@@ -25,6 +25,7 @@ const SCHOOL_DAY_HOURS = 12;
 @Injectable()
 export class Demo {
   private family!: Promise<DemoFamily>;
+  private goingToSchool: Promise<void> | null = null;
 
   constructor(
     private readonly db: DataSource,
@@ -43,7 +44,12 @@ export class Demo {
   }
 
   /** Runs on to just before the demo family's next pickup for school, unless one is under way. */
-  async goToSchoolRun(): Promise<void> {
+  goToSchoolRun(): Promise<void> {
+    this.goingToSchool ??= this.runOnToSchoolRun().finally(() => (this.goingToSchool = null));
+    return this.goingToSchool;
+  }
+
+  private async runOnToSchoolRun(): Promise<void> {
     const family = await this.family;
     this.fleet.givesWayToPeople = false;
     try {
@@ -59,6 +65,7 @@ export class Demo {
   /** The first day passes at once, so that the family has a history. */
   private async startTerm(family: DemoFamily): Promise<void> {
     const today = toWallTime(this.clock.now(), this.area.timeZone).date;
+    await family.cancelPackagesElsewhere();
     await family.buyPackages(addLocalDays(today, 1));
     const first = await family.nextSchoolRun();
     if (first) await this.fastForward.to(addHours(first.scheduledAt, SCHOOL_DAY_HOURS));
@@ -77,7 +84,7 @@ export class Demo {
       const api = new ApiCaller(serverUrl, token);
       this.fleet.drivers.set(id, new SimulatedDriver(api, bases[index] ?? family.home));
     }
-    return new DemoFamily(parent, family);
+    return new DemoFamily(parent, this.area, family);
   }
 
   private async signInDriver({ vehicle, looks, ratings, ...person }: DemoDriver) {

@@ -4,7 +4,7 @@ import { DriverEntity } from '@homebell/backend/modules/drivers/driver.entity';
 import { RideEntity } from '@homebell/backend/modules/rides/ride.entity';
 import { Injectable, Logger } from '@nestjs/common';
 import { subSeconds } from 'date-fns';
-import { DataSource, In, IsNull, LessThan, Not } from 'typeorm';
+import { DataSource, In, IsNull, LessThanOrEqual, Not } from 'typeorm';
 import type { SimulatedDriver } from '../simulator/simulated-driver.ts';
 
 /** How long a ride is left to a person who is online as a driver. */
@@ -12,7 +12,7 @@ const FIRST_REFUSAL_SECONDS = 20;
 
 /** Gives the simulated drivers their turns. Being a sweep, it also runs after a jump of the clock. */
 @Injectable()
-@RunsEvery({ seconds: 2.5 })
+@RunsEvery({ seconds: 1 })
 export class Fleet implements Sweep {
   /** By user id. */
   readonly drivers = new Map<string, SimulatedDriver>();
@@ -26,9 +26,14 @@ export class Fleet implements Sweep {
 
   async run(): Promise<number> {
     const givesWay = this.givesWayToPeople && (await this.isPersonOnline());
-    const online = !givesWay || (await this.isRideWaiting());
-    const turns = [...this.drivers.values()].map((driver) => this.takeTurn(driver, online));
-    return (await Promise.all(turns)).reduce((sum, steps) => sum + steps, 0);
+    const online = !givesWay || (await this.hasSearchLasted(FIRST_REFUSAL_SECONDS));
+    const drivers = [...this.drivers.values()];
+    await Promise.all(drivers.map((driver) => driver.setOnline(online).catch(this.warn)));
+
+    const mayHaveOffers = await this.hasSearchLasted(0);
+    const working = drivers.filter((driver) => mayHaveOffers || !driver.isIdle);
+    const taps = await Promise.all(working.map((driver) => driver.act().catch(this.warn)));
+    return taps.reduce((sum, count) => sum + count, 0);
   }
 
   isPersonOnline(): Promise<boolean> {
@@ -38,8 +43,8 @@ export class Fleet implements Sweep {
     });
   }
 
-  private isRideWaiting(): Promise<boolean> {
-    const searchFrom = LessThan(subSeconds(this.clock.now(), FIRST_REFUSAL_SECONDS));
+  private hasSearchLasted(seconds: number): Promise<boolean> {
+    const searchFrom = LessThanOrEqual(subSeconds(this.clock.now(), seconds));
     return this.db.manager.existsBy(RideEntity, {
       status: 'searching',
       searchFrom,
@@ -48,11 +53,9 @@ export class Fleet implements Sweep {
   }
 
   /** A ride can be cancelled in the middle of a turn. The next turn starts afresh. */
-  private takeTurn(driver: SimulatedDriver, online: boolean): Promise<number> {
-    return driver.act({ online }).catch(({ message }: Error) => {
-      if (message !== this.lastProblem) Logger.warn(message, 'Simulator');
-      this.lastProblem = message;
-      return 0;
-    });
-  }
+  private readonly warn = ({ message }: Error): number => {
+    if (message !== this.lastProblem) Logger.warn(message, 'Simulator');
+    this.lastProblem = message;
+    return 0;
+  };
 }

@@ -23,7 +23,7 @@ export class ApiCaller {
     return this.call('PUT', path, body);
   }
 
-  private async call<Reply>(method: string, path: string, body?: object): Promise<Reply> {
+  async call<Reply>(method: string, path: string, body?: object): Promise<Reply> {
     const json = body && new Blob([JSON.stringify(body)], { type: 'application/json' });
     const response = await fetch(this.serverUrl + path, {
       method,

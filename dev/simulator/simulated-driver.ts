@@ -29,8 +29,6 @@ interface Leg {
   pingedAt: Date;
 }
 
-const pointOf = ({ lat, lng }: LatLng): LatLng => ({ lat, lng });
-
 function departureFor({ status, scheduledAt, startBy }: Ride, seconds: number, now: Date): Date {
   if (status !== 'assigned') return now;
   const justInTime = subSeconds(scheduledAt, seconds + BOARDING_SECONDS);
@@ -48,6 +46,8 @@ const routeOf = ({ kind }: NextStep) => kind.replace(/[A-Z]/, '-$&').toLowerCase
 
 /** Does what a driver's phone does, through the public API. It can take up a ride at any point. */
 export class SimulatedDriver {
+  /** It had no ride at its last turn. */
+  isIdle = false;
   private leg: Leg | null = null;
   private isOnline: boolean | null = null;
 
@@ -56,19 +56,26 @@ export class SimulatedDriver {
     private readonly base: LatLng,
   ) {}
 
-  /** Does all that is due by the server's clock, and resolves to how many buttons it pressed. */
-  async act({ online }: { online: boolean }): Promise<number> {
-    if (online !== this.isOnline)
-      await this.api.put('/driver/online', { online, ...pointOf(this.base) });
+  async setOnline(online: boolean): Promise<void> {
+    if (online !== this.isOnline) await this.api.put('/driver/online', { online, ...this.base });
     this.isOnline = online;
+  }
 
+  /** Does what is due by the server's clock, and resolves to how many buttons it pressed. */
+  async act(): Promise<number> {
+    this.isIdle = false;
     const offers = await this.api.list<Offer>('/driver/offers');
     for (const { rideId } of offers) await this.api.post(`/rides/${rideId}/accept`);
 
     const rides = await this.api.list<Ride>('/rides', { phase: 'open' });
     const ride = rides.find(({ status }) => isLiveStatus(status)) ?? rides[0];
-    if (!ride) this.leg = null;
-    return offers.length + (ride ? await this.advance(ride) : 0);
+    if (ride) return offers.length + (await this.advance(ride));
+
+    // Back at its base, it has a new position to report.
+    if (this.leg) this.isOnline = null;
+    this.leg = null;
+    this.isIdle = true;
+    return 0;
   }
 
   private async advance(ride: Ride): Promise<number> {
@@ -82,34 +89,37 @@ export class SimulatedDriver {
     if (isLiveStatus(ride.status)) await this.sendPings(this.leg, now);
 
     if (now < timeFor(step, ride, this.leg.drive)) return 0;
-    const tap = {
+    const stopOrder = stop.kind === 'stop' ? stop.order : undefined;
+    await this.api.post(`/rides/${ride.id}/${routeOf(step)}`, {
       ...this.leg.drive.pingAt(now),
-      stopOrder: stop.kind === 'stop' ? stop.order : undefined,
-    };
-    await this.api.post(`/rides/${ride.id}/${routeOf(step)}`, tap);
+      stopOrder,
+    });
     return 1;
   }
 
   private async planLeg(ride: Ride, stop: Stop, now: Date): Promise<Leg> {
-    const car = this.leg?.drive.pingAt(now) ?? ride.position ?? this.base;
-    const route = await this.api.post<RouteSummary>('/route', { points: [car, stop].map(pointOf) });
+    const route = await this.findWay(
+      this.leg?.drive.pingAt(now) ?? ride.position ?? this.base,
+      stop,
+    );
+    const departAt = departureFor(ride, route.seconds, now);
+    return { rideId: ride.id, stop, drive: new Drive(route, departAt), pingedAt: departAt };
+  }
+
+  /** With no road to take, as for a ride left over from another area, the car is simply there. */
+  private async findWay(car: LatLng, stop: Stop) {
+    const route = await this.api
+      .post<RouteSummary>('/route', { points: [car, stop] })
+      .catch(() => null);
+    if (!route) return { polyline: encodePolyline([stop, stop]), seconds: 0 };
     const road = decodePolyline(route.polyline);
     const driveway = metresBetween(road.at(-1) ?? car, stop) > KERBSIDE_METRES ? [stop] : [];
-    const polyline = encodePolyline([...road, ...driveway]);
-    const departAt = departureFor(ride, route.seconds, now);
-    return {
-      rideId: ride.id,
-      stop,
-      drive: new Drive({ ...route, polyline }, departAt),
-      pingedAt: departAt,
-    };
+    return { polyline: encodePolyline([...road, ...driveway]), seconds: route.seconds };
   }
 
   private async sendPings(leg: Leg, now: Date): Promise<void> {
-    const pings = leg.drive.pingsBetween(
-      max([leg.pingedAt, subMinutes(now, MAX_UNSENT_MINUTES)]),
-      now,
-    );
+    const since = max([leg.pingedAt, subMinutes(now, MAX_UNSENT_MINUTES)]);
+    const pings = leg.drive.pingsBetween(since, now);
     const latest = pings.at(-1);
     if (!latest) return;
     await this.api.post(`/rides/${leg.rideId}/pings`, { pings });

@@ -9,7 +9,7 @@ import { concurrently } from 'concurrently';
 import { ensureDatabase } from '../database/databases.ts';
 import { loadDevConfig } from '../server/dev-config.ts';
 import { ensureArea } from '../town/sample-town.ts';
-import { requireFreePort, untilAnswering } from './ports.ts';
+import { fetchWhenUp, requireFreePort } from './ports.ts';
 import { welcome } from './welcome.ts';
 
 class PreviewConfig {
@@ -49,14 +49,15 @@ await runCommand(async () => {
   await requireFreePort(previewPort, 'PREVIEW_PORT');
   await ensureDatabase(databaseUrl);
   await ensureArea(areaDir);
+  console.log('Starting the server, the web pages and the app');
   void runWatchers(areaDir, previewPort);
 
   const serverUrl = `http://localhost:${port}`;
   const previewUrl = `http://localhost:${previewPort}`;
-  await untilAnswering(`${serverUrl}/health`);
   // Asked for from here, so that the clock doesn't jump each time an edit restarts the server.
-  const { headers } = await fetch(`${serverUrl}/dev/school-run`, { method: 'POST' });
-  await untilAnswering(`${previewUrl}/status`);
+  await fetchWhenUp(`${serverUrl}/dev/school-run`, 'POST');
+  await fetchWhenUp(`${previewUrl}/status`);
+  const { headers } = await fetchWhenUp(`${serverUrl}/health`);
   const now = toWallTime(headers.get(SERVER_TIME_HEADER) ?? '', readArea(areaDir).timeZone);
   console.log(welcome(serverUrl, previewUrl, now));
 });

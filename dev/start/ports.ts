@@ -13,11 +13,10 @@ export async function requireFreePort(port: number, variable: string): Promise<v
   await once(probe.close(), 'close');
 }
 
-export async function untilAnswering(url: string): Promise<void> {
-  const answers = () =>
-    fetch(url).then(
-      ({ ok }) => ok,
-      () => false,
-    );
-  while (!(await answers())) await setTimeout(RETRY_MS);
+/** Keeps trying while the server starts, or restarts after an edit. */
+export async function fetchWhenUp(url: string, method = 'GET'): Promise<Response> {
+  return fetch(url, { method }).catch(async () => {
+    await setTimeout(RETRY_MS);
+    return fetchWhenUp(url, method);
+  });
 }

@@ -20,5 +20,5 @@ export function isOutline({ geometry }: OsmFeature): boolean {
 }
 
 export function isSchool({ tags }: OsmFeature): boolean {
-  return /^(school|kindergarten|college|childcare)$/.test(tags.amenity ?? tags.building ?? '');
+  return (tags.amenity ?? tags.building) === 'school';
 }
