@@ -19,7 +19,7 @@ interface FormOptions<Values> {
   /** Throws a draft away, such as one that was saved although the reply got lost. */
   isDraftSpent?: (draft: Partial<Values>) => boolean;
   /** What this throws becomes the form's `problem`. */
-  onSubmit: (values: Values) => unknown;
+  onSubmit?: (values: Values) => unknown;
 }
 
 /** What `form.field(name)` gives, and every field and picker takes. */
@@ -43,7 +43,7 @@ export function useForm<Values extends object>(options: FormOptions<Values>) {
     validateOnChange: false,
     async onSubmit(values) {
       try {
-        await options.onSubmit(values);
+        await options.onSubmit?.(values);
         if (draftKey) drafts.drop(draftKey);
       } catch (error) {
         setProblem(error);
