@@ -18,10 +18,10 @@ export default defineConfig({
   plugins: [gzippedTwins],
   build: {
     rolldownOptions: {
- input: ['console.html', 'share.html'],
- // Libraries mark their files 'use client' for server rendering, which we don't do.
- checks: { moduleLevelDirective: false },
- },
+      input: ['console.html', 'share.html'],
+      // Libraries mark their files 'use client' for server rendering, which we don't do.
+      checks: { moduleLevelDirective: false },
+    },
     // The content security policy allows no inline font.
     assetsInlineLimit: 0,
     // MapLibre alone is 1 MB. It loads after the page has been drawn.

@@ -9,7 +9,10 @@ async function send(phone, text) {
   await tap(phone, 'Send');
 }
 
-test("a driver follows a notice to the parent's message, and answers it", async ({ server, openApp }) => {
+test("a driver follows a notice to the parent's message, and answers it", async ({
+  server,
+  openApp,
+}) => {
   const { parent, driver, ride } = await rideWithSupport(server, 'driverArriving');
   const parents = await openApp(parent, { path: `/rides/${ride.id}/live` });
   await tap(parents, 'Chat');
@@ -23,7 +26,11 @@ test("a driver follows a notice to the parent's message, and answers it", async 
   await expect(parents.getByText('Will do')).toBeVisible();
 });
 
-test('a question from the app becomes a ticket that an agent answers and closes', async ({ server, openApp, openConsole }) => {
+test('a question from the app becomes a ticket that an agent answers and closes', async ({
+  server,
+  openApp,
+  openConsole,
+}) => {
   const phone = await openApp((await addFamily(server)).parent, { path: '/support' });
   const desk = await openConsole(await addAgent(server), { path: '/console/tickets' });
 

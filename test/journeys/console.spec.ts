@@ -36,14 +36,17 @@ test('an agent completes a ride whose driver has gone silent', async ({ server, 
   await expect(desk.getByRole('img', { name: 'The car' })).toBeVisible();
   expect(await seriousFindings(desk)).toEqual([]);
 
-  await tap(desk, 'Complete');
+  await tap(desk, 'Complete ride');
   await desk.getByLabel('Why?').fill('The school confirms that Ari is there');
   await tap(desk, 'Complete this ride');
   await expect(desk.getByText('Jo Price completed the ride')).toBeVisible();
   await expect(desk.getByText('There are no alerts here.')).toBeVisible();
 });
 
-test('an agent approves a driver only after looking at what has changed', async ({ server, openConsole }) => {
+test('an agent approves a driver only after looking at what has changed', async ({
+  server,
+  openConsole,
+}) => {
   const driver = await addDriver(server, { verificationStatus: 'pending' });
   const desk = await openConsole(await addAgent(server), { path: '/console/drivers' });
   await expect(desk.getByRole('heading', { name: 'Sam Okafor' })).toBeVisible();
@@ -65,7 +68,10 @@ test('an agent approves a driver only after looking at what has changed', async 
   await expect(desk.getByText('Jo Price approved the driver')).toBeVisible();
 });
 
-test('an agent finds a payment by its receipt number and refunds part of it', async ({ server, openConsole }) => {
+test('an agent finds a payment by its receipt number and refunds part of it', async ({
+  server,
+  openConsole,
+}) => {
   await bookQuickRide(await addFamily(server));
   await bookQuickRide(await addFamily(server));
   const desk = await openConsole(await addAgent(server), { path: '/console/payments' });
@@ -81,7 +87,10 @@ test('an agent finds a payment by its receipt number and refunds part of it', as
   await expect(desk.getByText('£2.50, by Jo Price')).toBeVisible();
 });
 
-test('an agent records money from a parent who has bought nothing yet', async ({ server, openConsole }) => {
+test('an agent records money from a parent who has bought nothing yet', async ({
+  server,
+  openConsole,
+}) => {
   await addParent(server, { phone: '+447400123456' });
   const desk = await openConsole(await addAgent(server), { path: '/console/payments' });
 

@@ -7,7 +7,11 @@ import { tap } from './harness/phone.ts';
 
 const viewport = { width: 360, height: 640 };
 
-test('a shared link shows the ride live, and ends 10 minutes after it', async ({ server, openApp, openPage }) => {
+test('a shared link shows the ride live, and ends 10 minutes after it', async ({
+  server,
+  openApp,
+  openPage,
+}) => {
   const { parent, driver, ride } = await rideWithSupport(server, 'onboard');
   const phone = await openApp(parent, { path: `/rides/${ride.id}/live` });
   await tap(phone, 'Share');
@@ -24,7 +28,7 @@ test('a shared link shows the ride live, and ends 10 minutes after it', async ({
   expect(await seriousFindings(page)).toEqual([]);
 
   await driveOn(driver, ride, 'completed');
-  await expect(page.getByRole('heading', { name: 'Ari has arrived' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Ari has been dropped off' })).toBeVisible();
   await expect(page.getByRole('img', { name: 'The car' })).toBeHidden();
 
   await server.moveClockBy({ minutes: 10 });
@@ -33,7 +37,10 @@ test('a shared link shows the ride live, and ends 10 minutes after it', async ({
   await expect(page.getByRole('heading', { name: 'This ride has ended' })).toBeVisible();
 });
 
-test('the share page draws its map from our server alone, within its security policy', async ({ server, openPage }) => {
+test('the share page draws its map from our server alone, within its security policy', async ({
+  server,
+  openPage,
+}) => {
   const { parent, ride } = await rideWithSupport(server, 'onboard');
   const { url } = await bodyOf(parent.post(`/rides/${ride.id}/shares`));
   const page = await openPage('about:blank', { viewport });

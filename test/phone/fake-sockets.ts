@@ -4,6 +4,7 @@ import { wait } from './actions.ts';
 /** Stands in for the server's end of every socket. Call it before rendering. */
 export function fakeSockets() {
   const open = new Set();
+  const fromApp = [];
   let isReachable = true;
 
   globalThis.WebSocket = class extends EventTarget {
@@ -26,6 +27,7 @@ export function fakeSockets() {
     }
 
     send(data) {
+      fromApp.push(JSON.parse(data));
       if (JSON.parse(data).event === 'heartbeat') setTimeout(() => this.emit('message', { data }));
     }
 
@@ -47,6 +49,9 @@ export function fakeSockets() {
     /** `path` is `/account` or `/ride/ID`. */
     send: (path, event, data) =>
       onEach(path, (socket) => socket.emit('message', { data: JSON.stringify({ event, data }) })),
+
+    /** The data of each such frame that the app has sent. */
+    received: (event) => fromApp.filter((frame) => frame.event === event).map(({ data }) => data),
 
     goDown() {
       isReachable = false;

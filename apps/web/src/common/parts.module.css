@@ -22,8 +22,10 @@
 .plate {
   flex: none;
   padding: 2px 8px;
-  border: 1.5px solid var(--outline);
   border-radius: 6px;
+  background: var(--bell);
+  color: var(--on-bell);
+  font-size: 0.875rem;
   font-weight: 800;
   letter-spacing: 0.05em;
 }

@@ -19,6 +19,7 @@ export const TOKEN_STYLES = `
     --control-corner: ${corners.control}px;
     --card-corner: ${corners.card}px;
     --sheet-corner: ${corners.sheet}px;
+    --on-bell: ${palettes.light.text};
     --card-shadow: ${shadows.card};
     --floating-shadow: ${shadows.floating};
     ${colorsOf(palettes.light)}

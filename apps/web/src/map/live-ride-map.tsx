@@ -1,9 +1,13 @@
 import { type RideAccess, useLiveRide } from '@homebell/client';
 import type { RideProgress } from '@homebell/domain';
 import { AreaMap } from './area-map.tsx';
-import type { MapPin } from './map.types.ts';
+import type { MapContent } from './map.types.ts';
 
-export function LiveRideMap({ ride, pins }: { ride: RideAccess & RideProgress; pins: MapPin[] }) {
+interface LiveRideMapProps extends Pick<MapContent, 'pins' | 'fillsPage'> {
+  ride: RideAccess & RideProgress;
+}
+
+export function LiveRideMap({ ride, ...map }: LiveRideMapProps) {
   const live = useLiveRide(ride, ({ position, polyline }) => ({ car: position, route: polyline }));
-  return <AreaMap pins={pins} {...live} />;
+  return <AreaMap {...map} {...live} />;
 }

@@ -27,7 +27,7 @@ const SOURCES = {
 const padding = 72;
 
 /** The camera keeps everything in view until someone takes hold of the map. */
-export function MapCanvas({ pins, route, car }: MapContent) {
+export function MapCanvas({ pins, route, car, fillsPage }: MapContent) {
   const scheme = useColorScheme(undefined, { getInitialValueInEffect: false });
   const style = useMemo(() => mapStyle({ ...SOURCES, scheme }), [scheme]);
   const line = useMemo(() => (route ? new RouteLine(route) : null), [route]);
@@ -50,6 +50,7 @@ export function MapCanvas({ pins, route, car }: MapContent) {
       style={{ position: 'absolute' }}
       initialViewState={{ bounds, fitBoundsOptions: { padding } }}
       attributionControl={false}
+      cooperativeGestures={!fillsPage}
       dragRotate={false}
       touchPitch={false}
       onResize={follow}

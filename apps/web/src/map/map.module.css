@@ -42,7 +42,7 @@
 .label {
   position: absolute;
   left: 50%;
-  max-width: 11rem;
+  max-width: 8.5rem;
   padding: 3px 9px;
   overflow: hidden;
   border: 1.5px solid var(--strong);
@@ -60,11 +60,11 @@
   }
 
   &[data-side='above'] {
-    bottom: 22px;
+    bottom: 16px;
   }
 
   &[data-side='below'] {
-    top: 22px;
+    top: 24px;
   }
 
   &[data-side='right'] {

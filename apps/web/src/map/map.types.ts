@@ -14,4 +14,6 @@ export interface MapContent {
   /** An encoded polyline. The part behind the car fades. */
   route?: string | null;
   car?: CarPosition | null;
+  /** The page doesn't scroll, so the map may take the wheel and a single finger. */
+  fillsPage?: boolean;
 }

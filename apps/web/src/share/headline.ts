@@ -11,7 +11,7 @@ export function headlineFor(status: RideStatus, childFirstName: string | null): 
     driverArriving: `The driver is on the way to ${child}`,
     arrived: `The driver is waiting for ${child}`,
     onboard: `${child} is on the way`,
-    completed: `${child} has arrived`,
+    completed: `${child} has been dropped off`,
     cancelled: `${child}'s ride was cancelled`,
     noDriver: `No driver was found for ${child}`,
   }[status];

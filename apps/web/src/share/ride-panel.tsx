@@ -48,25 +48,22 @@ function ConnectionBanner({ ride, timeZone }: RideProps) {
 
 function Timing({ ride, timeZone }: RideProps) {
   const now = useNow();
-  const { status, etaAt } = useLiveRide(ride, (live) => ({
-    status: live.status,
-    etaAt: live.etaAt,
-  }));
+  const { status, etaAt, signalLost, connection } = useLiveRide(ride, (live) => live);
   const isAboard = status === 'onboard';
 
-  if (ride.endedAt) {
-    const ending = status === 'completed' ? 'Dropped off' : 'Ended';
-    return <p>{`${ending} at ${toWallTime(ride.endedAt, timeZone).time}`}</p>;
+  if (ride.endedAt) return <p>The ride ended at {toWallTime(ride.endedAt, timeZone).time}</p>;
+  if (!etaAt || status === 'arrived') {
+    return !isAboard && <p>Pickup {dayAndTime(ride.scheduledAt, now, timeZone)}</p>;
   }
-  if (etaAt && (isAboard || status === 'driverArriving')) {
-    return (
-      <p className={classes.eta}>
-        <strong>{minutesUntil(etaAt, now)} min</strong>
-        {`${isAboard ? 'Arrives' : 'Pickup'} at ${toWallTime(etaAt, timeZone).time}`}
-      </p>
-    );
-  }
-  return !isAboard && <p>Pickup {dayAndTime(ride.scheduledAt, now, timeZone)}</p>;
+
+  const arrival = `${isAboard ? 'Drop-off' : 'Pickup'} at ${toWallTime(etaAt, timeZone).time}`;
+  if (signalLost || connection === 'reconnecting') return <p>{arrival}, by the last estimate</p>;
+  return (
+    <p className={classes.eta}>
+      <strong>{minutesUntil(etaAt, now)} min</strong>
+      {arrival}
+    </p>
+  );
 }
 
 function Driver({ name, photoUrl, vehicle, ratingAvg }: DriverCard) {

@@ -47,7 +47,7 @@ function SharedRideView({ token }: { token: string }) {
     return (
       <>
         <div className={classes.map}>
-          <LiveRideMap ride={ride} pins={ride.stops.map(pinFor)} />
+          <LiveRideMap ride={ride} pins={ride.stops.map(pinFor)} fillsPage />
         </div>
         <RidePanel ride={ride} timeZone={area.data.timeZone} />
       </>

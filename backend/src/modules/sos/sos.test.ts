@@ -137,10 +137,10 @@ it("a parent watching the ride hears of the driver's", async () => {
 });
 
 it.each([
-  { pressed: 'before', at: '2027-03-08T06:04:00Z', notices: 1 },
-  { pressed: 'after', at: '2027-03-08T06:06:00Z', notices: 0 },
+  { pressed: 'before', at: '2027-03-08T06:04:00Z', outcome: 'tells', notices: 1 },
+  { pressed: 'after', at: '2027-03-08T06:06:00Z', outcome: 'spares', notices: 0 },
 ])(
-  "a driver's late SOS, pressed $pressed the drop-off, gives the parent $notices notice",
+  "a driver's late SOS, pressed $pressed the drop-off, $outcome the parent",
   async ({ at, notices }) => {
     const { parent, driver, ride } = await rideWithSupport(server);
     await server.moveClockBy({ minutes: 5 });

@@ -35,6 +35,8 @@ export const useQueueCounts = () =>
     queryFn: supportApi.counts,
     refetchInterval: RECOUNT_MS,
     refetchIntervalInBackground: true,
+    // A retry waits for the tab to be in front, and would hold up every count until then.
+    retry: false,
   });
 
 export const useSosQueue = (status: SosStatus) =>

@@ -1,13 +1,30 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { fakeSockets } from '../../../../../test/phone/fake-sockets.ts';
-import { aDriverCard, aRide, fill, listOf, NOW, renderScreen, tap, UNREACHABLE, wait } from '../../../../../test/phone/index.ts';
+import {
+  aDriverCard,
+  aRide,
+  fill,
+  listOf,
+  NOW,
+  renderScreen,
+  tap,
+  UNREACHABLE,
+  wait,
+} from '../../../../../test/phone/index.ts';
 import { ChatCourier } from './chat-courier.tsx';
 import { RideChatScreen } from './ride-chat.screen.tsx';
 import { SupportChatScreen } from './support-chat.screen.tsx';
 
 const RIDE_SOCKET = '/ride/ride-1';
-const FROM_DRIVER = { id: 'message-1', rideId: 'ride-1', authorId: 'driver-1', authorRole: 'driver', text: "I'm outside", sentAt: NOW };
+const FROM_DRIVER = {
+  id: 'message-1',
+  rideId: 'ride-1',
+  authorId: 'driver-1',
+  authorRole: 'driver',
+  text: "I'm outside",
+  sentAt: NOW,
+};
 
 let sockets;
 
@@ -45,7 +62,11 @@ it('a message is "Sending…" until it comes back, and then shows once', async (
   const sent = await send(' On our way ');
   expect(screen.getByLabelText('You: On our way. Sending…')).toBeOnTheScreen();
 
-  await sockets.send(RIDE_SOCKET, 'chat.message', { ...FROM_DRIVER, ...sent, authorId: 'parent-1' });
+  await sockets.send(RIDE_SOCKET, 'chat.message', {
+    ...FROM_DRIVER,
+    ...sent,
+    authorId: 'parent-1',
+  });
 
   expect(screen.getByLabelText(/On our way/)).toHaveAccessibleName('You: On our way. 07:00');
 });
@@ -81,16 +102,21 @@ it('a message that is both in the history and on the socket shows once', async (
   expect(screen.getAllByText("I'm outside")).toHaveLength(1);
 });
 
-it.each([
-  ['in front', true, 1],
-  ['in the background', false, 0],
-])('with the app %s (%s), a new message is reported as seen %i time', async (_where, isInFront, reports) => {
+it('a message that arrives on screen is reported as seen', async () => {
   const { server } = await openRideChat();
-  act(() => focusManager.setFocused(isInFront));
 
   await sockets.send(RIDE_SOCKET, 'chat.message', FROM_DRIVER);
 
-  expect(server.sent('POST /messages/message-1/seen')).toHaveLength(reports);
+  expect(server.sent('POST /messages/message-1/seen')).toHaveLength(1);
+});
+
+it('a message that arrives on a locked phone is not', async () => {
+  const { server } = await openRideChat();
+  act(() => focusManager.setFocused(false));
+
+  await sockets.send(RIDE_SOCKET, 'chat.message', FROM_DRIVER);
+
+  expect(server.sent('POST /messages/message-1/seen')).toEqual([]);
 });
 
 it('what was typed is still there when the chat is opened again', async () => {

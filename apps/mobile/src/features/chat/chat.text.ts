@@ -18,7 +18,8 @@ export const chat = {
   support: {
     title: 'Support',
     emptyTitle: 'How can we help?',
-    empty: "Write at any hour, and we'll let you know when we reply. If it can't wait, call us.",
+    empty:
+      "Write at any hour, and we'll notify you when we reply. If it can't wait, please give us a call.",
     call: 'Call support',
   },
 } as const;

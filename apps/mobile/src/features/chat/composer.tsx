@@ -53,7 +53,7 @@ export function Composer({ rideId }: { rideId: string | null }) {
           multiline
           value={text}
           onChangeText={edit}
-          style={styles.input}
+          style={[styles.input, !text && styles.empty]}
         />
         <View style={[styles.disc, !problem && styles.ready]}>
           <IconButton
@@ -80,11 +80,13 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corners.sheet,
     borderWidth: 1,
     borderColor: palette.outline,
+    outlineColor: palette.action.strong,
     backgroundColor: palette.card,
     color: palette.text,
     fontFamily: textStyles.body.fontFamily,
     fontSize: textStyles.body.fontSize,
   },
+  empty: { height: TARGET_SIZE },
   disc: { borderRadius: corners.round, backgroundColor: palette.border },
   ready: { backgroundColor: palette.action.strong },
 }));

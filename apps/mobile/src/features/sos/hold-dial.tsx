@@ -7,8 +7,9 @@ import { useHold } from './use-hold.ts';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-/** A small dial grows to this while it is held, so that its ring shows around a thumb. */
-const HELD_SIZE = 104;
+/** While it is held, a small dial grows and rises, so that its ring shows above the thumb. */
+const HELD_SIZE = 80;
+const RISE_POINTS = 56;
 /** How far a finger may slip off the dial before the hold ends. */
 const SLIP_POINTS = 48;
 
@@ -28,11 +29,14 @@ export function HoldDial({ size, ...outcomes }: HoldDialProps) {
   const ringWidth = size / 16;
   const ringRadius = middle - ringWidth / 2;
   const ringLength = 2 * Math.PI * ringRadius;
-  const scale = isHolding ? Math.max(1, HELD_SIZE / size) : 1;
+  const isRaised = isHolding && size < HELD_SIZE;
 
   const filled = useAnimatedProps(() => ({ strokeDashoffset: ringLength * (1 - progress.get()) }));
-  const grown = useAnimatedStyle(() => ({
-    transform: [{ scale: withTiming(scale, { duration: MOTION_MS }) }],
+  const raised = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: withTiming(isRaised ? -RISE_POINTS : 0, { duration: MOTION_MS }) },
+      { scale: withTiming(isRaised ? HELD_SIZE / size : 1, { duration: MOTION_MS }) },
+    ],
   }));
 
   return (
@@ -44,7 +48,7 @@ export function HoldDial({ size, ...outcomes }: HoldDialProps) {
       pressRetentionOffset={SLIP_POINTS}
       {...handlers}
     >
-      <Animated.View style={[styles.dial, { width: size, height: size }, grown]}>
+      <Animated.View style={[styles.dial, { width: size, height: size }, raised]}>
         <Svg width={size} height={size} style={styles.drawing}>
           <Circle cx={middle} cy={middle} r={middle} fill={danger.tint} />
           <Circle cx={middle} cy={middle} r={middle - ringWidth * 1.5} fill={danger.strong} />

@@ -6,11 +6,19 @@
 }
 
 .facts {
-  display: grid;
-  grid-template-columns: auto minmax(0, 1fr);
-  align-items: baseline;
-  gap: 8px 16px;
-  margin: 0;
+  margin: -8px 0;
+
+  > div {
+    display: grid;
+    grid-template-columns: auto minmax(0, 1fr);
+    align-items: baseline;
+    gap: 16px;
+    padding: 8px 0;
+  }
+
+  > div + div {
+    border-top: 1px solid var(--border);
+  }
 
   dt {
     color: var(--quiet);

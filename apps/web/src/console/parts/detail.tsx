@@ -1,5 +1,5 @@
 import { Box, Group, Paper, Text, Title } from '@mantine/core';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import classes from './detail.module.css';
 
 interface DetailHeaderProps {
@@ -64,10 +64,10 @@ export function Facts({ facts }: { facts: Record<string, ReactNode> }) {
       {Object.entries(facts)
         .filter(([, value]) => value)
         .map(([label, value]) => (
-          <Fragment key={label}>
+          <div key={label}>
             <dt>{label}</dt>
             <dd>{value}</dd>
-          </Fragment>
+          </div>
         ))}
     </dl>
   );

@@ -20,13 +20,13 @@ const WORDING: Record<RideRemedy, { label: string; title: string; effect: string
       'This driver loses the ride and the search starts again. The parent and the driver are told.',
   },
   complete: {
-    label: 'Complete',
+    label: 'Complete ride',
     title: 'Complete this ride',
     effect:
       'Do this only when you know that the child has arrived. The parent is told so, and pays the fare.',
   },
   cancel: {
-    label: 'Cancel',
+    label: 'Cancel ride',
     title: 'Cancel this ride',
     effect: 'The parent pays nothing for it. They and the driver are told.',
   },
