@@ -1,0 +1,54 @@
+import { useRideTiming } from '@homebell/client';
+import {
+  FIRST_PICKUP,
+  LAST_PICKUP,
+  type LocalTime,
+  type TimingMode,
+  type TimingRequest,
+} from '@homebell/domain';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/device.context.tsx';
+import { minutesBetween, shiftTime } from './wall-clock.ts';
+
+/**
+ * A time as the parent gave it. The server proposes the pickup for an arrival alone.
+ * With both, the pickup has been agreed already, and stands.
+ */
+export type WantedTime =
+  { pickup: LocalTime; arriveBy?: LocalTime } | { pickup?: undefined; arriveBy: LocalTime };
+
+/** Where a ride goes, and on which days. */
+export type Itinerary = Omit<TimingRequest, 'mode' | 'time'>;
+
+export function timingRequest(itinerary: Itinerary, wanted: WantedTime): TimingRequest {
+  return wanted.pickup === undefined
+    ? { ...itinerary, mode: 'arriveBy', time: wanted.arriveBy }
+    : { ...itinerary, mode: 'pickUpAt', time: wanted.pickup };
+}
+
+/** The pickup and drop-off that a wanted time comes to, and the picker that changes it. */
+export function useTiming(itinerary: Itinerary, wanted: WantedTime) {
+  const { t } = useTranslation();
+  const { pickers } = useDevice();
+  const { data, error, refetch } = useRideTiming(timingRequest(itinerary, wanted));
+  const pickup = wanted.pickup ?? data?.pickupTime;
+  const dropOff = data?.dropOffTime;
+  // The drop-off has lost its seconds, so this rounds up.
+  const travelMinutes = (data ? minutesBetween(data.pickupTime, data.dropOffTime) : 0) + 1;
+
+  async function pick(
+    mode: TimingMode,
+    name: string,
+    earliestPickup = FIRST_PICKUP,
+  ): Promise<WantedTime | null> {
+    const isArrival = mode === 'arriveBy';
+    const min = shiftTime(earliestPickup, isArrival ? travelMinutes : 0);
+    const max = shiftTime(LAST_PICKUP, isArrival ? travelMinutes : 0);
+    const value = (isArrival ? (wanted.arriveBy ?? dropOff) : pickup) ?? min;
+    const time = await pickers.time({ title: t(`times.named.${mode}`, { name }), value, min, max });
+    if (!time) return null;
+    return isArrival ? { arriveBy: time } : { pickup: time };
+  }
+
+  return { pickup, dropOff, travelMinutes, error, retry: () => void refetch(), pick };
+}

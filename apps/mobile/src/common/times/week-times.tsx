@@ -1,0 +1,47 @@
+import { FIRST_PICKUP, LAST_PICKUP, SCHOOL_RIDE_TYPES } from '@homebell/domain';
+import { Button, Card, Column, Line, Text } from '@homebell/ui';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TimingField } from './timing-field.tsx';
+import { itineraryOf, withUsualTime } from './week-plan.ts';
+import { WeekdayTimes, type WeekTimesProps } from './weekday-times.tsx';
+
+/** A package's two usual times. Each weekday's own stay tucked away until they are wanted. */
+export function WeekTimes(props: WeekTimesProps) {
+  const { run, value: plan, onChange } = props;
+  const { t } = useTranslation('translation', { keyPrefix: 'times' });
+  const [showsDays, setShowsDays] = useState(plan.own.length > 0);
+
+  return (
+    <Column gap="sm">
+      <Card>
+        {SCHOOL_RIDE_TYPES.map((type) => (
+          <TimingField
+            key={type}
+            label={t(`legs.${type}`)}
+            itinerary={itineraryOf(run, type)}
+            value={plan.usual[type]}
+            onChange={(wanted) => onChange(withUsualTime(plan, type, wanted))}
+          />
+        ))}
+        {showsDays ? (
+          <>
+            <Line />
+            <WeekdayTimes {...props} />
+          </>
+        ) : (
+          <Button
+            kind="tinted"
+            tone="neutral"
+            icon="calendar-week-outline"
+            label={t('week.open')}
+            onPress={() => setShowsDays(true)}
+          />
+        )}
+      </Card>
+      <Text variant="caption" ink="quiet">
+        {t('hours', { first: FIRST_PICKUP, last: LAST_PICKUP })}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Package, Ride } from '@homebell/domain';
+import { Banner, Card, FactRow, Line } from '@homebell/ui';
+import { isAfter } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+import { useFormat, useNow } from '../../common/index.ts';
+import { ChildHeading } from '../../common/rides/child-heading.tsx';
+import { describeRoute, namesIn } from '../../common/rides/describe-ride.ts';
+import { describeDates, describeWeekdays } from '../../common/times/day-words.ts';
+import { useRider } from '../packages/use-rider.ts';
+
+export function PackageSummary({ ordered }: { ordered: Package }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const rider = useRider(ordered.childId);
+  const sum = t('packages.sum', { count: ordered.ridesTotal, fare: money(ordered.fareMinor) });
+
+  return (
+    <>
+      <Card>
+        <ChildHeading
+          child={rider}
+          title={rider.name}
+          subtitle={t(`packages.names.${ordered.period}`)}
+        />
+        <Line />
+        <FactRow
+          label={t('checkout.dates')}
+          value={describeDates(ordered.startDate, ordered.endDate, 'd MMM')}
+        />
+        <FactRow label={t('checkout.days')} value={describeWeekdays(ordered.weekdays)} />
+        <FactRow label={t('checkout.price')} value={sum} />
+        <Line />
+        <FactRow total label={t('checkout.total')} value={money(ordered.priceMinor)} />
+      </Card>
+      {ordered.renews && (
+        <Banner tone="action" icon="autorenew" message={t(`checkout.renews.${ordered.period}`)} />
+      )}
+    </>
+  );
+}
+
+export function RideSummary({ ride }: { ride: Ride }) {
+  const { t } = useTranslation('translation', { keyPrefix: 'checkout' });
+  const format = useFormat();
+  const names = namesIn(ride);
+  const isForLater = isAfter(ride.scheduledAt, useNow());
+
+  return (
+    <Card>
+      <ChildHeading
+        child={{ ...ride.child, name: names.child }}
+        title={t('quickRide', names)}
+        subtitle={describeRoute(ride)}
+      />
+      <Line />
+      <FactRow
+        label={t('pickup')}
+        value={isForLater ? format.dayAndTime(ride.scheduledAt) : t('asSoonAsPossible')}
+      />
+      <FactRow label={t('distance')} value={t('km', { km: ride.km.toFixed(1) })} />
+      <Line />
+      <FactRow total label={t('total')} value={format.money(ride.fareMinor)} />
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import { formatMoney, type Payment } from '@homebell/domain';
+import { Banner, Button, haptics } from '@homebell/ui';
+import { useTranslation } from 'react-i18next';
+import { Problem } from '../../common/index.ts';
+import { type Paying, useBillingQuote } from './purchases.ts';
+
+interface PayButtonProps {
+  order: Payment;
+  paying: Paying;
+}
+
+/** Opens the payment sheet. After a failure it says why, and becomes Retry. */
+export function PayButton({ order, paying }: PayButtonProps) {
+  const { t } = useTranslation();
+  const quote = useBillingQuote(order.id);
+  const { amountMinor, currency } = quote.data ?? order;
+  const price = formatMoney(amountMinor, currency);
+  const hasFailed =
+    !paying.isPending && (paying.isError || paying.awaitsConfirmation || order.status === 'failed');
+
+  const pay = () =>
+    paying.mutate(undefined, {
+      onSettled: (payment) => (payment?.status === 'paid' ? haptics.success() : haptics.warn()),
+    });
+
+  return (
+    <>
+      {hasFailed && <Failure order={order} paying={paying} />}
+      {quote.isLoadingError && <Problem error={quote.error} onRetry={() => void quote.refetch()} />}
+      <Button
+        icon={hasFailed ? 'refresh' : 'lock-outline'}
+        label={hasFailed ? t('common.retry') : t('checkout.pay', { price })}
+        busy={paying.isPending}
+        disabled={!quote.data}
+        onPress={pay}
+      />
+    </>
+  );
+}
+
+function Failure({ order, paying }: PayButtonProps) {
+  const { t } = useTranslation('translation', { keyPrefix: 'checkout' });
+  if (paying.awaitsConfirmation) {
+    return <Banner title={t('unconfirmed.title')} message={t('unconfirmed.message')} />;
+  }
+  if (paying.error) return <Problem error={paying.error} />;
+  const message = [order.declineReason, t('notCharged')].filter(Boolean).join(' ');
+  return <Banner tone="danger" title={t('declined')} message={message} />;
+}

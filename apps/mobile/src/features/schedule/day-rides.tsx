@@ -1,0 +1,85 @@
+import { useDaysOff } from '@homebell/client';
+import {
+  type Child,
+  firstName,
+  formatLocalDate,
+  isDayOff,
+  type LocalDate,
+  type Ride,
+} from '@homebell/domain';
+import { Banner, ListRow, RowGroup, Section, SkeletonCards } from '@homebell/ui';
+import { useTranslation } from 'react-i18next';
+import { QueryView, useAppNavigation, useFormat, useToday } from '../../common/index.ts';
+import { RideRow } from './ride-row.tsx';
+import { useWeekRides } from './use-week-rides.ts';
+
+const NOON = '12:00';
+
+interface DayRidesProps {
+  date: LocalDate;
+  childId: string | undefined;
+  family: Child[];
+}
+
+export function DayRides(props: DayRidesProps) {
+  const { date, childId } = props;
+  const { t } = useTranslation();
+  const { ridesOn, ...week } = useWeekRides(date, childId);
+
+  return (
+    <Section title={formatLocalDate(date, 'EEEE d MMMM')}>
+      <DayOffNote {...props} />
+      <QueryView
+        query={{ ...week, data: ridesOn(date) }}
+        skeleton={<SkeletonCards label={t('common.loading')} count={2} />}
+        empty={<NoRides {...props} />}
+      >
+        {(rides) => <HalfDays rides={rides} />}
+      </QueryView>
+    </Section>
+  );
+}
+
+/** A card for the morning and one for the afternoon, which keeps a large family's day readable. */
+function HalfDays({ rides }: { rides: Ride[] }) {
+  const format = useFormat();
+  const isMorning = (ride: Ride) => format.time(ride.scheduledAt) < NOON;
+  const halves = [rides.filter(isMorning), rides.filter((ride) => !isMorning(ride))];
+
+  return halves.map(
+    (half, index) =>
+      half.length > 0 && (
+        <RowGroup key={index}>
+          {half.map((ride) => (
+            <RideRow key={ride.id} ride={ride} />
+          ))}
+        </RowGroup>
+      ),
+  );
+}
+
+function NoRides({ date, childId }: DayRidesProps) {
+  const { t } = useTranslation('translation', { keyPrefix: 'schedule.day' });
+  const navigation = useAppNavigation();
+  const nextStep = date >= useToday() && {
+    subtitle: t('quickRide'),
+    onPress: () => navigation.navigate('QuickRide', { childId }),
+  };
+  return (
+    <RowGroup>
+      <ListRow icon="calendar-blank-outline" tone="neutral" title={t('empty')} {...nextStep} />
+    </RowGroup>
+  );
+}
+
+function DayOffNote({ date, childId, family }: DayRidesProps) {
+  const { t } = useTranslation();
+  const ranges = useDaysOff().data?.filter((range) => isDayOff(date, [range])) ?? [];
+  const names = family
+    .filter(({ id }) => !childId || id === childId)
+    .filter(({ id }) => ranges.some(({ childIds }) => childIds.includes(id)))
+    .map(({ name }) => firstName(name))
+    .join(', ');
+  if (!names) return null;
+  return <Banner tone="neutral" icon="beach" message={t('schedule.day.dayOff', { names })} />;
+}

@@ -1,0 +1,63 @@
+import { destinationOf, isLiveStatus, isOpenStatus, type Ride } from '@homebell/domain';
+import { Avatar, Column, Icon, Pill, Row, space, Text } from '@homebell/ui';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { useAppNavigation, useFormat, useNow } from '../../common/index.ts';
+import { describeRide, namesIn } from '../../common/rides/describe-ride.ts';
+
+function screenFor({ status }: Ride) {
+  if (status === 'completed') return 'PastRide';
+  return isLiveStatus(status) ? 'LiveRide' : 'Ride';
+}
+
+/** A ride in a day's list. Only what is out of the ordinary gets a pill. */
+export function RideRow({ ride }: { ride: Ride }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const time = useFormat().time(ride.scheduledAt);
+  const { label, tone } = describeRide(ride, useNow());
+  const name = namesIn(ride).child;
+  const destination = t('schedule.day.to', { place: destinationOf(ride).label });
+  const isOff = ride.status === 'cancelled' || ride.status === 'noDriver';
+  const moved = isOpenStatus(ride.status) && !!ride.movedFrom && t('rideParts.moved');
+  const makeUp = ride.isMakeUp && t('rideParts.makeUp');
+  const showsStatus = ride.status !== 'scheduled';
+
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={[time, name, destination, label, moved, makeUp].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate(screenFor(ride), { rideId: ride.id })}
+    >
+      <Row style={styles.row}>
+        <Text variant="strong" ink={isOff ? 'quiet' : 'plain'} style={isOff && styles.struck}>
+          {time}
+        </Text>
+        <Avatar {...ride.child} name={name} size={36} />
+        <Column gap="none" grow>
+          <Text variant="strong" ink={isOff ? 'quiet' : 'plain'} numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="caption" ink="quiet" numberOfLines={1}>
+            {destination}
+          </Text>
+          {(showsStatus || moved || makeUp) && (
+            <Row gap="xs" wrap style={styles.pills}>
+              {showsStatus && <Pill label={label} tone={tone} />}
+              {moved && <Pill icon="clock-edit-outline" label={moved} />}
+              {makeUp && <Pill icon="ticket-outline" label={makeUp} />}
+            </Row>
+          )}
+        </Column>
+        <Icon name="chevron-right" />
+      </Row>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: space.lg, paddingRight: space.md, paddingVertical: 10 },
+  struck: { textDecorationLine: 'line-through' },
+  pills: { marginTop: space.xs },
+});

@@ -1,0 +1,85 @@
+import { useChildren } from '@homebell/client';
+import { type Child, firstName, isLocalDate } from '@homebell/domain';
+import { Avatar, Button, Chip, ChipStrip, Column, Screen } from '@homebell/ui';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { type TabProps, useToday } from '../../common/index.ts';
+import { Calendar } from './calendar.tsx';
+import { DayRides } from './day-rides.tsx';
+import { PackageList } from './package-list.tsx';
+
+/** The chosen day and child are the route's params, so other screens can open it at either. */
+export function ScheduleScreen({ route, navigation }: TabProps<'Schedule'>) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const today = useToday();
+  const family = useChildren().data ?? [];
+  const params = route.params ?? {};
+  const date = params.date && isLocalDate(params.date) ? params.date : today;
+  const childId = family.find(({ id }) => id === params.childId)?.id;
+
+  const daysOff = (
+    <Button
+      kind="text"
+      icon="beach"
+      label={t('schedule.daysOff')}
+      onPress={() => navigation.navigate('DaysOff', { childId })}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('schedule.title')}
+      action={daysOff}
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
+      <Column gap="sm">
+        {family.length > 1 && (
+          <ChildFilter
+            family={family}
+            value={childId}
+            onChange={(id) => navigation.setParams({ childId: id })}
+          />
+        )}
+        <Calendar
+          date={date}
+          childId={childId}
+          onSelect={(day) => navigation.setParams({ date: day === today ? undefined : day })}
+        />
+      </Column>
+      <DayRides date={date} childId={childId} family={family} />
+      <PackageList childId={childId} />
+    </Screen>
+  );
+}
+
+interface ChildFilterProps {
+  family: Child[];
+  value: string | undefined;
+  onChange: (childId: string | undefined) => void;
+}
+
+/** It is also the key to the calendar's colours. */
+function ChildFilter({ family, value, onChange }: ChildFilterProps) {
+  const { t } = useTranslation();
+  return (
+    <ChipStrip>
+      <Chip
+        role="radio"
+        label={t('schedule.everyone')}
+        selected={!value}
+        onPress={() => onChange(undefined)}
+      />
+      {family.map((child) => (
+        <Chip
+          key={child.id}
+          role="radio"
+          label={firstName(child.name)}
+          leading={<Avatar {...child} size={28} />}
+          selected={child.id === value}
+          onPress={() => onChange(child.id)}
+        />
+      ))}
+    </ChipStrip>
+  );
+}

@@ -1,0 +1,25 @@
+export const schedule = {
+  title: 'Schedule',
+  daysOff: 'Days off',
+  everyone: 'Everyone',
+  calendar: {
+    today: 'Today',
+    week: { previous: 'Previous week', next: 'Next week', toggle: '{{month}}: show the month' },
+    month: { previous: 'Previous month', next: 'Next month', toggle: '{{month}}: show one week' },
+    rides_zero: 'no rides',
+    rides_one: '{{count}} ride',
+    rides_other: '{{count}} rides',
+  },
+  day: {
+    to: 'To {{place}}',
+    dayOff: 'Day off for {{names}}',
+    empty: 'No rides on this day',
+    quickRide: 'Book a quick ride',
+  },
+  packages: {
+    title: 'Packages',
+    add: 'Set up a package',
+    emptyTitle: 'Set up the school run once',
+    emptyMessage: 'Choose the days and times, and the rides book themselves week after week.',
+  },
+} as const;

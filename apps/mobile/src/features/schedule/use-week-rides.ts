@@ -1,0 +1,21 @@
+import { useRides } from '@homebell/client';
+import { addLocalDays, type LocalDate, type Ride, toWallTime } from '@homebell/domain';
+import { daysInWeek } from 'date-fns/constants';
+import { useArea } from '../../common/index.ts';
+import { mondayOf } from '../../common/times/wall-clock.ts';
+
+/** Rides are read a week at a time, so the strip, the month and the day's list share their replies. */
+export function useWeekRides(dayInWeek: LocalDate, childId: string | undefined) {
+  const { timeZone } = useArea();
+  const from = mondayOf(dayInWeek);
+  const { data, error, refetch } = useRides({ from, to: addLocalDays(from, daysInWeek - 1) });
+
+  // An order that was never paid for isn't a ride.
+  const shown = data?.filter(
+    (ride) => ride.cancelReason !== 'unpaid' && (!childId || ride.childId === childId),
+  );
+  const ridesOn = (date: LocalDate): Ride[] | undefined =>
+    shown?.filter(({ scheduledAt }) => toWallTime(scheduledAt, timeZone).date === date);
+
+  return { ridesOn, error, refetch };
+}
