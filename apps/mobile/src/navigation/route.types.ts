@@ -34,7 +34,7 @@ export type StackParams = {
   Package: { packageId: string };
   ChangeTimes: { packageId: string };
   MakeUpRide: { packageId: string };
-  DaysOff: { childId?: string } | undefined;
+  DaysOff: { childId?: string; date?: LocalDate } | undefined;
   QuickRide: { childId?: string; placeIds?: string[] } | undefined;
   Payment: { orderId: string };
   Receipt: { paymentId: string };

@@ -22,10 +22,10 @@ export const useQuickRideQuote = (input: QuickRideInput | null) =>
     gcTime: 0,
   });
 
-export const useCancellationCost = (id: string) =>
+export const useCancellationCost = (id: string | null) =>
   useQuery({
     queryKey: ['rides', id, 'cancellation'],
-    queryFn: () => ridesApi.cancellationCost(id),
+    queryFn: id ? () => ridesApi.cancellationCost(id) : skipToken,
     gcTime: 0,
   });
 

@@ -16,6 +16,7 @@ interface CostConfirmationProps {
   write: { isPending: boolean; error: unknown; reset: () => void };
   onConfirm: (consent: CancellationConsent) => void;
   onClose: () => void;
+  onHidden?: () => void;
   /** More about what would be cancelled. */
   children?: ReactNode;
 }
@@ -25,14 +26,16 @@ interface CostConfirmationProps {
  * has changed the server refuses, and the sheet asks again with the new one.
  */
 export function CostConfirmation(props: CostConfirmationProps) {
-  const { cost, write, onConfirm, children, ...sheet } = props;
+  const { cost, write, onConfirm, onClose, onHidden, children, ...sheet } = props;
   return (
     <Confirmation
       {...sheet}
       busy={write.isPending}
       disabled={!cost.data}
       onConfirm={() => cost.data && onConfirm({ expectedFeeMinor: cost.data.feeMinor })}
-      onHidden={write.error ? write.reset : undefined}
+      onHidden={write.error ? write.reset : onHidden}
+      // It stays until the answer comes, so that a refusal is never missed.
+      onClose={() => write.isPending || onClose()}
     >
       <Problem error={write.error} />
       {cost.isPending && <Bone height={22} />}

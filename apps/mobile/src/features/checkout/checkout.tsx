@@ -5,7 +5,7 @@ import { isAfter } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useNow } from '../../common/index.ts';
-import { useDeadline } from '../../common/times/use-deadline.ts';
+import { useDeadline } from '../../common/time/use-deadline.ts';
 import { Paid, type PaidProps } from './paid.tsx';
 import { PayButton } from './pay-button.tsx';
 import { usePayOrder } from './purchases.ts';
@@ -51,7 +51,12 @@ function Ended({ message }: { message: string }) {
   const navigation = useAppNavigation();
   return (
     <Screen footer={<Button label={t('back')} onPress={() => navigation.goBack()} />}>
-      <StateMessage icon="timer-sand-complete" tone="attention" title={t('title')} message={message} />
+      <StateMessage
+        icon="timer-sand-complete"
+        tone="attention"
+        title={t('title')}
+        message={message}
+      />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat, useNow } from '../../common/index.ts';
 import { ChildHeading } from '../../common/rides/child-heading.tsx';
 import { describeRoute, namesIn } from '../../common/rides/describe-ride.ts';
-import { describeDates, describeWeekdays } from '../../common/times/day-words.ts';
+import { describeDates, describeWeekdays } from '../../common/time/day-words.ts';
 import { useRider } from '../packages/use-rider.ts';
 
 export function PackageSummary({ ordered }: { ordered: Package }) {

@@ -1,7 +1,7 @@
 import { formatLocalDate, type QuotedLeg } from '@homebell/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../common/index.ts';
-import { LegTable, type LegTableRow } from '../../common/times/leg-table.tsx';
+import { LegTable, type LegTableRow } from '../../common/pickup-times/leg-table.tsx';
 
 /** Every school day of a quoted package, with both of its rides. */
 export function QuotedDates({ legs }: { legs: QuotedLeg[] }) {
@@ -15,11 +15,9 @@ export function QuotedDates({ legs }: { legs: QuotedLeg[] }) {
   }
 
   const dates = [...new Set(legs.map(({ date }) => date))];
-  const rows = dates.map(
-    (date): LegTableRow => ({
-      day: formatLocalDate(date),
-      cells: legs.filter((leg) => leg.date === date).map(cellFor),
-    }),
-  );
+  const rows = dates.map((date): LegTableRow => ({
+    day: formatLocalDate(date),
+    cells: legs.filter((leg) => leg.date === date).map(cellFor),
+  }));
   return <LegTable rows={rows} />;
 }

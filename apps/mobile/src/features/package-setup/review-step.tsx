@@ -20,7 +20,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Problem, QueryView, useArea, useFormat } from '../../common/index.ts';
-import { describeDates } from '../../common/times/day-words.ts';
+import { describeDates } from '../../common/time/day-words.ts';
 import { AreaMap } from '../../device/map/area-map.tsx';
 import { QuotedDates } from './quoted-dates.tsx';
 import { RunningTotal } from './running-total.tsx';

@@ -1,7 +1,11 @@
 import type { Child, LocalDate, Package, PackagePeriod, Place, Weekday } from '@homebell/domain';
 import { t } from 'i18next';
 import { newId } from '../../common/index.ts';
-import { planFrom, type WeekPlan, withoutAgreedPickups } from '../../common/times/week-plan.ts';
+import {
+  planFrom,
+  type WeekPlan,
+  withoutAgreedPickups,
+} from '../../common/pickup-times/week-plan.ts';
 
 const SCHOOL_WEEK: Weekday[] = [1, 2, 3, 4, 5];
 const TYPICAL_TIMES = { amTime: '07:30', pmTime: '15:00' };

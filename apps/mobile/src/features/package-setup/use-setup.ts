@@ -10,8 +10,8 @@ import {
   useNow,
   useToday,
 } from '../../common/index.ts';
-import { laterDate } from '../../common/times/wall-clock.ts';
-import { usePackageTimes } from '../../common/times/week-plan.ts';
+import { laterDate } from '../../common/time/wall-clock.ts';
+import { usePackageTimes } from '../../common/pickup-times/week-plan.ts';
 import { type Household, type SetupValues, startingValues } from './setup-values.ts';
 import { chooseStartDate } from './start-date.ts';
 

@@ -3,8 +3,8 @@ import { BOOKING_NOTICE_MINUTES, PACKAGE_PERIODS, type Weekday, WEEKDAYS } from 
 import { Button, Chip, Field, Row, Segments } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { DateField, Problem } from '../../common/index.ts';
-import { weekdayName } from '../../common/times/day-words.ts';
-import { WeekTimes } from '../../common/times/week-times.tsx';
+import { weekdayName } from '../../common/time/day-words.ts';
+import { WeekTimes } from '../../common/pickup-times/week-times.tsx';
 import { RunningTotal } from './running-total.tsx';
 import { StepScreen } from './step-screen.tsx';
 import type { PackageDraft, Setup } from './use-setup.ts';
@@ -71,7 +71,9 @@ interface WeekdayChipsProps {
 function WeekdayChips({ value, onChange }: WeekdayChipsProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'packageSetup.when' });
   const toggle = (tapped: Weekday) =>
-    onChange(WEEKDAYS.filter((day) => (day === tapped ? !value.includes(day) : value.includes(day))));
+    onChange(
+      WEEKDAYS.filter((day) => (day === tapped ? !value.includes(day) : value.includes(day))),
+    );
 
   return (
     <Field label={t('days')} error={value.length === 0 ? t('daysMissing') : null}>

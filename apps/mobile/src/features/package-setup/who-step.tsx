@@ -2,7 +2,7 @@ import { firstName } from '@homebell/domain';
 import { Banner, Button, haptics } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { ChildPicker, DraftNote, PlacePicker, useAppNavigation } from '../../common/index.ts';
-import { describeWeekdays } from '../../common/times/day-words.ts';
+import { describeWeekdays } from '../../common/time/day-words.ts';
 import type { Household, SetupValues } from './setup-values.ts';
 import { StepScreen } from './step-screen.tsx';
 import type { Setup } from './use-setup.ts';

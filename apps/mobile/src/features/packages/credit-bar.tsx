@@ -2,7 +2,7 @@ import type { Package } from '@homebell/domain';
 import { childColors, Column, corners, Row, Text, usePalette } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { describeDates } from '../../common/times/day-words.ts';
+import { describeDates } from '../../common/time/day-words.ts';
 
 /** How a package's rides divide into used, booked and credits. */
 export function CreditBar({ bought, colorIndex = 0 }: { bought: Package; colorIndex?: number }) {
@@ -19,7 +19,9 @@ export function CreditBar({ bought, colorIndex = 0 }: { bought: Package; colorIn
   return (
     <Column gap="sm" accessible>
       <Row gap="none" justify="space-between" wrap>
-        <Text variant="label">{t(isOver ? 'over' : 'left', { used, left: total - used, total })}</Text>
+        <Text variant="label">
+          {t(isOver ? 'over' : 'left', { used, left: total - used, total })}
+        </Text>
         <Text variant="caption" ink="quiet">
           {describeDates(bought.startDate, bought.endDate, 'd MMM')}
         </Text>
@@ -45,7 +47,13 @@ export function CreditBar({ bought, colorIndex = 0 }: { bought: Package; colorIn
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 2, height: 10, borderRadius: corners.round, overflow: 'hidden' },
+  bar: {
+    flexDirection: 'row',
+    gap: 2,
+    height: 10,
+    borderRadius: corners.round,
+    overflow: 'hidden',
+  },
   key: { rowGap: 0 },
   swatch: { width: 8, height: 8, borderRadius: corners.round },
 });

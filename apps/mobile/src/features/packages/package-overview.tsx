@@ -2,7 +2,7 @@ import type { Package } from '@homebell/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChildHeading } from '../../common/rides/child-heading.tsx';
-import { describeWeekdays } from '../../common/times/day-words.ts';
+import { describeWeekdays } from '../../common/time/day-words.ts';
 import { CreditBar } from './credit-bar.tsx';
 import { useRider } from './use-rider.ts';
 

@@ -34,7 +34,6 @@ export const packages = {
     makeUp: 'Book a make-up ride',
     credits: "A credit books one ride, either way, until {{date}}. We refund those you don't use.",
     daysOff: 'Days off',
-    daysOffHint: 'Holidays and other days without school',
     receipt: 'Receipt',
     nextPeriod: 'Next period',
     earlierPeriod: 'Earlier period',
@@ -46,8 +45,7 @@ export const packages = {
   },
   statement: {
     title: 'Statement',
-    ride: '{{leg}} at {{time}}',
-    makeUp: '{{ride}}, make-up',
+    showAll: 'Show all {{count}} rides',
     outcomes: { booked: 'Booked', completed: 'Completed', lateFee: 'Late fee', credit: 'Credit' },
     reasons: {
       parentChoice: 'You cancelled it',
@@ -75,7 +73,7 @@ export const packages = {
     rides_zero: 'Renewal stops. No rides are booked.',
     rides_one: 'Renewal stops, and the {{count}} ride still booked is cancelled.',
     rides_other: 'Renewal stops, and all {{count}} rides still booked are cancelled.',
-    nextPeriod: 'That includes the period from {{dates}}.',
+    otherPeriod: 'That includes the period from {{dates}}.',
     aboard: '{{child}} is in the car now. That ride goes on, and is paid for.',
     confirm: 'Cancel the package',
     keep: 'Keep the package',
@@ -89,8 +87,11 @@ export const packages = {
     dateMissing: 'Choose a date first.',
     book: 'Book with 1 credit',
     done: 'The make-up ride is booked',
-    noneTitle: 'No credit to use',
-    none: 'A ride that is cancelled in good time becomes a credit, to use before the package ends.',
-    quickRide: 'Book a quick ride',
+    none: 'There is no credit left that can be used in time.',
+  },
+  ended: {
+    title: 'This package has ended',
+    message: 'Set up a new one to ride again.',
+    setUp: 'Set up a package',
   },
 } as const;

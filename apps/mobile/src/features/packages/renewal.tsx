@@ -3,8 +3,8 @@ import { formatLocalDate, type Package, toWallTime } from '@homebell/domain';
 import { RowGroup, SwitchRow } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { Problem, useArea, useFormat } from '../../common/index.ts';
-import { laterDate } from '../../common/times/wall-clock.ts';
-import { RenewNow } from '../home/renewal-problems.tsx';
+import { laterDate } from '../../common/time/wall-clock.ts';
+import { RenewNow } from '../home/renew-now.tsx';
 import { useOtherPeriods } from './series.ts';
 
 /** What comes next for the school run: a charge, or its last day. */

@@ -9,7 +9,9 @@ export function isRunning({ status, isLatest, renews }: Package): boolean {
 
 /** The other current periods of the same school run. */
 export function useOtherPeriods({ id, seriesId }: Package): Package[] {
-  return usePackages().data?.filter((other) => other.seriesId === seriesId && other.id !== id) ?? [];
+  return (
+    usePackages().data?.filter((other) => other.seriesId === seriesId && other.id !== id) ?? []
+  );
 }
 
 /** There is a credit to spend, and still time to spend it. */

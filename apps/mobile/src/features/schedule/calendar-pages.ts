@@ -1,7 +1,14 @@
 import { addLocalDays, type LocalDate } from '@homebell/domain';
-import { addMonths, eachWeekOfInterval, endOfMonth, format, parseISO, startOfMonth } from 'date-fns';
+import {
+  addMonths,
+  eachWeekOfInterval,
+  endOfMonth,
+  format,
+  parseISO,
+  startOfMonth,
+} from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
-import { mondayOf } from '../../common/times/wall-clock.ts';
+import { mondayOf } from '../../common/time/wall-clock.ts';
 
 export type CalendarSpan = 'week' | 'month';
 

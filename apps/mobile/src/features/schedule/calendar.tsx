@@ -16,7 +16,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { TouchableRipple } from 'react-native-paper';
 import { useToday } from '../../common/index.ts';
-import { weekdayName } from '../../common/times/day-words.ts';
+import { weekdayName } from '../../common/time/day-words.ts';
 import { type CalendarSpan, mondaysOnPage, turnPage } from './calendar-pages.ts';
 import { WeekRow } from './week-row.tsx';
 
@@ -71,7 +71,14 @@ export function Calendar({ date, childId, onSelect }: CalendarProps) {
         </Row>
         <Row gap="none" aria-hidden>
           {WEEKDAYS.map((day) => (
-            <Text key={day} variant="small" ink="quiet" align="center" maxFontSizeMultiplier={1.4} grow>
+            <Text
+              key={day}
+              variant="small"
+              ink="quiet"
+              align="center"
+              maxFontSizeMultiplier={1.4}
+              grow
+            >
               {weekdayName(day, 'EEE')}
             </Text>
           ))}

@@ -2,7 +2,7 @@ import { useRides } from '@homebell/client';
 import { addLocalDays, type LocalDate, type Ride, toWallTime } from '@homebell/domain';
 import { daysInWeek } from 'date-fns/constants';
 import { useArea } from '../../common/index.ts';
-import { mondayOf } from '../../common/times/wall-clock.ts';
+import { mondayOf } from '../../common/time/wall-clock.ts';
 
 /** Rides are read a week at a time, so the strip, the month and the day's list share their replies. */
 export function useWeekRides(dayInWeek: LocalDate, childId: string | undefined) {

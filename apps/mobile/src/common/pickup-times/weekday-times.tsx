@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Problem } from '../queries/problem.tsx';
-import { weekdayName } from './day-words.ts';
+import { weekdayName } from '../time/day-words.ts';
 import { TimeTile, UNKNOWN_TIME } from './time-tile.tsx';
 import { useTiming } from './wanted-time.ts';
 import {

@@ -8,7 +8,7 @@ import {
 } from '@homebell/domain';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device.context.tsx';
-import { minutesBetween, shiftTime } from './wall-clock.ts';
+import { minutesBetween, shiftTime } from '../time/wall-clock.ts';
 
 /**
  * A time as the parent gave it. The server proposes the pickup for an arrival alone.

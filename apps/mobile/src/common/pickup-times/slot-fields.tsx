@@ -2,7 +2,7 @@ import { FIRST_PICKUP, LAST_PICKUP } from '@homebell/domain';
 import { Banner, Card, Column, Text } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../forms/date-time-fields.tsx';
-import { describeDates } from './day-words.ts';
+import { describeDates } from '../time/day-words.ts';
 import { TimingField } from './timing-field.tsx';
 import type { Slot, SlotChoice } from './use-slot.ts';
 

@@ -1,0 +1,110 @@
+import { useMoveRide } from '@homebell/client';
+import {
+  canChangeStatus,
+  cancellationFee,
+  checkMovable,
+  checkPickupTime,
+  formatWallTime,
+  FREE_CHANGE_MINUTES,
+  freeChangeDeadline,
+  type Instant,
+  type Ride,
+  toWallTime,
+} from '@homebell/domain';
+import { Banner, Button, Column, haptics, Text } from '@homebell/ui';
+import { useTranslation } from 'react-i18next';
+import { Problem, useAppNavigation, useArea, useFormat, useNow } from '../../common/index.ts';
+import { useDeadline } from '../../common/time/use-deadline.ts';
+import { RunningLate } from '../live-ride/running-late.tsx';
+
+/** What can still be done about a ride, and until when. For a cancelled one, what it cost. */
+export function RideTerms({ ride }: { ride: Ride }) {
+  const refusal = checkMovable(ride, useNow());
+  if (!refusal) return <FreeToChange ride={ride} />;
+  if (ride.status === 'cancelled') return <CancelledNote ride={ride} />;
+
+  const isAwaited =
+    ride.status !== 'pendingPayment' && canChangeStatus(ride.status, 'cancelled', 'parent');
+  return isAwaited && <TooLateToMove ride={ride} rule={refusal.message} />;
+}
+
+function FreeToChange({ ride }: { ride: Ride }) {
+  const { t } = useTranslation();
+  const deadline = useDeadline(freeChangeDeadline(ride.scheduledAt));
+  return (
+    <Column gap="sm">
+      {!!ride.movedFrom && <MovedNote rideId={ride.id} movedFrom={ride.movedFrom} />}
+      <Banner tone="done" icon="clock-check-outline" message={t('ride.deadline', { deadline })} />
+    </Column>
+  );
+}
+
+function MovedNote({ rideId, movedFrom }: { rideId: string; movedFrom: Instant }) {
+  const { t } = useTranslation();
+  const { timeZone } = useArea();
+  const move = useMoveRide();
+  const usual = toWallTime(movedFrom, timeZone);
+  const limits = { now: useNow(), timeZone, noticeMinutes: FREE_CHANGE_MINUTES };
+  const isUsualTooSoon = checkPickupTime(new Date(movedFrom), limits) !== null;
+
+  function putBack() {
+    haptics.select();
+    move.mutate({ id: rideId, ...usual });
+  }
+  const action = { label: t('ride.putBack'), busy: move.isPending, onPress: putBack };
+
+  return (
+    <>
+      <Banner
+        tone="action"
+        icon="clock-edit-outline"
+        message={t('ride.movedFrom', { usual: formatWallTime(usual) })}
+        action={isUsualTooSoon ? undefined : action}
+      />
+      <Problem error={move.error} onRetry={putBack} />
+    </>
+  );
+}
+
+function TooLateToMove({ ride, rule }: { ride: Ride; rule: string }) {
+  const { t } = useTranslation('translation', { keyPrefix: 'ride.locked' });
+  const navigation = useAppNavigation();
+  const { money } = useFormat();
+  const feeMinor = cancellationFee(ride, useNow());
+  const cost = feeMinor > 0 ? t('fee', { fee: money(feeMinor) }) : t('free');
+  const sameWay = {
+    childId: ride.childId ?? undefined,
+    placeIds: ride.stops.map(({ placeId }) => placeId),
+  };
+
+  return (
+    <Column gap="sm">
+      <Banner icon="lock-clock" title={t('title')} message={`${rule} ${cost}`} />
+      <RunningLate ride={ride} />
+      <Button
+        kind="tinted"
+        icon="car-outline"
+        label={t('quickRide')}
+        onPress={() => navigation.navigate('QuickRide', sameWay)}
+      />
+      {!ride.driver && (
+        <Text variant="caption" ink="quiet">
+          {t('noDriverYet')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function outcomeOf({ cancelReason, cancelFeeMinor, packageId }: Ride) {
+  if (cancelReason === 'unpaid') return 'unpaid';
+  if (cancelFeeMinor > 0) return 'fee';
+  const hasEndedPackage = cancelReason === 'packageCancelled' || cancelReason === 'accountDeletion';
+  return packageId && !hasEndedPackage ? 'credit' : 'refund';
+}
+
+function CancelledNote({ ride }: { ride: Ride }) {
+  const { t } = useTranslation();
+  const fee = useFormat().money(ride.cancelFeeMinor);
+  return <Banner tone="neutral" message={t(`ride.cancelled.${outcomeOf(ride)}`, { fee })} />;
+}
