@@ -1,10 +1,4 @@
-import {
-  addLocalDays,
-  formatLocalDate,
-  type LocalDate,
-  type Weekday,
-  WEEKDAYS,
-} from '@homebell/domain';
+import { addLocalDays, formatLocalDate, type LocalDate, type Weekday } from '@homebell/domain';
 import { t } from 'i18next';
 
 const A_MONDAY = '2024-01-01';
@@ -14,14 +8,13 @@ export function weekdayName(weekday: Weekday, pattern = 'EEEE'): string {
   return formatLocalDate(addLocalDays(A_MONDAY, weekday - 1), pattern);
 }
 
-/** "Mon, Wed, Fri", or "Mon to Fri" for days in a row. */
+/** "Mon, Wed, Fri", or "Mon to Fri" for days in a row. The days come in order. */
 export function describeWeekdays(weekdays: Weekday[]): string {
-  const names = WEEKDAYS.filter((day) => weekdays.includes(day)).map((day) =>
-    weekdayName(day, 'EEE'),
-  );
-  const isUnbroken = Math.max(...weekdays) - Math.min(...weekdays) === names.length - 1;
-  if (names.length < 3 || !isUnbroken) return names.join(', ');
-  return t('times.range', { from: names[0], to: names.at(-1) });
+  const shortName = (day: Weekday) => weekdayName(day, 'EEE');
+  const [first, last] = [weekdays[0], weekdays.at(-1)];
+  const isRun = first && last && weekdays.length > 2 && last - first === weekdays.length - 1;
+  if (isRun) return t('times.range', { from: shortName(first), to: shortName(last) });
+  return weekdays.map(shortName).join(', ');
 }
 
 /** "Mon 15 Mar to Sun 21 Mar", or the one date where both are the same. */
