@@ -20,7 +20,7 @@ export const ride = {
     fee: 'Cancelling now costs {{fee}}.',
     free: 'Cancelling is free, as your driver is late.',
     noDriverYet: "Running late? You can tell the driver here, once we've found one.",
-    quickRide: 'Book a quick ride instead',
+    quickRide: 'Book a quick ride',
   },
   cancelled: {
     credit: 'It was cancelled free of charge, and became a credit.',

@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+import { aRide, listOf, renderScreen, tap, UNREACHABLE } from '../../../../../test/phone/index.ts';
+import { MakeUpRideScreen } from './make-up-ride.screen.tsx';
+import { aPackage, familyApi, pick, rideOn } from './package.fixtures.ts';
+
+const BOOK = 'POST /packages/package-1/make-up-rides';
+
+async function openOnThursday(api?) {
+  const opened = await renderScreen(MakeUpRideScreen, {
+    params: { packageId: 'package-1' },
+    api: { ...familyApi(aPackage({ ridesBooked: 5, credits: 1 })), [BOOK]: aRide(), ...api },
+  });
+  await pick(opened.device, /^Date:/, '2027-03-18');
+  return opened;
+}
+
+it('a credit books a ride in either direction, which Schedule then shows', async () => {
+  const { server, currentRoute } = await openOnThursday();
+
+  await tap('Back home', 'radio');
+  await tap('Book with 1 credit');
+
+  expect(server.sent(BOOK)).toEqual([
+    { id: expect.any(String), type: 'schoolPm', date: '2027-03-18', time: '15:00' },
+  ]);
+  expect(currentRoute()).toEqual({ name: 'Schedule', params: { date: '2027-03-18' } });
+});
+
+it('a retried booking is the same booking', async () => {
+  const { server } = await openOnThursday({ [BOOK]: UNREACHABLE });
+  await tap('Book with 1 credit');
+  const [first] = server.sent(BOOK);
+
+  await tap('Retry');
+
+  expect(server.sent(BOOK)).toEqual([first, first]);
+});
+
+it("a make-up ride can't overlap another of the child's rides", async () => {
+  await openOnThursday({ 'GET /rides': listOf(rideOn('2027-03-18', '07:35')) });
+
+  expect(screen.getByText(/^Ari already has a ride to Oakfield Primary/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Book with 1 credit' })).toBeDisabled();
+});
+
+it('nothing can be booked without a credit', async () => {
+  await openOnThursday({ 'GET /packages/package-1': aPackage() });
+
+  expect(screen.getByRole('button', { name: 'Book with 1 credit' })).toBeDisabled();
+});

@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+import {
+  aDriverCard,
+  HOME,
+  refusal,
+  renderScreen,
+  SCHOOL,
+  tap,
+  wait,
+} from '../../../../../test/phone/index.ts';
+import { aCost, familyApi, rideOn } from '../packages/package.fixtures.ts';
+import { RideScreen } from './ride.screen.tsx';
+
+const COST = 'GET /rides/ride-1/cancellation';
+const CANCEL = 'POST /rides/ride-1/cancel';
+const WEDNESDAYS = rideOn('2027-03-17', '07:30');
+const IN_HALF_AN_HOUR = rideOn('2027-03-15', '07:30');
+
+const open = (ride, api?, now?) =>
+  renderScreen(RideScreen, {
+    now,
+    params: { rideId: 'ride-1' },
+    api: { ...familyApi(), 'GET /rides/ride-1': ride, [COST]: aCost({ credits: 1 }), ...api },
+  });
+
+it('a ride shows its pickup, its expected drop-off and its deadline', async () => {
+  await open(WEDNESDAYS);
+
+  expect(screen.getAllByText(/^\d\d:\d\d$/).map(({ props }) => props.children)).toEqual([
+    '07:30',
+    '07:45',
+  ]);
+  expect(screen.getByText('Free to change until 06:30 on Wed 17 Mar')).toBeOnTheScreen();
+});
+
+it('a moved ride can be put back', async () => {
+  const { server } = await open(
+    rideOn('2027-03-18', '10:00', { movedFrom: WEDNESDAYS.scheduledAt }),
+  );
+
+  await tap('Put back');
+
+  expect(server.sent('POST /rides/ride-1/reschedule')).toEqual([
+    { date: '2027-03-17', time: '07:30' },
+  ]);
+});
+
+it("a ride can't be put back to a time that is now too near", async () => {
+  await open(rideOn('2027-03-18', '10:00', { movedFrom: IN_HALF_AN_HOUR.scheduledAt }));
+
+  expect(screen.queryByRole('button', { name: 'Put back' })).toBeNull();
+});
+
+it('Reschedule goes once the deadline passes', async () => {
+  await open(rideOn('2027-03-15', '08:00'), {}, '2027-03-15T06:59:55Z');
+  expect(screen.getByRole('button', { name: 'Reschedule' })).toBeOnTheScreen();
+
+  await wait(11_000);
+
+  expect(screen.queryByRole('button', { name: 'Reschedule' })).toBeNull();
+});
+
+it('inside 60 minutes it gives the rule, and the cost of cancelling', async () => {
+  await open(IN_HALF_AN_HOUR);
+
+  expect(screen.getByText(/last 60 minutes.* Cancelling now costs £1\.44\./)).toBeOnTheScreen();
+});
+
+it('inside 60 minutes it offers a quick ride between the same places', async () => {
+  const { currentRoute } = await open(IN_HALF_AN_HOUR);
+
+  await tap('Book a quick ride');
+
+  expect(currentRoute()).toEqual({
+    name: 'QuickRide',
+    params: { childId: 'child-1', placeIds: [HOME.id, SCHOOL.id] },
+  });
+});
+
+it('one tap tells the driver that the child is running late', async () => {
+  const driven = { status: 'assigned', driverId: 'driver-1', driver: aDriverCard() };
+  const { server } = await open({ ...IN_HALF_AN_HOUR, ...driven });
+
+  await tap("Tell Sam we're running late");
+
+  expect(server.sent('POST /rides/ride-1/running-late')).toHaveLength(1);
+});
+
+it('the cost is given in words before anything is cancelled', async () => {
+  const { server } = await open(WEDNESDAYS);
+
+  await tap('Cancel ride');
+
+  expect(screen.getByText('Free, and you get 1 credit back')).toBeOnTheScreen();
+  expect(server.sent(CANCEL)).toEqual([]);
+});
+
+it('a cost that has changed is asked about again', async () => {
+  const { server } = await open(WEDNESDAYS, { [CANCEL]: refusal(409, 'costChanged', 'Changed.') });
+  await tap('Cancel ride');
+  server.reply({ [COST]: aCost({ feeMinor: 144 }) });
+
+  await tap('Cancel the ride');
+  await tap('Cancel for £1.44');
+
+  expect(server.sent(CANCEL)).toEqual([{ expectedFeeMinor: 0 }, { expectedFeeMinor: 144 }]);
+});
+
+it('cancelling the ride home of a child at school warns first', async () => {
+  await open(rideOn('2027-03-15', '15:00'), { [COST]: aCost({ strandsChild: true }) });
+
+  await tap('Cancel ride');
+
+  expect(screen.getByText('Your child will have no ride home')).toBeOnTheScreen();
+});
+
+it("a ride with the child in the car can't be cancelled", async () => {
+  await open({ ...IN_HALF_AN_HOUR, status: 'onboard', driver: aDriverCard() });
+
+  expect(screen.queryByRole('button', { name: 'Cancel ride' })).toBeNull();
+});
+
+it('an unpaid quick ride leads back to its payment', async () => {
+  const unpaid = { type: 'quick', status: 'pendingPayment', packageId: null, orderId: 'order-9' };
+  const { currentRoute } = await open({ ...WEDNESDAYS, ...unpaid });
+
+  await tap('Pay now');
+
+  expect(currentRoute()).toEqual({ name: 'Payment', params: { orderId: 'order-9' } });
+});
