@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -33,10 +33,16 @@ export function BottomSheet({
   children,
 }: BottomSheetProps) {
   const styles = useStyles();
+  const { scrim } = usePalette();
   const { closeLabel, windowInsets } = useKit();
   const { height, width } = useSafeAreaFrame();
   const motionMs = useReducedMotion() ? NO_MOTION_MS : MOTION_MS;
   const clearance = { marginTop: windowInsets.top + space.xl, paddingBottom: windowInsets.bottom };
+
+  // A mounted modal listens to the system even while closed, and most sheets are never opened.
+  const [wasOpened, setWasOpened] = useState(visible);
+  if (visible && !wasOpened) setWasOpened(true);
+  if (!wasOpened) return null;
 
   return (
     <Modal
@@ -44,7 +50,7 @@ export function BottomSheet({
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
-      backdropColor={usePalette().scrim}
+      backdropColor={scrim}
       backdropOpacity={0.55}
       animationInTiming={motionMs}
       animationOutTiming={motionMs}
