@@ -4,10 +4,8 @@ import { isObject } from 'class-validator';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { badInput, tooOften, wrongRole } from '../../common/errors/api.error.ts';
 import { toApiError } from '../../common/errors/error.filter.ts';
-import { inputPipe } from '../../common/input/input.pipe.ts';
-import { requireShallow } from '../../common/input/nesting.pipe.ts';
 import { ChatFrames } from '../chat/chat-frames.service.ts';
-import { PingDto } from '../tracking/ping.dto.ts';
+import { parsePing } from '../tracking/parse-ping.ts';
 import { PingIntake } from '../tracking/ping-intake.service.ts';
 import type { Peer } from './peer.ts';
 
@@ -83,8 +81,7 @@ export class IncomingFrames {
     const { member, rideId } = peer.pass;
     if (member?.role !== 'driver') throw wrongRole();
     if (!rideId) throw badInput("A ping goes on its ride's socket.");
-    requireShallow(data);
-    const ping = (await inputPipe.transform(data, { type: 'body', metatype: PingDto })) as PingDto;
+    const ping = parsePing(data);
     await this.pings.store(member.id, rideId, [ping]);
     peer.send({ event: 'ping.ack', data: { at: ping.at } });
   }

@@ -1,38 +1,36 @@
 import { randomUUID } from 'node:crypto';
-import type { Duplex } from 'node:stream';
+import type { Socket } from 'node:net';
 import { ACCESS_ENDED_CODE, type AccountFrame, type RideFrame } from '@homebell/domain';
 import type { WebSocket } from 'ws';
 import type { Pass } from './admission.service.ts';
 
 const MAX_UNREAD_BYTES = 256 * 1024;
-const PROBE_INTERVAL_MS = 45_000;
+const GATHER_MS = 5;
+const KEEP_ALIVE_MS = 60_000;
 const CLOSE_TIMEOUT_MS = 1000;
 
 /** One open socket. */
 export class Peer {
   readonly id = randomUUID();
   private lastTurn: Promise<unknown> = Promise.resolve();
-  private isProbeUnanswered = false;
 
   constructor(
     readonly pass: Pass,
     private readonly socket: WebSocket,
-    private readonly stream: Duplex,
+    private readonly connection: Socket,
   ) {
-    const probing = setInterval(() => this.probe(), PROBE_INTERVAL_MS);
-    socket.on('close', () => clearInterval(probing));
-    socket.on('pong', () => (this.isProbeUnanswered = false));
+    // Lets the system find a client that has gone without closing.
+    connection.setKeepAlive(true, KEEP_ALIVE_MS);
     // ws has already sent the close frame that says what the client did wrong.
     socket.on('error', () => this.terminateSoon());
   }
 
-  /** Sends the frames as one packet. A client that has stopped reading is dropped. */
+  /** A client that has stopped reading is dropped. */
   send(...frames: (AccountFrame | RideFrame)[]): void {
     if (this.socket.readyState !== this.socket.OPEN) return;
     if (this.socket.bufferedAmount > MAX_UNREAD_BYTES) return this.socket.terminate();
-    this.stream.cork();
+    this.gatherWrites();
     for (const frame of frames) this.socket.send(JSON.stringify(frame));
-    this.stream.uncork();
   }
 
   /** Runs `work` after all the work given before it. */
@@ -59,14 +57,14 @@ export class Peer {
     return new Promise((resolve) => this.socket.once('close', resolve));
   }
 
-  private terminateSoon(): void {
-    setTimeout(() => this.socket.terminate(), CLOSE_TIMEOUT_MS).unref();
+  /** A packet costs far more than a frame, so the frames that one ping causes share a packet. */
+  private gatherWrites(): void {
+    if (this.connection.writableCorked) return;
+    this.connection.cork();
+    setTimeout(() => this.connection.uncork(), GATHER_MS);
   }
 
-  /** Finds a client that has gone without closing. */
-  private probe(): void {
-    if (this.isProbeUnanswered) return this.socket.terminate();
-    this.isProbeUnanswered = true;
-    this.socket.ping();
+  private terminateSoon(): void {
+    setTimeout(() => this.socket.terminate(), CLOSE_TIMEOUT_MS).unref();
   }
 }

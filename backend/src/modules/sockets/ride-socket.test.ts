@@ -105,7 +105,7 @@ describe('pinging', () => {
 
     expect(await socket.next('error')).toMatchObject({
       status: 400,
-      message: 'lat must be a number.',
+      message: 'lat must be a number from -90 to 90.',
     });
   });
 });

@@ -68,7 +68,7 @@ export class SocketServer implements OnModuleInit, BeforeApplicationShutdown {
     if (this.isStopping) throw unavailable('This server is stopping. Please try again.');
     this.grants.requireUsable(pass.grantId);
     this.server.handleUpgrade(request, stream, head, (socket) => {
-      this.welcome(new Peer(pass, socket, stream), socket);
+      this.welcome(new Peer(pass, socket, request.socket), socket);
     });
   }
 

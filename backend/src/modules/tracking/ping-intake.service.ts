@@ -1,20 +1,30 @@
 import type { Ping } from '@homebell/domain';
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
-import { secondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, secondsInMinute } from 'date-fns/constants';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { tooOften, unavailable } from '../../common/errors/api.error.ts';
 import { Clock } from '../../infra/clock/clock.ts';
 import { BatchQueue, type Outcome } from './batch-queue.ts';
+import { isFromFuture, secondsBetween } from './eta/fix-filter.ts';
 import { LegRoutes } from './leg-routes.service.ts';
 import { ReportBatches, type Stray } from './report-batches.service.ts';
 import type { Report } from './report.ts';
-import { tidyPings } from './tidy-pings.ts';
 
 const MAX_UNWRITTEN_PINGS = 20_000;
 /** Enough for a phone to catch up on four hours at once. */
 const MAX_PINGS_PER_DRIVER_MINUTE = 3000;
 /** Beyond this, a car waits to ask again, so that bookings and steps still get their routes. */
 const MAX_REROUTES_UNDER_WAY = 100;
+const MAX_PING_AGE_MS = millisecondsInDay;
+
+const isAncient = (ping: Ping, now: Date) => now.getTime() - Date.parse(ping.at) > MAX_PING_AGE_MS;
+
+/** Oldest first, without the pings whose time can't be true. */
+function inTimeOrder(pings: Ping[], now: Date): Ping[] {
+  return pings
+    .filter((ping) => !isFromFuture(ping, now) && !isAncient(ping, now))
+    .sort((one, other) => secondsBetween(other, one));
+}
 
 /** Where pings come in, from a socket or a request. */
 @Injectable()
@@ -45,7 +55,7 @@ export class PingIntake implements OnModuleDestroy {
 
     this.unwrittenPings += pings.length;
     try {
-      await this.queue.add({ rideId, driverId, pings: tidyPings(pings, this.clock.now()) });
+      await this.queue.add({ rideId, driverId, pings: inTimeOrder(pings, this.clock.now()) });
     } finally {
       this.unwrittenPings -= pings.length;
     }

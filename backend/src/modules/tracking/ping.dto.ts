@@ -1,26 +1,23 @@
 import { MAX_PINGS_PER_REQUEST, type Ping, type PingBatch } from '@homebell/domain';
-import { InstantField, NestedField, NumberField } from '../../common/input/field.decorators.ts';
+import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 import { LatLngDto } from '../../common/input/shared.dto.ts';
 
-/** Any number will do: an odd reading is no reason to lose the position that came with it. */
-const ReadingField = () =>
-  NumberField({ min: -Number.MAX_VALUE, max: Number.MAX_VALUE }, { optional: true });
-
-export class PingDto extends LatLngDto implements Ping {
-  @InstantField()
+class PingDto extends LatLngDto implements Ping {
+  @ApiProperty({ format: 'date-time' })
   at!: string;
 
-  @ReadingField()
+  @ApiPropertyOptional()
   heading?: number;
 
-  @ReadingField()
+  @ApiPropertyOptional()
   speedKph?: number;
 
-  @ReadingField()
+  @ApiPropertyOptional()
   accuracyM?: number;
 }
 
+/** Describes the body in OpenAPI. `parsePingBatch` checks it. */
 export class PingBatchDto implements PingBatch {
-  @NestedField(PingDto, { list: { min: 1, max: MAX_PINGS_PER_REQUEST } })
+  @ApiProperty({ type: [PingDto], minItems: 1, maxItems: MAX_PINGS_PER_REQUEST })
   pings!: PingDto[];
 }

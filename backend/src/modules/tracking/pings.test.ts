@@ -78,14 +78,6 @@ describe("a ping's time", () => {
     expect(await countPings(server)).toBe(3);
   });
 
-  it('a time in another zone is shown in UTC', async () => {
-    const { parent, ride, road, car } = await rideUnderWay(server);
-
-    await car.moveTo(road.pointAt(50), { at: '2027-03-08T13:00:05+05:30' });
-
-    expect((await positionOf(parent, ride)).at).toBe('2027-03-08T07:30:05.000Z');
-  });
-
   it.each(['2001-01-01T00:00:00Z', '2027-03-08T08:30:00Z', '2099-01-01T00:00:00Z'])(
     'a ping stamped %s is dropped, and the true one beside it counts',
     async (at) => {

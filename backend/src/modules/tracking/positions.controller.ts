@@ -1,13 +1,15 @@
 import type { Trail } from '@homebell/domain';
 import { Body, Controller, Get, HttpCode, HttpStatus, Post } from '@nestjs/common';
+import { ApiBody } from '@nestjs/swagger';
 import { DataSource } from 'typeorm';
 import { Allow } from '../../common/access/allow.decorator.ts';
 import { Caller, type Member } from '../../common/access/caller.decorator.ts';
 import { IdParam } from '../../common/input/id-param.decorator.ts';
 import { findRide } from '../rides/find-ride.ts';
+import { findPings } from './find-pings.ts';
+import { parsePingBatch } from './parse-ping.ts';
 import { PingIntake } from './ping-intake.service.ts';
 import { PingBatchDto } from './ping.dto.ts';
-import { readPings } from './read-pings.ts';
 import { presentTrail } from './trail.view.ts';
 
 @Controller('rides/:id')
@@ -19,19 +21,20 @@ export class PositionsController {
 
   @Post('pings')
   @Allow('driver')
+  @ApiBody({ type: PingBatchDto })
   @HttpCode(HttpStatus.NO_CONTENT)
   store(
     @Caller() driver: Member,
     @IdParam('ride') rideId: string,
-    @Body() { pings }: PingBatchDto,
+    @Body() body: unknown,
   ): Promise<void> {
-    return this.intake.store(driver.id, rideId, pings);
+    return this.intake.store(driver.id, rideId, parsePingBatch(body));
   }
 
   @Get('trail')
   @Allow('parent', 'agent')
   async trail(@Caller() caller: Member, @IdParam('ride') rideId: string): Promise<Trail> {
     const ride = await findRide(this.db.manager, caller, rideId);
-    return presentTrail(await readPings(this.db.manager, ride), ride.stops);
+    return presentTrail(await findPings(this.db.manager, ride), ride.stops);
   }
 }

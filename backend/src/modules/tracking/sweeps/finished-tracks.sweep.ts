@@ -9,7 +9,7 @@ import { SYSTEM } from '../../rides/actor.ts';
 import { findRide } from '../../rides/find-ride.ts';
 import { RideEndedBy } from '../../rides/ride-ended-by.ts';
 import { drivenStretches } from '../eta/driven-stretches.ts';
-import { readPings } from '../read-pings.ts';
+import { findPings } from '../find-pings.ts';
 import { TrackEntity } from '../track.entity.ts';
 
 const WAIT_FOR_LATE_PINGS_MINUTES = 10;
@@ -30,7 +30,7 @@ export class FinishedTracksSweep implements Sweep {
       await tx.delete(TrackEntity, track.id);
       const ride = await findRide(tx, SYSTEM, track.id);
       if (ride.status !== 'completed') return;
-      await this.history.learn(tx, drivenStretches(await readPings(tx, ride), ride.stops));
+      await this.history.learn(tx, drivenStretches(await findPings(tx, ride), ride.stops));
     });
   }
 }

@@ -4,7 +4,7 @@ import type { RideEntity } from '../rides/ride.entity.ts';
 import { PingEntity } from './ping.entity.ts';
 
 /** The pings of a ride's last driver, oldest first, believable or not. */
-export async function readPings(tx: EntityManager, { id, driverId }: RideEntity): Promise<Ping[]> {
+export async function findPings(tx: EntityManager, { id, driverId }: RideEntity): Promise<Ping[]> {
   if (!driverId) return [];
   const pings = await tx.find(PingEntity, {
     where: { rideId: id, driverId },
