@@ -13,9 +13,13 @@ export default defineConfig({
     locale: 'en-GB',
     // Far from the sample town, so that a time shown in the phone's own zone fails a journey.
     timezoneId: 'Asia/Tokyo',
+    reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
     // The map needs WebGL, which a machine with no graphics card draws in software.
-    launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
+    },
   },
   projects: [
     { name: 'build', testMatch: 'build.setup.ts', timeout: 600_000 },

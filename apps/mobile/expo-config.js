@@ -54,7 +54,8 @@ module.exports = function expoConfig({ name, appId, googleServicesFile }) {
           locationWhenInUsePermission: WHILE_USING,
           locationAlwaysAndWhenInUsePermission: ALWAYS,
           locationAlwaysPermission: ALWAYS,
-          motionUsagePermission: false,
+          // The library links CoreMotion, and Apple wants a text for whatever is linked.
+          motionUsagePermission: "Homebell doesn't read your motion activity.",
           isIosBackgroundLocationEnabled: true,
           isAndroidBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,

@@ -1,7 +1,7 @@
 import { exec } from 'node:child_process';
 import { rm } from 'node:fs/promises';
 import { test } from '@playwright/test';
-import { AREA_DIR, startServer } from './harness/server.ts';
+import { AREA_DIR, startServerHost } from './harness/server.ts';
 
 const run = (command) =>
   new Promise((resolve, reject) => {
@@ -13,7 +13,9 @@ const run = (command) =>
 test('build the server and import the sample town', async () => {
   await run('npx tsc -b dev');
   await rm(AREA_DIR, { recursive: true, force: true });
-  await (await startServer()).stop();
+  const host = await startServerHost();
+  await host.startServer();
+  await host.exit();
 });
 
 test('build the web pages', () => run('npm run build -w @homebell/web'));

@@ -7,10 +7,10 @@ import { tap } from './harness/phone.ts';
 
 const WITHIN_TEN_SECONDS = { timeout: 10_000 };
 
-async function watchRide({ server, openApp }) {
+async function watchRide({ server, openApp }, options) {
   const family = await addFamily(server);
   const ride = await bookQuickRide(family);
-  const phone = await openApp(family.parent);
+  const phone = await openApp(family.parent, options);
   await expect(phone.getByText('Finding a driver')).toBeVisible();
   const driver = await driveTo(server, ride, 'onboard');
   await tap(phone, "Watch live: Ari's ride");
@@ -28,7 +28,8 @@ async function stopCamera(phone) {
 }
 
 test('check 8: the parent sees the car move and the ETA change', async ({ server, openApp }) => {
-  const { parent, ride, driver, phone, car } = await watchRide({ server, openApp });
+  const gliding = { reducedMotion: 'no-preference' };
+  const { parent, ride, driver, phone, car } = await watchRide({ server, openApp }, gliding);
   await stopCamera(phone);
   const points = ride.stops.map(({ lat, lng }) => ({ lat, lng }));
   const { polyline, seconds } = await bodyOf(driver.post('/route', { points }));

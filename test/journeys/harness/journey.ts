@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { callerOf } from '../../harness/people.ts';
 import { toGeolocation } from './phone.ts';
 import { servePreview } from './preview.ts';
-import { startSchoolWeek, startServer } from './server.ts';
+import { startSchoolWeek, startServerHost } from './server.ts';
 
 const PHONE_SCREEN = { width: 390, height: 844 };
 
@@ -23,11 +23,20 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
+  serverHost: [
+    async ({}, use) => {
+      const host = await startServerHost();
+      await use(host);
+      await host.exit();
+    },
+    { scope: 'worker' },
+  ],
+
   /** A server for this journey alone. The helpers in test/harness take it as it is. */
-  async server({}, use) {
-    const server = await startServer();
+  async server({ serverHost }, use) {
+    const server = { url: await serverHost.startServer() };
     await use({ ...server, ...(await startSchoolWeek(server)), stranger: callerOf(server) });
-    await server.stop();
+    await serverHost.stopServer();
   },
 
   /** Opens an address in a browser of its own. An uncaught error there fails the journey. */

@@ -12,21 +12,35 @@ import { bodyOf, callerOf } from '../../harness/people.ts';
 
 export const AREA_DIR = '.area-journeys';
 
-/** The built dev server, in a process and a database of its own. */
-export async function startServer() {
-  const child = fork('dist/dev/journeys/scratch-server.js', {
+/** A process that runs the built dev server, afresh for each journey. */
+export async function startServerHost() {
+  const host = fork('dist/dev/journeys/server-host.js', {
     execArgv: ['--conditions=built'],
     env: { ...process.env, AREA_DIR },
   });
-  const exited = once(child, 'exit');
-  const [url] = await Promise.race([once(child, 'message'), exited.then(() => [])]);
-  if (!url) throw new Error('The dev server did not start. Its output says why.');
+  const exited = once(host, 'exit');
 
-  async function stop() {
-    if (child.connected) child.disconnect();
-    await exited;
+  async function nextReply() {
+    const [reply] = await Promise.race([once(host, 'message'), exited.then(() => [])]);
+    if (!reply) throw new Error('The dev server has died. Its output says why.');
+    return reply;
   }
-  return { url, stop };
+
+  function ask(message) {
+    host.send(message);
+    return nextReply();
+  }
+
+  await nextReply();
+  return {
+    /** Gives the new server's address. */
+    startServer: () => ask('start'),
+    stopServer: () => ask('stop'),
+    async exit() {
+      if (host.connected) host.disconnect();
+      await exited;
+    },
+  };
 }
 
 /** Sets the server's clock to 06:00 next Monday, and gives the means to move it on from there. */

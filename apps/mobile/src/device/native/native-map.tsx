@@ -10,6 +10,7 @@ import {
   Marker as LibreMarker,
 } from '@maplibre/maplibre-react-native';
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { CanvasProps, LineProps, MapKit, MarkerProps } from '../map/map.types.ts';
 import { useBundledMap } from './bundled-map.ts';
 
@@ -19,6 +20,7 @@ function Canvas({ scheme, viewport, isFollowing, onGrabbed, onMoved, children }:
     () => sources && JSON.stringify(mapStyle({ ...sources, scheme })),
     [sources, scheme],
   );
+  const duration = useReducedMotion() ? 0 : CAMERA_MOVE_MS;
   const camera = useRef<CameraRef>(null);
   const [firstViewport] = useState(viewport);
   const [isLoaded, setLoaded] = useState(false);
@@ -29,8 +31,8 @@ function Canvas({ scheme, viewport, isFollowing, onGrabbed, onMoved, children }:
     if (!isLoaded || !isFollowing) return;
     const { bounds, padding } = viewport;
     wasTouched.current = false;
-    camera.current?.fitBounds(bounds, { padding, duration: CAMERA_MOVE_MS, easing: 'ease' });
-  }, [isLoaded, isFollowing, viewport]);
+    camera.current?.fitBounds(bounds, { padding, duration, easing: 'ease' });
+  }, [isLoaded, isFollowing, viewport, duration]);
 
   if (!style) return null;
   return (

@@ -1,0 +1,47 @@
+// Runs a dev server for one journey after another, each on a free port and a new database.
+// It is a process of its own because Playwright can't compile Nest's decorators.
+import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
+import { runCommand } from '@homebell/backend/cli/run-command';
+import { Sweeper } from '@homebell/backend/infra/sweeps/sweeper';
+import { createScratchDatabase, dropDatabase } from '../database/databases.ts';
+import { createDevApp } from '../server/create-dev-app.ts';
+import { loadDevConfig } from '../server/dev-config.ts';
+
+const dismissed = Promise.race([once(process, 'disconnect'), once(process, 'SIGINT')]);
+
+/** Resolves to false once the journeys are over. Their messages are `start` and `stop` in turn. */
+const nextMessage = () =>
+  Promise.race([once(process, 'message').then(() => true), dismissed.then(() => false)]);
+
+function reply(message: string) {
+  if (process.connected) process.send?.(message);
+}
+
+async function freePort(): Promise<number> {
+  const probe = createServer().listen(0);
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+async function serveUntilStopped(DATABASE_URL: string) {
+  const PORT = String(await freePort());
+  const config = loadDevConfig({ DATABASE_URL, PORT, AREA_DIR: process.env.AREA_DIR });
+  const app = await createDevApp(config);
+  await app.listen(config.port, 'localhost');
+  app.get(Sweeper).start();
+  reply(config.publicUrl);
+  await nextMessage();
+  await app.close();
+}
+
+await runCommand(async () => {
+  reply('ready');
+  while (await nextMessage()) {
+    const databaseUrl = await createScratchDatabase(loadDevConfig().databaseUrl);
+    await serveUntilStopped(databaseUrl).finally(() => dropDatabase(databaseUrl));
+    reply('stopped');
+  }
+});
+process.exit();
