@@ -42,6 +42,15 @@ describe('a route', () => {
     ]);
   });
 
+  it('ends in the next street when the nearest can only be driven out of', async () => {
+    const wayOut = { ...street('Market Exit', [60, 80], [0, 0]), oneway: 'yes' };
+    const withMarket = await roadsOf([...CROSSROADS, wayOut]);
+
+    const { km } = await withMarket.route([pointAt(0, 580), pointAt(60, 80)]);
+
+    expect(km).toBeCloseTo(0.5, 1);
+  });
+
   it('has an arrival for each stop', async () => {
     const { turns } = await roads.route([pointAt(-300), pointAt(200), pointAt(600)]);
 

@@ -10,18 +10,22 @@ import { routingConfig } from './valhalla-config.ts';
 const MAX_METRES_FROM_ROAD = 500;
 /** A car's fix may be nearer to the road beside the one that it is on. */
 const CAR_RADIUS_METRES = 15;
+/** How far away a car may pull up when it can't get to the nearest road. A pickup allows this. */
+const NEXT_STREET_METRES = 120;
 /** Valhalla fails at the poles, where it should find no road. */
 const MAX_LATITUDE = 85;
 
 const OUTSIDE_AREA = { code: 'outsideArea', message: 'That place is outside the area we serve.' };
 const NO_ROUTE = { code: 'noRoute', message: "We can't find a way by road between those places." };
 
+const NO_PATH_CODE = 442;
+
 /** By Valhalla's error code. */
 const REFUSALS = new Map([
   [154, OUTSIDE_AREA], // The points are thousands of kilometres apart.
   [170, NO_ROUTE],
   [171, OUTSIDE_AREA],
-  [442, NO_ROUTE],
+  [NO_PATH_CODE, NO_ROUTE],
 ]);
 
 // Valhalla's threads remember an actor by its address in memory, so one must never be freed.
@@ -97,11 +101,21 @@ export class Roads {
 
   private async routeThrough(locations: object[]): Promise<RoadRoute> {
     try {
-      const answer = await this.actor.route({ costing: 'auto', language: 'en-GB', locations });
+      const answer = await this.findPath(locations);
       return toRoadRoute(answer.trip as ValhallaTrip);
     } catch (error) {
       const refusal = REFUSALS.get((error as { code: number }).code);
       throw refusal ? refused(refusal) : error;
     }
+  }
+
+  /** The road nearest to a place may be one-way out of a pedestrian zone, with no way in. */
+  private findPath(locations: object[]) {
+    const request = { costing: 'auto', language: 'en-GB' };
+    return this.actor.route({ ...request, locations }).catch((error: Error & { code: number }) => {
+      if (error.code !== NO_PATH_CODE) throw error;
+      const widened = locations.map((location) => ({ ...location, radius: NEXT_STREET_METRES }));
+      return this.actor.route({ ...request, locations: widened });
+    });
   }
 }
