@@ -15,7 +15,7 @@ import { max } from 'date-fns';
 import type { PackageEntity } from '../package.entity.ts';
 import type { SeriesEntity } from '../series.entity.ts';
 
-export interface RenewalFacts {
+interface RenewalFacts {
   series: SeriesEntity;
   /** The series' unpaid and active packages. */
   periods: PackageEntity[];

@@ -9,8 +9,11 @@ import { instantAt, TERM_START, TERM_STEPS, waitUntil } from './term-steps.fixtu
 
 const server = useTestServer({ now: TERM_START, timeZone: 'UTC' });
 
-const TERM_HOURS = 12 * 7 * 24;
-const STEPS_IN_A_TERM = 70;
+const WEEKS_IN_A_TERM = 12;
+const STEPS_IN_A_WEEK = 5;
+const WEEK_HOURS = 7 * 24;
+
+const exactly = (length, anyItem) => fc.array(anyItem, { minLength: length, maxLength: length });
 
 const anyStep = fc.record({
   name: fc.constantFrom(...Object.keys(TERM_STEPS)),
@@ -19,9 +22,14 @@ const anyStep = fc.record({
   hour: fc.integer({ min: 5, max: 21 }),
 });
 
+const anyWeek = fc.record({
+  fromHour: fc.nat(WEEK_HOURS - 1),
+  steps: exactly(STEPS_IN_A_WEEK, anyStep),
+});
+
 const anyTerm = fc.record({
   weekdays: fc.subarray([1, 2, 3, 4, 5], { minLength: 2, maxLength: 4 }),
-  steps: fc.array(anyStep, { minLength: STEPS_IN_A_TERM, maxLength: STEPS_IN_A_TERM }),
+  weeks: exactly(WEEKS_IN_A_TERM, anyWeek),
 });
 
 async function startTerm({ period, periodDays }, weekdays) {
@@ -29,7 +37,7 @@ async function startTerm({ period, periodDays }, weekdays) {
   const times = { startDate: TERM_START.slice(0, 10), amTime: '08:00', pmTime: '15:00' };
   const bought = await buyPackage(family, { ...times, period, weekdays });
   const model = new TermModel({ periodDays, weekdays, fare: bought.fareMinor });
-  return { ...family, server, bought, model };
+  return { ...family, server, bought, model, cardOrderId: bought.orderId };
 }
 
 async function expectServerToMatch({ model, parent }) {
@@ -44,20 +52,25 @@ async function expectServerToMatch({ model, parent }) {
   expect(pickups).toEqual(model.openRides.map(({ at }) => instantAt(at)));
 }
 
+/** The parent opens the app at some hour, and first deals with any renewal that Home shows. */
+async function playWeek(term, index, { fromHour, steps }) {
+  await waitUntil(term, index * WEEK_HOURS + fromHour);
+  for (const step of [{ name: 'renewNow' }, ...steps]) {
+    await TERM_STEPS[step.name](term, step);
+    await expectServerToMatch(term);
+  }
+}
+
 it.each([
-  { period: 'weekly', periodDays: 7, seed: 1 },
-  { period: 'monthly', periodDays: 28, seed: 2 },
+  { period: 'weekly', periodDays: 7, seed: 4 },
+  { period: 'monthly', periodDays: 28, seed: 6 },
 ])(
   'credits and money follow the rules at each step of a $period term (seed $seed)',
   { timeout: 120_000 },
   async (kind) => {
-    const followsTheRules = fc.asyncProperty(anyTerm, async ({ weekdays, steps }) => {
+    const followsTheRules = fc.asyncProperty(anyTerm, async ({ weekdays, weeks }) => {
       const term = await startTerm(kind, weekdays);
-      for (const step of steps) {
-        await TERM_STEPS[step.name](term, step);
-        await expectServerToMatch(term);
-      }
-      await waitUntil(term, TERM_HOURS);
+      for (const [index, week] of weeks.entries()) await playWeek(term, index, week);
       await bodyOf(term.parent.post(`/packages/${term.bought.id}/cancel`));
       term.model.cancelSeries();
       await server.runDueWork();

@@ -105,19 +105,19 @@ export const TERM_STEPS = {
     model.removeDaysOff(range);
   },
 
-  changeCard({ server, model, bought }, { pick }) {
+  changeCard({ server, model, cardOrderId }, { pick }) {
     model.cardWorks = choose([true, false], pick);
-    server.payments.flagRenewals(bought.orderId, model.cardWorks);
+    server.payments.flagRenewals(cardOrderId, model.cardWorks);
   },
 
   async renewNow(term) {
-    const { server, model, parent, bought } = term;
+    const { model, parent, bought } = term;
     if (model.offeredStart === undefined) return;
     const { orderId } = await bodyOf(parent.post(`/packages/${bought.id}/renew`));
     await pay(parent, orderId);
     model.buy(model.offeredStart);
     model.cardWorks = true;
-    server.payments.flagRenewals(bought.orderId, true);
+    term.cardOrderId = orderId;
     await waitUntil(term, model.now);
   },
 };
