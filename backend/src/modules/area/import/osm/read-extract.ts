@@ -7,7 +7,8 @@ import { OperatorError } from '../../../../common/errors/operator.error.ts';
 import { FeatureAssembler, type OsmElement } from './feature-assembler.ts';
 import type { OsmFeature } from './osm-feature.ts';
 
-const MAX_EXTRACT_MB = 50;
+/** Each megabyte takes about 110 MB of memory, and Node allows itself about 4 GB. */
+const MAX_EXTRACT_MB = 30;
 
 async function checkFile(file: string): Promise<void> {
   const opening = await text(createReadStream(file, { end: 31 })).catch(
