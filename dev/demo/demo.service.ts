@@ -5,7 +5,7 @@ import { Area } from '@homebell/backend/modules/area/area';
 import { DriverEntity } from '@homebell/backend/modules/drivers/driver.entity';
 import { FileEntity } from '@homebell/backend/modules/files/file.entity';
 import { addLocalDays, toWallTime } from '@homebell/domain';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { addHours, subSeconds } from 'date-fns';
 import { DataSource, IsNull } from 'typeorm';
 import { TestUsers } from '../server/test-users.service.ts';
@@ -23,7 +23,7 @@ const PICKUP_LEAD_SECONDS = 40;
 const SCHOOL_DAY_HOURS = 12;
 
 @Injectable()
-export class Demo {
+export class Demo implements OnModuleDestroy {
   private family!: Promise<DemoFamily>;
   private goingToSchool: Promise<void> | null = null;
 
@@ -47,6 +47,10 @@ export class Demo {
   goToSchoolRun(): Promise<void> {
     this.goingToSchool ??= this.runOnToSchoolRun().finally(() => (this.goingToSchool = null));
     return this.goingToSchool;
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    await this.goingToSchool;
   }
 
   private async runOnToSchoolRun(): Promise<void> {

@@ -12,7 +12,7 @@ export class ApiCaller {
 
   async list<Item>(path: string, filter: Record<string, string> = {}): Promise<Item[]> {
     const query = new URLSearchParams({ ...filter, limit: String(MAX_PAGE_SIZE) });
-    return (await this.call<Page<Item>>('GET', `${path}?${query}`)).items;
+    return (await this.call<Page<Item>>('GET', `${path}?${query.toString()}`)).items;
   }
 
   post<Reply>(path: string, body: object = {}): Promise<Reply> {

@@ -44,6 +44,7 @@ it.each([
   ['the district and town', '14 Willow Crescent, Westgate, Bellford', '14 Willow Crescent'],
   ['a postcode that the map lacks', '14 Willow Crescent BF1 2AB', '14 Willow Crescent'],
   ['the country', '14 Willow Crescent, Bellford, United Kingdom', '14 Willow Crescent'],
+  ['a house name that the map lacks', 'Rose Cottage, 14 Willow Crescent', '14 Willow Crescent'],
   ['a flat that the map lacks', 'Flat 2, 14 Willow Crescent', '14 Willow Crescent'],
   ['a house number that the map lacks', '999 Willow Crescent', 'Willow Crescent'],
 ])('search forgives %s', async (_, typed, label) => {

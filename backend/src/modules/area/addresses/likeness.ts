@@ -76,7 +76,8 @@ export function likeness({ text, isLast }: Term, word: string): number {
   if (text === word) return LIKENESS.same;
   if (isShortFor(text, word) || isShortFor(word, text)) return LIKENESS.shortForm;
   if (isLast && word.startsWith(text)) return LIKENESS.begun;
-  if (text.length < MIN_LETTERS_FOR_TYPO || hasDigit(word)) return LIKENESS.none;
+  if (text.length < MIN_LETTERS_FOR_TYPO || /^\d/.test(text) || hasDigit(word))
+    return LIKENESS.none;
   if (isOneTypoFrom(text, word)) return LIKENESS.typo;
   return isLast && beginsWithTypo(text, word) ? LIKENESS.begunWithTypo : LIKENESS.none;
 }

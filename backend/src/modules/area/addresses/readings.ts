@@ -22,25 +22,26 @@ const withoutStraySpace = (words: string[]) =>
     .filter((joined, index) => !/^\d+$/.test(joined[index] ?? ''));
 
 /** An address may end in a county or country, which the map's addresses leave out. */
-function withShorterEndings(words: string[]): string[][] {
-  const cut = [-1, -2, -3].map((end) => words.slice(0, end));
-  return [words, ...cut.filter(({ length }) => length >= MIN_WORDS_OF_CUT_ADDRESS)];
-}
+const shorterEndings = (words: string[]) => [-1, -2, -3].map((end) => words.slice(0, end));
+
+const isLongEnough = (words: string[]) => words.length >= MIN_WORDS_OF_CUT_ADDRESS;
 
 /** The ways to read a search, the most literal first. */
 export function readingsOf(typed: string): Term[][] {
   const asTyped = wordsOf(typed);
 
-  // The map lacks most flats and many postcodes.
+  // The map lacks most flats and house names, and many postcodes.
   const house = wordsOf(typed.replace(FLAT, '').replace(NUMBER_AGAINST_STREET, '$1 $2'));
   const number = house.find(hasDigit);
   const withoutPostcode = house.filter((word) => word === number || !hasDigit(word));
+  const fromNumber = withoutPostcode.slice(withoutPostcode.findIndex(hasDigit));
 
   const readings = [
     asTyped,
     ...withoutStraySpace(asTyped),
     house,
-    ...withShorterEndings(withoutPostcode),
+    withoutPostcode,
+    ...[fromNumber, ...shorterEndings(withoutPostcode)].filter(isLongEnough),
   ];
   const distinct = new Map(readings.map((words) => [words.join(' '), words]));
   return [...distinct.values()].filter((words) => words.length > 0).map(toTerms);
