@@ -14,7 +14,7 @@ const MODULE_ROWS = [
   ['children', 'drivers'],
   ['rides'],
   ['packages', 'dispatch', 'tracking', 'shares', 'ratings', 'earnings', 'chat', 'sos'],
-  ['checkout', 'removals', 'support', 'sockets', 'health'],
+  ['checkout', 'onboarding', 'removals', 'support', 'sockets', 'health'],
 ];
 
 const moduleFolder = (name) => `backend/src/modules/${name}`;
