@@ -10,7 +10,8 @@ connectConsole();
 renderPage(
   queryClient,
   <MantineProvider theme={theme} cssVariablesResolver={tokenVariables} defaultColorScheme="auto">
-    <BrowserRouter basename="/console">
+    {/* In a transition, a queue that opens its top item can undo the click that was leaving it. */}
+    <BrowserRouter basename="/console" useTransitions={false}>
       <Console />
     </BrowserRouter>
   </MantineProvider>,
