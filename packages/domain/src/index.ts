@@ -21,6 +21,7 @@ export * from './drivers/may-drive.ts';
 export * from './geo/distance.ts';
 export * from './geo/heading.ts';
 export * from './geo/polyline.ts';
+export * from './geo/retention.ts';
 export * from './geo/route-line.ts';
 export * from './money/balance.ts';
 export * from './money/fare.ts';

@@ -75,6 +75,7 @@ export class RideWriter {
   ): Promise<Partial<RideEntity>> {
     for (const { id, status, driverId } of rides) {
       if (!canChangeStatus(status, to, by.role)) throw refused(wrongStatus(status));
+      if (to === 'arrived') await this.alerts.clear(tx, id, ['driverLate']);
       if (driverId && !isLiveStatus(to)) {
         await this.alerts.clear(tx, id, ['signalLost', 'driverLate']);
       }

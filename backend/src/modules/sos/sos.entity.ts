@@ -8,6 +8,7 @@ import { RideEntity } from '../rides/ride.entity.ts';
 @Entity('sos_events')
 @Index(['receivedAt', 'id'])
 @Index(['status', 'receivedAt', 'id'])
+@Index(['receivedAt'], { where: 'phone_position IS NOT NULL OR car_position IS NOT NULL' })
 export class SosEntity {
   @PrimaryColumn('uuid')
   id!: string;

@@ -152,3 +152,11 @@ it.each([
     expect(await noticesOf(parent, 'sos')).toHaveLength(notices);
   },
 );
+
+it('its positions are forgotten after 30 days', async () => {
+  await pressSos(await addParent(server), PHONE);
+
+  await server.moveClockBy({ days: 30, seconds: 1 });
+
+  expect(await queue()).toMatchObject([{ lat: null, lng: null, phonePosition: null }]);
+});

@@ -89,3 +89,13 @@ it('an alert whose cause has passed is closed by no agent', async () => {
     { kind: 'signalLost', agentId: null },
   ]);
 });
+
+it("a late driver's alert clears when they arrive", async () => {
+  const { agent, driver, ride } = await rideWithSupport(server, 'driverArriving');
+  await server.moveClockBy({ minutes: 15 });
+  const { id } = (await openAlerts(agent)).find(({ kind }) => kind === 'driverLate');
+
+  await driveOn(driver, ride, 'arrived');
+
+  expect(await bodyOf(agent.get(`/support/alerts/${id}`))).toMatchObject({ status: 'closed' });
+});
