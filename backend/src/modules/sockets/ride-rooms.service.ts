@@ -48,10 +48,8 @@ export class RideRooms {
   private async showSnapshots(rideIds: string[]): Promise<void> {
     const watched = rideIds.filter((rideId) => this.rooms.has(rideId));
     if (watched.length === 0) return;
-    for (const [rideId, snapshot] of await readSnapshots(this.db, watched)) {
-      const room = this.rooms.get(rideId);
-      room?.show(snapshot);
-      if (!this.outdated.has(rideId)) room?.releaseMoves();
-    }
+    for (const rideId of watched) this.rooms.get(rideId)?.expectSnapshot();
+    const snapshots = await readSnapshots(this.db, watched);
+    for (const [rideId, snapshot] of snapshots) this.rooms.get(rideId)?.show(snapshot);
   }
 }

@@ -33,10 +33,11 @@ export function framesBetween(before: RideSnapshot | null, after: RideSnapshot):
   }
   if (!isLiveStatus(status)) return frames;
 
-  if (isNewStatus || before.polyline !== polyline)
-    frames.push({ event: 'route', data: { polyline } });
-  if (position && before?.position?.at !== position.at)
-    frames.push({ event: 'ping', data: position });
-  if (isNewStatus || before.etaAt !== etaAt) frames.push({ event: 'eta', data: { etaAt } });
+  const isNewRoute = isNewStatus || before.polyline !== polyline;
+  const hasMoved = position && before?.position?.at !== position.at;
+  const isNewEta = isNewStatus || hasMoved || before.etaAt !== etaAt;
+  if (isNewRoute) frames.push({ event: 'route', data: { polyline } });
+  if (hasMoved) frames.push({ event: 'ping', data: position });
+  if (isNewEta) frames.push({ event: 'eta', data: { etaAt } });
   return frames;
 }

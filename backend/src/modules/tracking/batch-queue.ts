@@ -6,7 +6,7 @@ const MAX_WAIT_MS = 8000;
 
 // A large batch costs less for each item, so the busier the queue, the longer it gathers.
 const GATHER_MS_PER_ITEM = 10;
-const MAX_GATHER_MS = 80;
+const MAX_GATHER_MS = 100;
 
 /** `later` puts the item in the next batch. */
 export type Outcome = 'done' | 'later' | Error;

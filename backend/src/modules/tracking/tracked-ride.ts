@@ -1,8 +1,8 @@
+import { stopsAhead } from '@homebell/domain';
 import type { ServerEvents } from '../../infra/events/server-events.ts';
 import type { RideEntity } from '../rides/ride.entity.ts';
 import type { Leg } from './eta/leg.ts';
 import { LiveEta } from './eta/live-eta.ts';
-import { stopsAhead } from './eta/stops-ahead.ts';
 import type { FoundRoute, Report } from './report.ts';
 import type { TrackEntity } from './track.entity.ts';
 

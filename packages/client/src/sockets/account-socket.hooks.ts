@@ -36,7 +36,8 @@ export function useFreshQueries(): void {
   useEffect(
     () =>
       connection.subscribe((state) => {
-        if (state === 'open') cache.refreshAll();
+        // Once access has ended, the first read is refused, which signs the app out.
+        if (state === 'open' || state === 'ended') cache.refreshAll();
       }),
     [cache],
   );

@@ -10,10 +10,13 @@ export interface LiveRide extends RideProgress {
 
 const NOT_TRACKED = { position: null, etaAt: null, polyline: null };
 
+/** A ride that isn't under way has no car to show. */
+export const withoutStaleCar = (news: Pick<RideProgress, 'status'>): Partial<LiveRide> =>
+  isLiveStatus(news.status) ? news : { ...news, ...NOT_TRACKED };
+
 /** What a frame changes about a live ride. */
 export function liveChangesIn(frame: RideFrame): Partial<LiveRide> {
   if (frame.event === 'ping') return { position: frame.data };
   if (frame.event === 'eta' || frame.event === 'route') return frame.data;
-  if (frame.event !== 'status') return {};
-  return isLiveStatus(frame.data.status) ? frame.data : { ...frame.data, ...NOT_TRACKED };
+  return frame.event === 'status' ? withoutStaleCar(frame.data) : {};
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { ridesApi } from '../rides/rides.api.ts';
 import { sharesApi } from '../shares/shares.api.ts';
 import { Channel } from '../sockets/channel.ts';
-import { liveChangesIn, type LiveRide } from './live-ride.ts';
+import { liveChangesIn, type LiveRide, withoutStaleCar } from './live-ride.ts';
 
 /** A ride, as reached by the sign-in or by a share link. */
 export interface RideAccess {
@@ -33,7 +33,7 @@ class RideChannel extends Channel<RideFrame> {
   offer(read: RideProgress): void {
     const { connection, position } = this.store.getState();
     const isOlder = position && read.position && read.position.at < position.at;
-    if (connection !== 'open' && !isOlder) this.store.setState(read);
+    if (connection !== 'open' && !isOlder) this.store.setState(withoutStaleCar(read));
   }
 }
 
