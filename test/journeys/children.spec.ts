@@ -11,7 +11,9 @@ async function enterAri(phone) {
 
 const rowOfAri = (phone) => phone.getByRole('button', { name: /^Ari \d years old/ });
 
-test('a new parent signs up and adds Ari', async ({ openApp }) => {
+test('a new parent signs up and adds Ari, who can be chosen in Package Setup', async ({
+  openApp,
+}) => {
   const phone = await openApp();
   await phone.getByLabel('Mobile number').fill('07400 123456');
   await tap(phone, 'Continue');
@@ -25,6 +27,9 @@ test('a new parent signs up and adds Ari', async ({ openApp }) => {
   await tap(phone, 'Save');
 
   await expect(rowOfAri(phone)).toBeVisible();
+  await tap(phone, 'Set up school rides');
+  await phone.getByRole('radio', { name: 'Ari' }).click();
+  await expect(phone.getByRole('radio', { name: 'Ari' })).toBeChecked();
 });
 
 test('a half-entered child survives a restart', async ({ server, openApp }) => {

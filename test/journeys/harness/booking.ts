@@ -19,6 +19,7 @@ export async function setUpPackage(phone, { child, home, school }) {
   for (const [field, place] of Object.entries({ Home: home, School: school })) {
     await phone.getByRole('button', { name: new RegExp(`^${field}:`) }).click();
     await phone.getByRole('radio', { name: place.addressText }).click();
+    await phone.getByRole('dialog').waitFor({ state: 'hidden' });
   }
   await tap(phone, 'Continue');
   await phone.getByRole('checkbox', { name: 'Tuesday' }).click();

@@ -1,10 +1,12 @@
-import { FIRST_PICKUP, LAST_PICKUP } from '@homebell/domain';
-import { Banner, Card, Column, Text } from '@homebell/ui';
+import { FIRST_PICKUP, formatWallTime, LAST_PICKUP, type WallTime } from '@homebell/domain';
+import { Banner, Button, Card, Column, Text } from '@homebell/ui';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../forms/date-time-fields.tsx';
 import { describeDates } from '../time/day-words.ts';
 import { TimingField } from './timing-field.tsx';
 import type { Slot, SlotChoice } from './use-slot.ts';
+import { withoutAgreedPickup } from './wanted-time.ts';
 
 interface SlotProps {
   slot: Slot;
@@ -26,7 +28,7 @@ export function SlotFields({ slot, value, onChange }: SlotProps & { value: SlotC
           value={value.date}
           min={bounds?.earliest.date}
           max={bounds?.latest?.date}
-          onChange={(date) => onChange({ date })}
+          onChange={(date) => onChange({ date, wanted: withoutAgreedPickup(value.wanted) })}
         />
         <TimingField
           label={t('time')}
@@ -43,16 +45,26 @@ export function SlotFields({ slot, value, onChange }: SlotProps & { value: SlotC
   );
 }
 
-/** The rule that the choice breaks, and one tap to the nearest time that works. */
-export function SlotRefusal({ slot: { refusal }, onChange }: SlotProps) {
+/** Above the button, the rule that the choice breaks. The nearest time that works takes its place. */
+export function SlotFooter({ slot, onChange, children }: SlotProps & { children: ReactNode }) {
   const { t } = useTranslation();
-  if (!refusal) return null;
-  if (!('nearest' in refusal)) return <Banner message={refusal.message} />;
+  const { refusal, itinerary } = slot;
 
-  const { date, time } = refusal.nearest;
-  const action = {
-    label: t('times.slot.useNearest', { time }),
-    onPress: () => onChange({ date, wanted: { pickup: time } }),
-  };
-  return <Banner message={refusal.message} action={action} />;
+  function offer({ date, time }: WallTime) {
+    const pickup = date === itinerary.date ? time : formatWallTime({ date, time });
+    return (
+      <Button
+        kind="tinted"
+        label={t('times.slot.useNearest', { pickup })}
+        onPress={() => onChange({ date, wanted: { pickup: time } })}
+      />
+    );
+  }
+
+  return (
+    <>
+      {refusal && <Banner message={refusal.message} />}
+      {refusal && 'nearest' in refusal ? offer(refusal.nearest) : children}
+    </>
+  );
 }

@@ -6,6 +6,8 @@ export const times = {
   unset: 'Set a time',
   dropOff: 'Expected drop-off {{time}}',
   dropOffInTime: 'Expected drop-off {{time}}, allowing for traffic',
+  dropOffLate:
+    'The drop-off is now expected at {{time}}. Set the arrival again for an earlier pickup.',
   arrives: 'arrives {{time}}',
   working: 'Working out the drop-off…',
   timeOn: '{{time}} on {{date}}',
@@ -24,6 +26,6 @@ export const times = {
     time: 'Time',
     withinPackage: "Within the package's dates, {{dates}}.",
     notice: 'Pickups run from {{first}} to {{last}}, at least {{minutes}} minutes from now.',
-    useNearest: 'Use {{time}}',
+    useNearest: 'Use {{pickup}}',
   },
 } as const;

@@ -30,11 +30,16 @@ export function TimingField({
     onPress: () =>
       void pick(mode, label, earliestPickup).then((picked) => picked && onChange(picked)),
   });
-  const expected = dropOff && t(arriveBy ? 'dropOffInTime' : 'dropOff', { time: dropOff });
+
+  function describeDropOff() {
+    if (!dropOff) return error ? undefined : t('working');
+    if (!arriveBy) return t('dropOff', { time: dropOff });
+    return t(dropOff > arriveBy ? 'dropOffLate' : 'dropOffInTime', { time: dropOff });
+  }
 
   return (
     <Column gap="sm">
-      <Field label={label} hint={error ? undefined : (expected ?? t('working'))}>
+      <Field label={label} hint={describeDropOff()}>
         <Row gap="sm" align="stretch">
           <TimeTile {...tileFor('pickUpAt', pickup)} chosen={!arriveBy}>
             <Text variant="small" ink="quiet">

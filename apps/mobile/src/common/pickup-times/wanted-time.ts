@@ -17,6 +17,11 @@ import { minutesBetween, shiftTime } from '../time/wall-clock.ts';
 export type WantedTime =
   { pickup: LocalTime; arriveBy?: LocalTime } | { pickup?: undefined; arriveBy: LocalTime };
 
+/** For another day or route, on which the same arrival needs a pickup of its own. */
+export function withoutAgreedPickup(wanted: WantedTime): WantedTime {
+  return wanted.arriveBy ? { arriveBy: wanted.arriveBy } : wanted;
+}
+
 /** Where a ride goes, and on which days. */
 export type Itinerary = Omit<TimingRequest, 'mode' | 'time'>;
 

@@ -8,7 +8,12 @@ import {
   type SchoolRideType,
   type Weekday,
 } from '@homebell/domain';
-import { type Itinerary, timingRequest, type WantedTime } from './wanted-time.ts';
+import {
+  type Itinerary,
+  timingRequest,
+  type WantedTime,
+  withoutAgreedPickup,
+} from './wanted-time.ts';
 
 interface OwnTime {
   weekday: Weekday;
@@ -55,12 +60,13 @@ export function planFrom(times: PackageTimes): WeekPlan {
   return { usual: { schoolAm, schoolPm }, own };
 }
 
-/** For another route, on which the same arrivals need pickups of their own. */
 export function withoutAgreedPickups({ usual, own }: WeekPlan): WeekPlan {
-  const reopen = (wanted: WantedTime) => (wanted.arriveBy ? { arriveBy: wanted.arriveBy } : wanted);
   return {
-    usual: { schoolAm: reopen(usual.schoolAm), schoolPm: reopen(usual.schoolPm) },
-    own: own.map((each) => ({ ...each, wanted: reopen(each.wanted) })),
+    usual: {
+      schoolAm: withoutAgreedPickup(usual.schoolAm),
+      schoolPm: withoutAgreedPickup(usual.schoolPm),
+    },
+    own: own.map((each) => ({ ...each, wanted: withoutAgreedPickup(each.wanted) })),
   };
 }
 

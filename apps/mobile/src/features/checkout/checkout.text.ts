@@ -17,6 +17,7 @@ export const checkout = {
   pay: 'Pay {{price}}',
   declined: "Your payment didn't go through",
   notCharged: "You haven't been charged.",
+  askSupport: 'Ask support',
   unconfirmed: {
     title: "You've paid, and we're confirming it",
     message: "We'll keep trying, even if you leave this screen. You won't be charged twice.",

@@ -1,7 +1,7 @@
 import { formatMoney, type Payment } from '@homebell/domain';
 import { Banner, Button, haptics } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
-import { Problem } from '../../common/index.ts';
+import { Problem, useAppNavigation } from '../../common/index.ts';
 import { type Paying, useBillingQuote } from './purchases.ts';
 
 interface PayButtonProps {
@@ -12,11 +12,14 @@ interface PayButtonProps {
 /** Opens the payment sheet. After a failure it says why, and becomes Retry. */
 export function PayButton({ order, paying }: PayButtonProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const quote = useBillingQuote(order.id);
   const { amountMinor, currency } = quote.data ?? order;
   const price = formatMoney(amountMinor, currency);
   const hasFailed =
     !paying.isPending && (paying.isError || paying.awaitsConfirmation || order.status === 'failed');
+  // A renewal arrives here already declined, and its first try should name the price.
+  const isRetry = hasFailed && (!paying.isIdle || paying.awaitsConfirmation);
 
   const pay = () =>
     paying.mutate(undefined, {
@@ -28,12 +31,19 @@ export function PayButton({ order, paying }: PayButtonProps) {
       {hasFailed && <Failure order={order} paying={paying} />}
       {quote.isLoadingError && <Problem error={quote.error} onRetry={() => void quote.refetch()} />}
       <Button
-        icon={hasFailed ? 'refresh' : 'lock-outline'}
-        label={hasFailed ? t('common.retry') : t('checkout.pay', { price })}
+        icon={isRetry ? 'refresh' : 'lock-outline'}
+        label={isRetry ? t('common.retry') : t('checkout.pay', { price })}
         busy={paying.isPending}
         disabled={!quote.data}
         onPress={pay}
       />
+      {hasFailed && (
+        <Button
+          kind="text"
+          label={t('checkout.askSupport')}
+          onPress={() => navigation.navigate('SupportChat')}
+        />
+      )}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { newId, Problem, type ScreenProps, useOpenTab } from '../../common/index.ts';
 import { ChildHeading } from '../../common/rides/child-heading.tsx';
-import { SlotFields, SlotRefusal } from '../../common/pickup-times/slot-fields.tsx';
+import { SlotFields, SlotFooter } from '../../common/pickup-times/slot-fields.tsx';
 import { type SlotChoice, useSlot } from '../../common/pickup-times/use-slot.ts';
 import { itineraryOf, planFrom } from '../../common/pickup-times/week-plan.ts';
 import { type RunningPackage, SchoolRunScreen } from './school-run.tsx';
@@ -71,9 +71,8 @@ function MakeUpForm(props: RunningPackage) {
   const missing = choice.date ? null : t('packages.makeUp.dateMissing');
 
   const footer = (
-    <>
-      <SlotRefusal slot={slot} onChange={change} />
-      <Problem error={slot.refusal ? null : booking.error} onRetry={book} />
+    <SlotFooter slot={slot} onChange={change}>
+      <Problem error={booking.error} onRetry={book} />
       <Button
         label={t('packages.makeUp.book')}
         busy={booking.isPending}
@@ -81,7 +80,7 @@ function MakeUpForm(props: RunningPackage) {
         disabledReason={isSpent ? t('packages.makeUp.none') : missing}
         onPress={book}
       />
-    </>
+    </SlotFooter>
   );
 
   return (

@@ -48,7 +48,7 @@ export const packages = {
     showAll: 'Show all {{count}} rides',
     outcomes: { booked: 'Booked', completed: 'Completed', lateFee: 'Late fee', credit: 'Credit' },
     reasons: {
-      parentChoice: 'You cancelled it',
+      parentChoice: 'You cancelled',
       dayOff: 'Day off',
       packageCancelled: 'The package was cancelled',
       childAbsent: "{{child}} didn't come to the car",

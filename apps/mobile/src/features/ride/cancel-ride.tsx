@@ -21,7 +21,8 @@ export function CancelRide({ ride, grow, onCancelled }: CancelRideProps) {
   const toast = useToast();
   const [wasOpened, setOpened] = useState(false);
   const isCancellable = canChangeStatus(ride.status, 'cancelled', 'parent');
-  const isAsking = wasOpened && isCancellable;
+  // If the child gets in meanwhile, the sheet stays: closing it would look like success.
+  const isAsking = wasOpened && ride.status !== 'cancelled';
   const cost = useCancellationCost(isAsking ? ride.id : null);
   const cancel = useCancelRide();
   const feeMinor = cost.data?.feeMinor ?? 0;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Problem, QueryScreen, type ScreenProps, useNow } from '../../common/index.ts';
 import { ChildHeading } from '../../common/rides/child-heading.tsx';
 import { namesIn } from '../../common/rides/describe-ride.ts';
-import { SlotFields, SlotRefusal } from '../../common/pickup-times/slot-fields.tsx';
+import { SlotFields, SlotFooter } from '../../common/pickup-times/slot-fields.tsx';
 import { RidePlan } from './ride-plan.tsx';
 import { RideTerms } from './ride-terms.tsx';
 import { Shortcuts } from './shortcuts.tsx';
@@ -53,12 +53,11 @@ function MoveForm(props: MoveSubject) {
   const pickup = target && (target.date === present.date ? target.time : formatWallTime(target));
 
   const footer = (
-    <>
-      <SlotRefusal slot={slot} onChange={change} />
-      {strandsChild && !slot.refusal && (
+    <SlotFooter slot={slot} onChange={change}>
+      {strandsChild && (
         <Banner title={t('rideParts.cost.strandsTitle')} message={t('rideParts.cost.strands')} />
       )}
-      <Problem error={slot.refusal ? null : moving.error} onRetry={confirm} />
+      <Problem error={moving.error} onRetry={confirm} />
       <Button
         label={pickup ? t('ride.move.buttonTo', { pickup }) : t('ride.move.button')}
         busy={moving.isPending}
@@ -66,7 +65,7 @@ function MoveForm(props: MoveSubject) {
         disabledReason={isUnchanged && moving.isIdle ? t('ride.move.unchanged') : null}
         onPress={confirm}
       />
-    </>
+    </SlotFooter>
   );
 
   return (

@@ -40,7 +40,7 @@ export function RidePlan({ ride }: { ride: Ride }) {
           <StopRow key={stop.order} stop={stop} time={times[stop.kind]} />
         ))}
       </View>
-      {ride.driver && (
+      {ride.driver && ride.status !== 'cancelled' && (
         <>
           <Line />
           <DriverRow driver={ride.driver} />

@@ -79,8 +79,8 @@ function TooLateToMove({ ride, rule }: { ride: Ride; rule: string }) {
 
   return (
     <Column gap="sm">
-      <Banner icon="lock-clock" title={t('title')} message={`${rule} ${cost}`} />
       <RunningLate ride={ride} />
+      <Banner icon="lock-clock" title={t('title')} message={`${rule} ${cost}`} />
       <Button
         kind="tinted"
         icon="car-outline"

@@ -106,6 +106,17 @@ it('a cost that has changed is asked about again', async () => {
   expect(server.sent(CANCEL)).toEqual([{ expectedFeeMinor: 0 }, { expectedFeeMinor: 144 }]);
 });
 
+it('a cancellation that comes after the pickup says that it failed', async () => {
+  const tooLate = refusal(409, 'wrongStatus', 'The child is in the car.');
+  const { server } = await open(IN_HALF_AN_HOUR, { [CANCEL]: tooLate });
+  await tap('Cancel ride');
+  server.reply({ 'GET /rides/ride-1': { ...IN_HALF_AN_HOUR, status: 'onboard' } });
+
+  await tap('Cancel the ride');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/The child is in the car\./);
+});
+
 it('cancelling the ride home of a child at school warns first', async () => {
   await open(rideOn('2027-03-15', '15:00'), { [COST]: aCost({ strandsChild: true }) });
 

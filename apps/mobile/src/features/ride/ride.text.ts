@@ -39,7 +39,7 @@ export const ride = {
   move: {
     action: 'Reschedule',
     title: 'Reschedule',
-    now: 'Now {{pickup}}',
+    now: 'Booked for {{pickup}}',
     earlier: '−{{minutes}} min',
     later: '+{{minutes}} min',
     earlierSpoken: '{{minutes}} minutes earlier, {{time}}',

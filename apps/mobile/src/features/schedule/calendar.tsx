@@ -42,7 +42,9 @@ export function Calendar({ date, childId, onSelect }: CalendarProps) {
     .runOnJS(true)
     .activeOffsetX([-SWIPE_POINTS, SWIPE_POINTS])
     .failOffsetY([-SWIPE_POINTS, SWIPE_POINTS])
-    .onEnd(({ translationX }) => turn(translationX < 0 ? 1 : -1));
+    .onEnd(({ translationX }, wasFinished) => {
+      if (wasFinished) turn(translationX < 0 ? 1 : -1);
+    });
 
   return (
     <RowGroup>

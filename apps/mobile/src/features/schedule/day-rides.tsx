@@ -11,9 +11,12 @@ import { Banner, ListRow, RowGroup, Section, SkeletonCards } from '@homebell/ui'
 import { useTranslation } from 'react-i18next';
 import { QueryView, useAppNavigation, useFormat, useToday } from '../../common/index.ts';
 import { RideRow } from './ride-row.tsx';
+import { useComingRenewals } from './use-coming-renewals.ts';
 import { useWeekRides } from './use-week-rides.ts';
 
 const NOON = '12:00';
+
+const namesOf = (children: Child[]) => children.map(({ name }) => firstName(name)).join(', ');
 
 interface DayRidesProps {
   date: LocalDate;
@@ -25,6 +28,7 @@ export function DayRides(props: DayRidesProps) {
   const { date, childId } = props;
   const { t } = useTranslation();
   const { ridesOn, ...week } = useWeekRides(date, childId);
+  const renewing = namesOf(useComingRenewals(childId)(date));
 
   return (
     <Section title={formatLocalDate(date, 'EEEE d MMMM')}>
@@ -32,10 +36,17 @@ export function DayRides(props: DayRidesProps) {
       <QueryView
         query={{ ...week, data: ridesOn(date) }}
         skeleton={<SkeletonCards label={t('common.loading')} count={2} />}
-        empty={<NoRides {...props} />}
+        empty={!renewing && <NoRides {...props} />}
       >
         {(rides) => <HalfDays rides={rides} />}
       </QueryView>
+      {!!renewing && (
+        <Banner
+          tone="action"
+          icon="autorenew"
+          message={t('schedule.day.renewing', { names: renewing })}
+        />
+      )}
     </Section>
   );
 }
@@ -75,11 +86,11 @@ function NoRides({ date, childId }: DayRidesProps) {
 function DayOffNote({ date, childId, family }: DayRidesProps) {
   const { t } = useTranslation();
   const ranges = useDaysOff().data?.filter((range) => isDayOff(date, [range])) ?? [];
-  const names = family
-    .filter(({ id }) => !childId || id === childId)
-    .filter(({ id }) => ranges.some(({ childIds }) => childIds.includes(id)))
-    .map(({ name }) => firstName(name))
-    .join(', ');
+  const names = namesOf(
+    family
+      .filter(({ id }) => !childId || id === childId)
+      .filter(({ id }) => ranges.some(({ childIds }) => childIds.includes(id))),
+  );
   if (!names) return null;
   return <Banner tone="neutral" icon="beach" message={t('schedule.day.dayOff', { names })} />;
 }

@@ -1,6 +1,6 @@
 import { usePackages } from '@homebell/client';
 import type { Package } from '@homebell/domain';
-import { Button, Card, Section, SkeletonCards, StateMessage } from '@homebell/ui';
+import { Button, Card, Column, IconTile, Row, Section, SkeletonCards, Text } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { QueryView, useAppNavigation } from '../../common/index.ts';
 import { PackageCard } from '../packages/package-card.tsx';
@@ -24,13 +24,16 @@ export function PackageList({ childId }: { childId: string | undefined }) {
 
   const empty = (
     <Card>
-      <StateMessage
-        icon="bag-personal-outline"
-        title={t('schedule.packages.emptyTitle')}
-        message={t('schedule.packages.emptyMessage')}
-      >
-        <Button {...add} />
-      </StateMessage>
+      <Row>
+        <IconTile icon="bag-personal-outline" />
+        <Column gap="none" grow>
+          <Text variant="strong">{t('schedule.packages.emptyTitle')}</Text>
+          <Text variant="caption" ink="quiet">
+            {t('schedule.packages.emptyMessage')}
+          </Text>
+        </Column>
+      </Row>
+      <Button {...add} />
     </Card>
   );
 

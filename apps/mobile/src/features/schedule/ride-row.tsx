@@ -15,10 +15,15 @@ function screenFor({ status }: Ride) {
 export function RideRow({ ride }: { ride: Ride }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const time = useFormat().time(ride.scheduledAt);
+  const format = useFormat();
+  const time = format.time(ride.scheduledAt);
+  const dropOff = format.time(ride.plannedEndAt);
   const { label, tone } = describeRide(ride, useNow());
   const name = namesIn(ride).child;
-  const destination = t('schedule.day.to', { place: destinationOf(ride).label });
+  const destination =
+    ride.type === 'quick'
+      ? t('schedule.day.to', { place: destinationOf(ride).label })
+      : t(`times.legs.${ride.type}`);
   const isOff = ride.status === 'cancelled' || ride.status === 'noDriver';
   const moved = isOpenStatus(ride.status) && !!ride.movedFrom && t('rideParts.moved');
   const makeUp = ride.isMakeUp && t('rideParts.makeUp');
@@ -31,9 +36,16 @@ export function RideRow({ ride }: { ride: Ride }) {
       onPress={() => navigation.navigate(screenFor(ride), { rideId: ride.id })}
     >
       <Row style={styles.row}>
-        <Text variant="strong" ink={isOff ? 'quiet' : 'plain'} style={isOff && styles.struck}>
-          {time}
-        </Text>
+        <Column gap="none" align="flex-end">
+          <Text variant="strong" ink={isOff ? 'quiet' : 'plain'} style={isOff && styles.struck}>
+            {time}
+          </Text>
+          {isOpenStatus(ride.status) && (
+            <Text variant="caption" ink="quiet">
+              {dropOff}
+            </Text>
+          )}
+        </Column>
         <Avatar {...ride.child} name={name} size={36} />
         <Column gap="none" grow>
           <Text variant="strong" ink={isOff ? 'quiet' : 'plain'} numberOfLines={1}>

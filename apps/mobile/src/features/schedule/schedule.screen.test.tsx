@@ -37,8 +37,8 @@ it("it opens on today's rides", async () => {
   await open();
 
   expect(ridesShown()).toEqual([
-    '15:00, Ari, To Home, Scheduled',
-    '15:10, Noa, To Home, Scheduled',
+    '15:00, Ari, Back home, Scheduled',
+    '15:10, Noa, Back home, Scheduled',
   ]);
 });
 
@@ -48,8 +48,8 @@ it("a day's list marks the rides that were cancelled or moved", async () => {
   await tap('Wednesday 17 March, 1 ride', 'radio');
 
   expect(ridesShown()).toEqual([
-    '07:30, Ari, To Oakfield Primary, Cancelled',
-    '13:15, Ari, To Home, Scheduled, Moved',
+    '07:30, Ari, To school, Cancelled',
+    '13:15, Ari, Back home, Scheduled, Moved',
   ]);
 });
 
@@ -64,7 +64,7 @@ it("choosing a child leaves out the others' rides and packages", async () => {
 
   await tap('Noa', 'radio');
 
-  expect(ridesShown()).toEqual(['15:10, Noa, To Home, Scheduled']);
+  expect(ridesShown()).toEqual(['15:10, Noa, Back home, Scheduled']);
   expect(screen.queryByText('6 of 6 rides left')).toBeNull();
 });
 
@@ -97,6 +97,30 @@ it("a failed read doesn't look like a day with no rides", async () => {
 
   expect(screen.getByText("That didn't load")).toBeOnTheScreen();
   expect(screen.queryByText('No rides on this day')).toBeNull();
+});
+
+describe('a school day after the paid period', () => {
+  const nextMonday = { params: { date: '2027-03-22' } };
+
+  it('says that renewal will book it', async () => {
+    await open({}, nextMonday);
+
+    expect(screen.getByText(/^Rides for Ari will be booked at renewal/)).toBeOnTheScreen();
+  });
+
+  it('promises nothing while the renewal is declined', async () => {
+    const renewalProblem = { ...aPackage().nextRenewal, kind: 'declined', declineReason: null };
+    await open({ 'GET /packages': listOf(aPackage({ renewalProblem })) }, nextMonday);
+
+    expect(screen.getByText('No rides on this day')).toBeOnTheScreen();
+  });
+
+  it('promises nothing on a day off', async () => {
+    const range = { childIds: ['child-1'], fromDate: '2027-03-22', toDate: '2027-03-22' };
+    await open({ 'GET /days-off': listOf(range) }, nextMonday);
+
+    expect(screen.getByText('No rides on this day')).toBeOnTheScreen();
+  });
 });
 
 it('a day off names its children', async () => {

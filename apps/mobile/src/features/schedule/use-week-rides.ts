@@ -1,8 +1,13 @@
 import { useRides } from '@homebell/client';
 import { addLocalDays, type LocalDate, type Ride, toWallTime } from '@homebell/domain';
+import { compareAsc } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 import { useArea } from '../../common/index.ts';
 import { mondayOf } from '../../common/time/wall-clock.ts';
+
+const byTimeThenChild = (one: Ride, other: Ride) =>
+  compareAsc(one.scheduledAt, other.scheduledAt) ||
+  (one.child?.colorIndex ?? 0) - (other.child?.colorIndex ?? 0);
 
 /** Rides are read a week at a time, so the strip, the month and the day's list share their replies. */
 export function useWeekRides(dayInWeek: LocalDate, childId: string | undefined) {
@@ -15,7 +20,9 @@ export function useWeekRides(dayInWeek: LocalDate, childId: string | undefined) 
     (ride) => ride.cancelReason !== 'unpaid' && (!childId || ride.childId === childId),
   );
   const ridesOn = (date: LocalDate): Ride[] | undefined =>
-    shown?.filter(({ scheduledAt }) => toWallTime(scheduledAt, timeZone).date === date);
+    shown
+      ?.filter(({ scheduledAt }) => toWallTime(scheduledAt, timeZone).date === date)
+      .sort(byTimeThenChild);
 
   return { ridesOn, error, refetch };
 }

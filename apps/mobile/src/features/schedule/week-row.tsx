@@ -1,12 +1,12 @@
 import {
   addLocalDays,
+  type Child,
   formatLocalDate,
   type LocalDate,
   type Ride,
   WEEKDAYS,
 } from '@homebell/domain';
 import {
-  childColors,
   corners,
   haptics,
   type Ink,
@@ -19,6 +19,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useComingRenewals } from './use-coming-renewals.ts';
 import { useWeekRides } from './use-week-rides.ts';
 
 interface Selection {
@@ -34,14 +35,21 @@ interface WeekRowProps extends Selection {
 
 const goesAhead = ({ status }: Ride) => status !== 'cancelled' && status !== 'noDriver';
 
-/** Seven days, each with a dot for every child who rides that day. */
+/** Seven days, each with a dot for every child who rides that day. A hollow one awaits a renewal. */
 export function WeekRow({ monday, childId, ...selection }: WeekRowProps) {
   const { ridesOn } = useWeekRides(monday, childId);
+  const renewingOn = useComingRenewals(childId);
   const dates = WEEKDAYS.map((weekday) => addLocalDays(monday, weekday - 1));
   return (
     <Row gap="none" align="stretch">
       {dates.map((date) => (
-        <Day key={date} date={date} rides={ridesOn(date)?.filter(goesAhead)} {...selection} />
+        <Day
+          key={date}
+          date={date}
+          rides={ridesOn(date)?.filter(goesAhead)}
+          renewing={renewingOn(date)}
+          {...selection}
+        />
       ))}
     </Row>
   );
@@ -51,6 +59,7 @@ interface DayProps extends Selection {
   date: LocalDate;
   /** Undefined until they have been read. */
   rides: Ride[] | undefined;
+  renewing: Child[];
 }
 
 function inkFor({ date, selected, today }: DayProps): Ink {
@@ -60,15 +69,14 @@ function inkFor({ date, selected, today }: DayProps): Ink {
 }
 
 function Day(props: DayProps) {
-  const { date, rides, selected, today, onSelect } = props;
+  const { date, rides, renewing, selected, today, onSelect } = props;
   const { t } = useTranslation('translation', { keyPrefix: 'schedule.calendar' });
   const styles = useStyles();
-  const palette = usePalette();
-  const colorIndexes = [...new Set(rides?.flatMap(({ child }) => child?.colorIndex ?? []))].sort();
   const label = [
     formatLocalDate(date, 'EEEE d MMMM'),
     date === today && t('today').toLowerCase(),
     rides && t('rides', { count: rides.length }),
+    renewing.length > 0 && t('renewing'),
   ];
 
   function select() {
@@ -97,21 +105,25 @@ function Day(props: DayProps) {
             {formatLocalDate(date, 'd')}
           </Text>
         </View>
-        <View style={styles.dots}>
-          {colorIndexes.map((index) => (
-            <View
-              key={index}
-              style={[styles.dot, { backgroundColor: childColors(palette, index).strong }]}
-            />
-          ))}
-        </View>
+        <Dots rides={rides} renewing={renewing} />
       </>
     </TouchableRipple>
   );
 }
 
+function Dots({ rides = [], renewing }: Pick<DayProps, 'rides' | 'renewing'>) {
+  const styles = useStyles();
+  const dots = usePalette().children.map(({ strong }, index) => {
+    const isBooked = rides.some(({ child }) => child?.colorIndex === index);
+    if (!isBooked && !renewing.some(({ colorIndex }) => colorIndex === index)) return null;
+    const colors = { borderColor: strong, backgroundColor: isBooked ? strong : undefined };
+    return <View key={index} style={[styles.dot, colors]} />;
+  });
+  return <View style={styles.dots}>{dots}</View>;
+}
+
 const DISC_SIZE = 34;
-const DOT_SIZE = 6;
+const DOT_SIZE = 7;
 const DOT_GAP = 2;
 
 const useStyles = themedStyles((palette) => ({
@@ -142,5 +154,5 @@ const useStyles = themedStyles((palette) => ({
     width: 3 * (DOT_SIZE + DOT_GAP),
     height: 2 * (DOT_SIZE + DOT_GAP),
   },
-  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: corners.round },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: corners.round, borderWidth: 1.5 },
 }));
