@@ -31,8 +31,7 @@ export function WeekTimes(props: WeekTimesProps) {
           </>
         ) : (
           <Button
-            kind="tinted"
-            tone="neutral"
+            kind="text"
             icon="calendar-week-outline"
             label={t('week.open')}
             onPress={() => setShowsDays(true)}

@@ -15,10 +15,10 @@ export const packageSetup = {
   when: {
     days: 'School days',
     daysMissing: 'Choose at least one day.',
-    period: 'Pay',
+    period: 'Period',
     covers: {
-      weekly: 'Each payment covers 7 days.',
-      monthly: 'Each payment covers 4 weeks.',
+      weekly: '7 days at a time, starting {{date}}.',
+      monthly: '4 weeks at a time, starting {{date}}.',
     },
     start: 'Start date',
     startHint: 'The first ride must be at least {{minutes}} minutes away.',

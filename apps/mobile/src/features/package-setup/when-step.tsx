@@ -1,6 +1,12 @@
 import { RequestError } from '@homebell/client';
-import { BOOKING_NOTICE_MINUTES, PACKAGE_PERIODS, type Weekday, WEEKDAYS } from '@homebell/domain';
-import { Button, Chip, Field, Row, Segments } from '@homebell/ui';
+import {
+  BOOKING_NOTICE_MINUTES,
+  formatLocalDate,
+  PACKAGE_PERIODS,
+  type Weekday,
+  WEEKDAYS,
+} from '@homebell/domain';
+import { Button, Chip, Column, Field, Row, Segments, Text } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { DateField, Problem } from '../../common/index.ts';
 import { weekdayName } from '../../common/time/day-words.ts';
@@ -38,6 +44,19 @@ export function WhenStep({ setup: { form, change }, draft, onDone }: WhenStepPro
 
   return (
     <StepScreen step="when" footer={footer}>
+      <Column gap="xs">
+        <Segments
+          label={t('packageSetup.when.period')}
+          options={periods}
+          value={values.period}
+          onChange={(period) => change({ period })}
+        />
+        <Text variant="caption" ink="quiet">
+          {t(`packageSetup.when.covers.${values.period}`, {
+            date: formatLocalDate(draft.startDate),
+          })}
+        </Text>
+      </Column>
       <WeekdayChips value={values.weekdays} onChange={(weekdays) => change({ weekdays })} />
       <WeekTimes run={draft.run} value={values.plan} onChange={(plan) => change({ plan })} />
       <DateField
@@ -48,17 +67,6 @@ export function WhenStep({ setup: { form, change }, draft, onDone }: WhenStepPro
         min={draft.earliest}
         onChange={(startDate) => change({ startDate })}
       />
-      <Field
-        label={t('packageSetup.when.period')}
-        hint={t(`packageSetup.when.covers.${values.period}`)}
-      >
-        <Segments
-          label={t('packageSetup.when.period')}
-          options={periods}
-          value={values.period}
-          onChange={(period) => change({ period })}
-        />
-      </Field>
     </StepScreen>
   );
 }
