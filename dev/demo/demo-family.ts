@@ -9,7 +9,7 @@ import {
   type Purchase,
   type Ride,
 } from '@homebell/domain';
-import { differenceInSeconds } from 'date-fns';
+import { differenceInMinutes, differenceInSeconds } from 'date-fns';
 import { daysInYear } from 'date-fns/constants';
 import type { ApiCaller } from '../simulator/api-caller.ts';
 import { CHILDREN } from './cast.ts';
@@ -17,6 +17,7 @@ import type { FamilyPlaces } from './choose-places.ts';
 import { drawPortrait } from './portrait.ts';
 
 const NEARLY_OVER_SECONDS = 60;
+const LEFT_OVER_MINUTES = 20;
 const SCHOOL_DAYS = [1, 2, 3, 4, 5];
 
 /** Does what the demo parent would do in the app. What they already have is used again. */
@@ -30,7 +31,7 @@ export class DemoFamily {
   async nextSchoolRun(): Promise<Ride | undefined> {
     const rides = await this.api.list<Ride>('/rides', { phase: 'open' });
     return rides.find(
-      (ride) => ride.type === 'schoolAm' && this.isInArea(ride) && !this.isNearlyOver(ride),
+      (ride) => ride.type === 'schoolAm' && this.isInArea(ride) && this.isWorthWatching(ride),
     );
   }
 
@@ -75,9 +76,11 @@ export class DemoFamily {
     );
   }
 
-  private isNearlyOver({ status, etaAt }: Ride): boolean {
-    if (status !== 'onboard' || !etaAt) return false;
-    return differenceInSeconds(etaAt, this.api.now) < NEARLY_OVER_SECONDS;
+  /** It is neither nearly over, nor left over from when the server was last running. */
+  private isWorthWatching({ status, scheduledAt, etaAt }: Ride): boolean {
+    if (differenceInMinutes(this.api.now, scheduledAt) > LEFT_OVER_MINUTES) return false;
+    if (status !== 'onboard' || !etaAt) return true;
+    return differenceInSeconds(etaAt, this.api.now) > NEARLY_OVER_SECONDS;
   }
 
   private async savePlace(address: Address): Promise<string> {

@@ -35,6 +35,7 @@ export function useDemo() {
     demo.url = await app.getUrl();
     demo.db = app.get(DataSource);
     demo.now = () => app.get(Clock).now();
+    demo.stayOffFor = (duration) => app.get(Clock).jumpTo(add(demo.now(), duration));
     demo.runFor = (duration) => app.get(FastForward).to(add(demo.now(), duration));
     return () => app.close().then(() => dropDatabase(databaseUrl));
   });

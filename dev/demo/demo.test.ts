@@ -53,6 +53,14 @@ it('the demo parent who signs in after one school run gets the next one', async 
   await expect.poll(() => wallTime().time, { timeout: 25_000 }).toBe('08:09');
 });
 
+it('a demo that was stopped in the middle of a ride opens on a school morning again', async () => {
+  await demo.stayOffFor({ hours: 14 });
+
+  await bodyOf(callerOf(demo).post('/dev/school-run'));
+
+  expect(wallTime().time).toBe('07:49');
+});
+
 it("a simulated driver serves anyone's ride, stops and all", async () => {
   const family = await addFamily(demo, { home: LANDMARKS.farHome });
   const farm = await addPlace(family.parent, {
