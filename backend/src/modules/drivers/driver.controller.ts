@@ -1,8 +1,9 @@
 import type { Driver } from '@homebell/domain';
-import { Body, Controller, Get, Put } from '@nestjs/common';
+import { Body, Controller, Get, HttpCode, HttpStatus, Put } from '@nestjs/common';
 import { Allow } from '../../common/access/allow.decorator.ts';
 import { Caller, type Member } from '../../common/access/caller.decorator.ts';
 import { badInput } from '../../common/errors/api.error.ts';
+import { LatLngDto } from '../../common/input/shared.dto.ts';
 import { FileLinks } from '../files/file-links.service.ts';
 import { presentDriver } from './driver.view.ts';
 import { Drivers } from './drivers.service.ts';
@@ -31,5 +32,11 @@ export class DriverController {
     if (input.online) await this.drivers.goOnline(driver.id, positionIn(input));
     else await this.drivers.goOffline(driver.id);
     return this.read(driver);
+  }
+
+  @Put('position')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  refreshPosition(@Caller() driver: Member, @Body() { lat, lng }: LatLngDto): Promise<void> {
+    return this.drivers.moveIfOnline(driver.id, { lat, lng });
   }
 }

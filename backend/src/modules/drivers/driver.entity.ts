@@ -1,4 +1,4 @@
-import type { LatLng, LocalDate, Vehicle, VerificationStatus } from '@homebell/domain';
+import type { ActorRole, LatLng, LocalDate, Vehicle, VerificationStatus } from '@homebell/domain';
 import { Column, Entity, ForeignKey, Index, JoinColumn, ManyToOne, PrimaryColumn } from 'typeorm';
 import { InstantColumn } from '../../infra/database/columns.ts';
 import { UserEntity } from '../accounts/user.entity.ts';
@@ -27,14 +27,17 @@ export class DriverEntity {
   @Column('jsonb')
   vehicle!: Vehicle;
 
+  @Index()
   @Column('uuid', { nullable: true })
   @ForeignKey(() => FileEntity, { onDelete: 'SET NULL' })
   photoFileId!: string | null;
 
+  @Index()
   @Column('uuid', { nullable: true })
   @ForeignKey(() => FileEntity, { onDelete: 'SET NULL' })
   licenceFileId!: string | null;
 
+  @Index()
   @Column('uuid', { nullable: true })
   @ForeignKey(() => FileEntity, { onDelete: 'SET NULL' })
   registrationFileId!: string | null;
@@ -48,6 +51,10 @@ export class DriverEntity {
   /** Why the driver was rejected or suspended. */
   @Column('text', { nullable: true })
   rejectReason!: string | null;
+
+  /** Who suspended the driver last: an agent, or the server itself for an expired licence. */
+  @Column('text', { nullable: true })
+  suspendedBy!: ActorRole | null;
 
   @Column('date', { nullable: true })
   backgroundCheckDate!: LocalDate | null;

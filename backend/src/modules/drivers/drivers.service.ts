@@ -1,4 +1,10 @@
-import { checkMayDrive, type LatLng, toWallTime } from '@homebell/domain';
+import {
+  checkMayDrive,
+  type DriverDocument,
+  type DriverDocuments,
+  type LatLng,
+  toWallTime,
+} from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { enforce, notFound, refused } from '../../common/errors/api.error.ts';
@@ -6,6 +12,8 @@ import { Clock } from '../../infra/clock/clock.ts';
 import { ROW_LOCK } from '../../infra/database/locks.ts';
 import { lockActiveAccount } from '../accounts/lock-account.ts';
 import { Area } from '../area/area.ts';
+import { FileLinks } from '../files/file-links.service.ts';
+import { FileEntity } from '../files/file.entity.ts';
 import { DriverEntity } from './driver.entity.ts';
 
 const NOT_SUBMITTED = { code: 'notVerified', message: 'Send us your documents first.' };
@@ -16,6 +24,7 @@ export class Drivers {
     private readonly db: DataSource,
     private readonly clock: Clock,
     private readonly area: Area,
+    private readonly links: FileLinks,
   ) {}
 
   async read(id: string): Promise<DriverEntity> {
@@ -28,7 +37,15 @@ export class Drivers {
     return driver;
   }
 
-  /** Also how an online driver's phone refreshes its position. */
+  /** For the driver and for agents, and nobody else. */
+  async documentsOf(driver: DriverEntity): Promise<DriverDocuments> {
+    return {
+      photo: await this.documentIn(driver.photoFileId),
+      licence: await this.documentIn(driver.licenceFileId),
+      registration: await this.documentIn(driver.registrationFileId),
+    };
+  }
+
   async goOnline(id: string, position: LatLng): Promise<void> {
     await this.db.transaction(async (tx) => {
       await lockActiveAccount(tx, id);
@@ -43,5 +60,17 @@ export class Drivers {
 
   async goOffline(id: string): Promise<void> {
     await this.db.manager.update(DriverEntity, id, { online: false, position: null });
+  }
+
+  /** A refresh that was on its way when the driver went offline must not bring them back. */
+  async moveIfOnline(id: string, position: LatLng): Promise<void> {
+    await this.db.manager.update(DriverEntity, { id, online: true }, { position });
+  }
+
+  private async documentIn(id: string | null): Promise<DriverDocument | null> {
+    const url = this.links.urlOf(id);
+    if (!id || !url) return null;
+    const contentType = 'application/pdf';
+    return { url, isPdf: await this.db.manager.existsBy(FileEntity, { id, contentType }) };
   }
 }

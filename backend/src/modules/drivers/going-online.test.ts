@@ -41,3 +41,22 @@ it("going offline forgets the driver's position", async () => {
 
   expect(await server.db.query('SELECT position FROM drivers')).toEqual([{ position: null }]);
 });
+
+it("a refresh moves an online driver's position", async () => {
+  const driver = await addDriver(server);
+  await goOnline(driver);
+  const position = { lat: lat + 0.01, lng };
+
+  await driver.put('/driver/position', position).expect(204);
+
+  expect(await server.db.query('SELECT position FROM drivers')).toEqual([{ position }]);
+});
+
+it('a refresh leaves an offline driver offline, with no position', async () => {
+  const driver = await addDriver(server);
+
+  await driver.put('/driver/position', { lat, lng }).expect(204);
+
+  const stored = await server.db.query('SELECT online, position FROM drivers');
+  expect(stored).toEqual([{ online: false, position: null }]);
+});

@@ -86,6 +86,10 @@ export class RideEntity {
   @Column('integer')
   fareMinor!: number;
 
+  /** The setting as it was when the driver accepted, so that changing it rewrites nobody's pay. */
+  @Column('integer', { default: 0 })
+  driverSharePercent!: number;
+
   @InstantColumn()
   createdAt!: Date;
 

@@ -39,6 +39,7 @@ export class StandDowns {
     await tx.update(DriverEntity, driverId, {
       verificationStatus: 'suspended',
       rejectReason: reason,
+      suspendedBy: by.role,
     });
     await this.standDown(tx, driverId, by);
     await this.events.refreshQueue(tx, 'drivers');

@@ -1,6 +1,7 @@
 import { findGap, latestPickup, type LatLng, type Refusal } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { type EntityManager, IsNull } from 'typeorm';
+import { Config } from '../../../config/config.ts';
 import { Clock } from '../../../infra/clock/clock.ts';
 import { RideWriter } from '../../rides/ride-writer.service.ts';
 import { RideEntity } from '../../rides/ride.entity.ts';
@@ -19,6 +20,7 @@ export function findRidesOfDriver(tx: EntityManager, driverId: string): Promise<
 export class Assignments {
   constructor(
     private readonly clock: Clock,
+    private readonly config: Config,
     private readonly reach: Reach,
     private readonly writer: RideWriter,
     private readonly notices: RideNotices,
@@ -49,7 +51,12 @@ export class Assignments {
     const assigned = await this.writer.changeStatus(tx, ride.id, {
       to: 'assigned',
       by: { id: driverId, role: 'driver' },
-      changes: { driverId, promisedAt: approach.pickupAt, startBy: approach.startBy },
+      changes: {
+        driverId,
+        promisedAt: approach.pickupAt,
+        startBy: approach.startBy,
+        driverSharePercent: this.config.driverSharePercent,
+      },
     });
     await this.notices.tellParent(tx, assigned, driverFound);
     return null;

@@ -1,0 +1,75 @@
+import {
+  areSameDetails,
+  checkLicenceExpiry,
+  checkLicenceNo,
+  checkPlate,
+  detailsOf,
+  type DriverDetails,
+  tidyDetails,
+  toWallTime,
+} from '@homebell/domain';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager, IsNull } from 'typeorm';
+import { badInput, refused } from '../../common/errors/api.error.ts';
+import { Clock } from '../../infra/clock/clock.ts';
+import { ROW_LOCK } from '../../infra/database/locks.ts';
+import { EventBus } from '../../infra/events/event-bus.ts';
+import { lockActiveAccount } from '../accounts/lock-account.ts';
+import { Area } from '../area/area.ts';
+import { StandDowns } from '../dispatch/hand-backs/stand-downs.service.ts';
+import { DriverEntity } from '../drivers/driver.entity.ts';
+import { SYSTEM } from '../rides/actor.ts';
+import { RideEntity } from '../rides/ride.entity.ts';
+import type { NewDocuments } from './prepare-documents.ts';
+import { storeDocuments } from './store-documents.ts';
+
+/** The family would be shown a face or a plate that nobody has checked. */
+async function requireNoChildAboard(tx: EntityManager, driverId: string): Promise<void> {
+  if (await tx.existsBy(RideEntity, { driverId, endedAt: IsNull(), status: 'onboard' })) {
+    throw refused({ code: 'rideUnderWay', message: "Finish the ride that you're on first." });
+  }
+}
+
+/** New documents answer a rejection or an expired licence. Only an agent lifts an agent's suspension. */
+function standingAfterChange(driver: DriverEntity | null): Partial<DriverEntity> {
+  const staysSuspended =
+    driver?.verificationStatus === 'suspended' && driver.suspendedBy !== 'system';
+  return staysSuspended ? {} : { verificationStatus: 'pending', rejectReason: null };
+}
+
+@Injectable()
+export class Submissions {
+  constructor(
+    private readonly db: DataSource,
+    private readonly clock: Clock,
+    private readonly area: Area,
+    private readonly events: EventBus,
+    private readonly standDowns: StandDowns,
+  ) {}
+
+  /** A document that is left out stays as it is. What an agent has already seen changes nothing. */
+  async submit(id: string, typed: DriverDetails, documents: NewDocuments): Promise<void> {
+    this.check(typed);
+    await this.db.transaction(async (tx) => {
+      await lockActiveAccount(tx, id);
+      const held = await tx.findOne(DriverEntity, { where: { id }, lock: ROW_LOCK });
+      const replaced = await storeDocuments(tx, id, held ?? {}, documents);
+      const hasNewFiles = Object.keys(replaced).length > 0;
+      if (held && !hasNewFiles && areSameDetails(detailsOf(held), typed)) return;
+
+      await requireNoChildAboard(tx, id);
+      const { licenceNo, licenceExpiry, ...vehicle } = tidyDetails(typed);
+      const submitted = { id, licenceNo, licenceExpiry, vehicle, submittedAt: this.clock.now() };
+      await tx.save(DriverEntity, { ...submitted, ...replaced, ...standingAfterChange(held) });
+      await this.standDowns.standDown(tx, id, SYSTEM);
+      await this.events.refreshQueue(tx, 'drivers');
+    });
+  }
+
+  private check({ licenceNo, licenceExpiry, plate }: DriverDetails): void {
+    const today = toWallTime(this.clock.now(), this.area.timeZone).date;
+    const problem =
+      checkLicenceNo(licenceNo) ?? checkLicenceExpiry(licenceExpiry, today) ?? checkPlate(plate);
+    if (problem) throw badInput(problem.message, problem.code);
+  }
+}
