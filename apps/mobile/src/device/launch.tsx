@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../app/app.tsx';
 import { connectDevice } from '../app/connect-device.ts';
+import { reportFixes } from '../features/streaming/streaming.ts';
 import type { Device } from './device.types.ts';
 
 /**
@@ -9,5 +10,6 @@ import type { Device } from './device.types.ts';
  */
 export function launch(device: Device): void {
   connectDevice(device);
+  device.locationStream.onFixes((fixes) => reportFixes(device.locationStream, fixes));
   registerRootComponent(() => <App device={device} />);
 }

@@ -12,6 +12,4 @@ export const useDeclineOffer = () => useWrite(dispatchApi.decline, ['offers']);
 
 export const useHandBackRide = () => useWrite(dispatchApi.handBack, ['rides']);
 
-export const useTakeStep = () => useWrite(dispatchApi.takeStep, ['rides', 'earnings']);
-
 export const useSayRunningLate = () => useWrite(dispatchApi.sayRunningLate, ['rides']);

@@ -1,0 +1,98 @@
+import { type Ride, TEXT_RULES } from '@homebell/domain';
+import { Avatar, Chip, ChipStrip, Column, Confirmation, Text, TextField } from '@homebell/ui';
+import { useTranslation } from 'react-i18next';
+import { useForm } from '../../common/index.ts';
+import { namesIn } from '../../common/rides/describe-ride.ts';
+import { FamilyNotes } from './family-notes.tsx';
+
+const PHOTO_SIZE = 184;
+const INITIAL_SIZE = 72;
+const USUAL_REASONS = ['roadClosed', 'unsafe', 'asked'] as const;
+
+interface StepSheetProps {
+  visible: boolean;
+  onClose: () => void;
+  onConfirm: (reason?: string) => void;
+}
+
+export function PhotoCheck({ ride, ...sheet }: StepSheetProps & { ride: Ride }) {
+  const { t } = useTranslation('translation', { keyPrefix: 'driverRide' });
+  const { child } = ride;
+  return (
+    <Confirmation
+      {...sheet}
+      title={t('photoCheck.title', namesIn(ride))}
+      confirmLabel={t('photoCheck.confirm', namesIn(ride))}
+      cancelLabel={t('photoCheck.cancel')}
+    >
+      {child && (
+        <Column gap="sm" align="center">
+          <Avatar {...child} size={child.photoUrl ? PHOTO_SIZE : INITIAL_SIZE} />
+          <Text variant="strong" align="center">
+            {child.name}, {t('age', { count: child.age })}
+          </Text>
+        </Column>
+      )}
+      <FamilyNotes ride={ride} />
+      <Text variant="caption" ink="quiet" align="center">
+        {t(child?.photoUrl ? 'photoCheck.withPhoto' : 'photoCheck.noPhoto')}
+      </Text>
+    </Confirmation>
+  );
+}
+
+export function AbsenceSheet({ ride, ...sheet }: StepSheetProps & { ride: Ride }) {
+  const { t } = useTranslation('translation', { keyPrefix: 'driverRide.absent' });
+  return (
+    <Confirmation
+      {...sheet}
+      title={t('title', namesIn(ride))}
+      message={t('message')}
+      confirmLabel={t('confirm')}
+      cancelLabel={t('cancel')}
+    />
+  );
+}
+
+export function DistantStopSheet(sheet: StepSheetProps & { title: string }) {
+  const { t } = useTranslation('translation', { keyPrefix: 'driverRide' });
+  return (
+    <Confirmation
+      {...sheet}
+      message={t('awayStop.message')}
+      confirmLabel={t('awayStop.confirm')}
+      cancelLabel={t('keepDriving')}
+    />
+  );
+}
+
+export function DistantDropOffSheet({ onConfirm, ...sheet }: StepSheetProps & { title: string }) {
+  const { t } = useTranslation('translation', { keyPrefix: 'driverRide' });
+  const form = useForm({
+    initialValues: { reason: '' },
+    textRules: { reason: TEXT_RULES.reason },
+    onSubmit: ({ reason }) => onConfirm(reason.trim()),
+  });
+  const usualReasons = USUAL_REASONS.map((key) => t(`awayDropOff.${key}`));
+
+  return (
+    <Confirmation
+      {...sheet}
+      confirmLabel={t('awayDropOff.confirm')}
+      cancelLabel={t('keepDriving')}
+      onConfirm={form.submit}
+    >
+      <TextField
+        {...form.field('reason')}
+        label={t('awayDropOff.label')}
+        hint={t('awayDropOff.hint')}
+        returnKeyType="done"
+      />
+      <ChipStrip>
+        {usualReasons.map((reason) => (
+          <Chip key={reason} label={reason} onPress={() => form.set({ reason })} />
+        ))}
+      </ChipStrip>
+    </Confirmation>
+  );
+}

@@ -1,0 +1,24 @@
+import { RequestError } from '@homebell/client';
+
+const STUCK_AFTER_MS = 30_000;
+
+/** An error page from a proxy or a Wi-Fi portal is no reason to throw a step away. */
+export function isRefusedByServer(error: unknown): error is RequestError {
+  return RequestError.isRefusal(error) && !RequestError.hasCode(error, 'unreachable');
+}
+
+/**
+ * Callers share the run that is under way. Android pauses timers in the background, so a run that
+ * waits on one may never end, and after a while a new one goes ahead.
+ */
+export function oneRunAtATime(work: () => Promise<void>): () => Promise<void> {
+  let current: { sinceMs: number; done: Promise<void> } | undefined;
+  return () => {
+    if (current && Date.now() - current.sinceMs < STUCK_AFTER_MS) return current.done;
+    const done = work().finally(() => {
+      if (current?.done === done) current = undefined;
+    });
+    current = { sinceMs: Date.now(), done };
+    return done;
+  };
+}

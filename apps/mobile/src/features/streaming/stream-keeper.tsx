@@ -1,0 +1,96 @@
+import { useRides } from '@homebell/client';
+import { isLiveStatus } from '@homebell/domain';
+import { haptics, useToast } from '@homebell/ui';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../common/index.ts';
+import { queryClient } from '../../common/session/session.ts';
+import { useDevice } from '../../device/device.context.tsx';
+import {
+  PING_INTERVAL_MS,
+  sharePositionFor,
+  stopSharingFor,
+  usePingOutbox,
+} from './ping-outbox.ts';
+import { isWaiting, useStepLog, useWithOwnSteps } from './step-log.ts';
+import { reportFixes, sendWhatWaits, startStream, stopStreamIfIdle } from './streaming.ts';
+import { useLocationPermission } from './use-location-permission.ts';
+
+/** A family's details and the ways to its doors stay on the phone only while its ride is open. */
+function forgetAllBut(openIds: unknown[]): void {
+  const { rideId } = usePingOutbox.getState();
+  if (rideId && !openIds.includes(rideId)) stopSharingFor(rideId);
+
+  queryClient.removeQueries({
+    queryKey: ['rides'],
+    type: 'inactive',
+    predicate: ({ queryKey: [, id] }) => !openIds.includes(id),
+  });
+  if (openIds.length === 0) queryClient.removeQueries({ queryKey: ['route'], type: 'inactive' });
+}
+
+/** Shares the position for whichever ride is under way. Only a fresh list can end that. */
+function useFollowRides(): void {
+  const { data: rides, isSuccess, isFetchedAfterMount, isFetching } = useRides({ phase: 'open' });
+  const withOwnSteps = useWithOwnSteps();
+  const liveId = rides?.map(withOwnSteps).find(({ status }) => isLiveStatus(status))?.id;
+  const isFresh = isSuccess && isFetchedAfterMount && !isFetching;
+
+  useEffect(() => {
+    if (liveId) sharePositionFor(liveId);
+  }, [liveId]);
+
+  useEffect(() => {
+    if (isFresh) forgetAllBut(rides.map(({ id }) => id));
+  }, [isFresh, rides]);
+}
+
+function useRetries(hasUnsent: boolean): void {
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isOnline) void sendWhatWaits();
+  }, [isOnline]);
+
+  useEffect(() => {
+    if (!hasUnsent) return;
+    const timer = setInterval(() => void sendWhatWaits(), PING_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [hasUnsent]);
+}
+
+/** Keeps the location stream running for as long as it is needed, whichever screen is open. */
+export function StreamKeeper() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { location, locationStream } = useDevice();
+  const { permission, isMissing, checkedAtMs } = useLocationPermission();
+  const isSharing = usePingOutbox(({ rideId }) => rideId !== null);
+  const hasPings = usePingOutbox(({ unsent }) => unsent.length > 0);
+  const hasUnsent = useStepLog(({ log }) => log.some(isWaiting)) || hasPings;
+  const isNeeded = isSharing || hasUnsent;
+
+  useFollowRides();
+  useRetries(hasUnsent);
+
+  useEffect(() => {
+    if (!isNeeded) void stopStreamIfIdle(locationStream);
+    // A stream that fails to start gives no fixes, which `LocationAlarm` reports.
+    else if (permission === 'granted') startStream(locationStream).catch(() => undefined);
+  }, [locationStream, isNeeded, permission, checkedAtMs]);
+
+  const isCutOff = isSharing && isMissing;
+  useEffect(() => {
+    if (!isCutOff) return;
+    haptics.warn();
+    toast(t('streaming.alarm.title'));
+  }, [isCutOff, t, toast]);
+
+  // Permission "while using" still lets the family see the car for as long as the app is open.
+  useEffect(() => {
+    if (!isCutOff) return;
+    return location.watch((fix) => void reportFixes(locationStream, [fix]));
+  }, [location, locationStream, isCutOff, checkedAtMs]);
+
+  return null;
+}

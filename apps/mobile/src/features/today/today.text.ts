@@ -1,0 +1,46 @@
+export const today = {
+  title: 'Today',
+  types: { schoolAm: 'To school', schoolPm: 'Home from school', quick: 'Quick ride' },
+  online: {
+    title: 'Online',
+    on: "You're taking offers",
+    off: 'Turn on to get offers',
+    needsLocation: 'Needs your location',
+    goingOn: 'Going online…',
+    goingOff: 'Going offline…',
+    noDocuments: 'Send us your documents first',
+    noFix: "We couldn't find where you are. Check that location is switched on, and try again.",
+  },
+  verification: { begin: 'Add your documents', open: 'See your documents' },
+  offer: {
+    arrived: 'You have a new offer on Today',
+    pickupAt: 'Pickup at {{time}}',
+    toPickup: '{{minutes}} min to the pickup · {{km}} km',
+    ride: '{{minutes}} min ride · {{km}} km',
+    stops_one: '{{count}} stop on the way',
+    stops_other: '{{count}} stops on the way',
+    regular: 'You drove this child last time',
+    timeLeft: '{{time}} left',
+    accept: 'Accept',
+    decline: 'Decline',
+  },
+  rides: 'Your rides',
+  finished: 'Finished',
+  earned: '{{amount}} earned',
+  statuses: { driverArriving: 'On the way', arrived: 'At the pickup', onboard: 'Child aboard' },
+  endings: { completed: 'Completed', childAbsent: "Child didn't come", cancelled: 'Cancelled' },
+  open: 'Open ride',
+  resume: 'Continue ride',
+  ofRide: '{{action}}: {{child}} at {{time}}',
+  empty: {
+    online: {
+      title: 'Waiting for a ride',
+      message:
+        'Offers show here, and we alert you to each. School rides are offered half an hour ahead.',
+    },
+    offline: {
+      title: "You're not taking offers",
+      message: 'Go online to be offered rides near you.',
+    },
+  },
+} as const;
