@@ -21,6 +21,7 @@ export * from './modules/packages/series.entity.ts';
 export * from './modules/payments/payment.entity.ts';
 export * from './modules/payments/refund.entity.ts';
 export * from './modules/places/place.entity.ts';
+export * from './modules/ratings/rating.entity.ts';
 export * from './modules/rides/ride-event.entity.ts';
 export * from './modules/rides/ride.entity.ts';
 export * from './modules/shares/share-link.entity.ts';

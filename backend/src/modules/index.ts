@@ -16,6 +16,8 @@ export * from './packages/packages.module.ts';
 export * from './pages/pages.module.ts';
 export * from './payments/payments.module.ts';
 export * from './places/places.module.ts';
+export * from './ratings/ratings.module.ts';
+export * from './removals/removals.module.ts';
 export * from './rides/rides.module.ts';
 export * from './shares/shares.module.ts';
 export * from './sockets/sockets.module.ts';

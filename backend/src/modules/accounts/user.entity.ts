@@ -21,7 +21,7 @@ export class UserEntity {
   @InstantColumn()
   createdAt!: Date;
 
-  @Index()
+  @Index({ where: 'phone IS NOT NULL' })
   @InstantColumn({ nullable: true })
   deletionRequestedAt!: Date | null;
 }

@@ -52,13 +52,21 @@ export class ChatWriter {
 
   /** From a ticket's owner to support, or from an agent to its owner. */
   sendOnTicket(author: Member, ownerId: string, input: ChatInput): Promise<Sent> {
-    return this.sendOnce(author, input, async (tx, draft) => {
-      const recipientId = author.id === ownerId ? null : ownerId;
-      const message = await this.append(tx, { ...draft, rideId: null, ownerId, recipientId });
-      await this.updateTicket(tx, message);
-      await this.events.publish(tx, 'toUser', { userId: ownerId, frame: messageFrame(message) });
-      return message;
-    });
+    return this.sendOnce(author, input, (tx, draft) => this.addToTicket(tx, ownerId, draft));
+  }
+
+  /** Writes to support in a user's name, as part of something else that they did. */
+  async postForOwner(tx: EntityManager, owner: Member, text: string): Promise<void> {
+    const draft = { id: randomUUID(), text, authorId: owner.id, authorRole: owner.role };
+    await this.addToTicket(tx, owner.id, draft);
+  }
+
+  private async addToTicket(tx: EntityManager, ownerId: string, draft: Draft) {
+    const recipientId = draft.authorId === ownerId ? null : ownerId;
+    const message = await this.append(tx, { ...draft, rideId: null, ownerId, recipientId });
+    await this.updateTicket(tx, message);
+    await this.events.publish(tx, 'toUser', { userId: ownerId, frame: messageFrame(message) });
+    return message;
   }
 
   private sendOnce(

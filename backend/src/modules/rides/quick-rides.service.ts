@@ -18,6 +18,7 @@ import type { Member } from '../../common/access/caller.decorator.ts';
 import { enforce } from '../../common/errors/api.error.ts';
 import { Config } from '../../config/config.ts';
 import { Clock } from '../../infra/clock/clock.ts';
+import { ROW_LOCK } from '../../infra/database/locks.ts';
 import { lockActiveAccount } from '../accounts/lock-account.ts';
 import { Area } from '../area/area.ts';
 import { Roads } from '../area/roads/roads.ts';
@@ -27,6 +28,7 @@ import { Orders } from '../payments/orders.service.ts';
 import { findOwnPlace } from '../places/find-own-place.ts';
 import { SYSTEM } from './actor.ts';
 import { lockRide } from './find-ride.ts';
+import { isReplacedBy } from './is-replaced-by.ts';
 import { openRidesOfChild } from './open-rides.ts';
 import { type NewRide, RideWriter } from './ride-writer.service.ts';
 import { RideEntity } from './ride.entity.ts';
@@ -55,11 +57,16 @@ export class QuickRides {
     };
   }
 
-  /** Makes an unpaid ride and its order, and gives the ride's id. */
+  /**
+   * Makes an unpaid ride and its order, and gives the ride's id. Until the ride is paid for,
+   * sending that id with other details replaces both.
+   */
   order(parent: Member, { id = randomUUID(), ...input }: QuickRideInput): Promise<string> {
     return this.db.transaction(async (tx) => {
       await lockActiveAccount(tx, parent.id);
-      if (await tx.existsBy(RideEntity, { id })) return id;
+      const earlier = await tx.findOne(RideEntity, { where: { id }, lock: ROW_LOCK });
+      if (earlier && !isReplacedBy(earlier, parent.id, input, this.area.timeZone)) return id;
+      if (earlier) await this.discard(tx, earlier);
 
       const { ride } = await this.plan(tx, parent.id, input);
       const order = await this.orders.open(tx, {
@@ -78,6 +85,11 @@ export class QuickRides {
     const ride = await lockRide(tx, SYSTEM, rideId);
     const changes = searchWindowFor('quick', ride.scheduledAt, this.clock.now());
     await this.writer.changeStatus(tx, rideId, { to: 'searching', by: SYSTEM, changes });
+  }
+
+  private async discard(tx: EntityManager, { id, orderId }: RideEntity): Promise<void> {
+    if (orderId) await this.orders.discard(tx, orderId);
+    await tx.delete(RideEntity, id);
   }
 
   private async plan(tx: EntityManager, parentId: string, input: QuickRideInput) {
@@ -102,7 +114,8 @@ export class QuickRides {
       arriveBy: input.arriveBy,
       isUrgent: input.when === 'now',
     };
-    enforce(checkClash(child.name, ride, await openRidesOfChild(tx, child.id), this.area.timeZone));
+    const others = (await openRidesOfChild(tx, child.id)).filter(({ id }) => id !== input.id);
+    enforce(checkClash(child.name, ride, others, this.area.timeZone));
     return { ride, polyline: route.polyline };
   }
 

@@ -1,4 +1,4 @@
-import type { QuickRideInput, RideFilter } from '@homebell/domain';
+import type { LocalDate, QuickRideInput, RideFilter } from '@homebell/domain';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { usePagedList, useWrite } from '../queries/query.hooks.ts';
 import { ridesApi } from './rides.api.ts';
@@ -6,13 +6,14 @@ import { ridesApi } from './rides.api.ts';
 export const useRides = (filter: RideFilter) =>
   useQuery({ queryKey: ['rides', 'list', filter], queryFn: () => ridesApi.list(filter) });
 
-export const useRideHistory = (childId?: string) =>
+/** `today` keeps out cancelled future rides. It isn't in the key, so the list still opens offline tomorrow. */
+export const useRideHistory = (today: LocalDate, childId?: string) =>
   usePagedList(['rides', 'history', childId], (cursor) =>
-    ridesApi.page({ phase: 'ended', childId, cursor }),
+    ridesApi.page({ phase: 'ended', to: today, childId, cursor }),
   );
 
-export const useRide = (id: string) =>
-  useQuery({ queryKey: ['rides', id], queryFn: () => ridesApi.read(id) });
+export const useRide = (id: string | null) =>
+  useQuery({ queryKey: ['rides', id], queryFn: id ? () => ridesApi.read(id) : skipToken });
 
 /** Prices are never taken from the cache. */
 export const useQuickRideQuote = (input: QuickRideInput | null) =>

@@ -25,6 +25,11 @@ export interface Balance {
   entries: BalanceEntry[];
 }
 
+export interface OwnBalance {
+  /** Null for a parent who has never had a balance. */
+  balanceMinor: number | null;
+}
+
 const DIRECTIONS = { topUp: 1, refund: 1, purchase: -1, payOut: -1, decline: 0 };
 
 export function balanceChangeOf(entry: Pick<BalanceEntry, 'kind' | 'amountMinor'>): number {

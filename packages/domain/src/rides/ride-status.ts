@@ -27,7 +27,7 @@ const STATUS_TABLE: Record<RideStatus, Partial<Record<RideStatus, ActorRole[]>>>
     completed: ['agent'],
     cancelled: [...CANCELLERS, 'driver'],
   },
-  onboard: { completed: ['driver', 'agent'], cancelled: ['agent'] },
+  onboard: { completed: ['driver', 'agent', 'system'], cancelled: ['agent'] },
   completed: {},
   cancelled: {},
   noDriver: {},

@@ -11,6 +11,7 @@ export const TEXT_RULES = {
   address: { required: true, maxLength: 240 },
   phone: { required: true, maxLength: 40 },
   reason: { required: true, maxLength: 300 },
+  ratingComment: { required: false, maxLength: 500 },
   reference: { required: true, maxLength: 512 },
 } satisfies Record<string, TextRule>;
 

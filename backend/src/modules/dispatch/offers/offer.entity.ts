@@ -19,6 +19,7 @@ export type OfferState =
 @Index('one_open_offer_for_a_ride', ['rideId'], { unique: true, where: "state = 'open'" })
 @Index(['driverId'], { where: "state = 'open'" })
 @Index(['rideId', 'driverId'])
+@Index(['driverId', 'state'])
 export class OfferEntity {
   @PrimaryGeneratedColumn({ type: 'bigint' })
   id!: number;
