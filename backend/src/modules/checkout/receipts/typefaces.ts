@@ -12,7 +12,7 @@ interface Run {
 
 const NOTO_SANS_SC = 'noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf';
 
-/** Each character takes the first font that has it. */
+/** In order of preference. */
 const FONT_STACKS: Record<Weight, string[]> = {
   regular: [
     'nunito/400Regular/Nunito_400Regular.ttf',
@@ -29,6 +29,7 @@ const FONT_STACKS: Record<Weight, string[]> = {
 /** Stands for a character that no font has. */
 const BOX = { text: '□', path: NOTO_SANS_SC };
 
+const words = new Intl.Segmenter('en', { granularity: 'word' });
 const characters = new Intl.Segmenter('en', { granularity: 'grapheme' });
 const opened = new Map<string, { file: Buffer; font: Font }>();
 
@@ -43,8 +44,8 @@ function open(path: string) {
   return typeface;
 }
 
-const canDraw = (path: string, character: string) =>
-  [...character].every((part) => open(path).font.hasGlyphForCodePoint(part.codePointAt(0) ?? 0));
+const canDraw = (path: string, text: string) =>
+  [...text].every((part) => open(path).font.hasGlyphForCodePoint(part.codePointAt(0) ?? 0));
 
 /** One line of visible characters, with accents joined to their letters as fonts expect. */
 const tidy = (text: string) =>
@@ -53,16 +54,23 @@ const tidy = (text: string) =>
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
     .replace(/\s+/g, ' ');
 
+/** A word keeps to one font if it can, and is otherwise taken a character at a time. */
+function piecesOf(word: string, weight: Weight): { text: string; path: string }[] {
+  const path = FONT_STACKS[weight].find((each) => canDraw(each, word));
+  if (path) return [{ text: word, path }];
+  const parts = [...characters.segment(word)];
+  return parts.length > 1 ? parts.flatMap(({ segment }) => piecesOf(segment, weight)) : [BOX];
+}
+
 /** A PDF has no font fallback of its own. */
 export function splitByFont(text: string, weight: Weight): Run[] {
+  const pieces = [...words.segment(tidy(text))].flatMap(({ segment }) => piecesOf(segment, weight));
   const runs: Run[] = [];
-  for (const { segment } of characters.segment(tidy(text))) {
-    const path = FONT_STACKS[weight].find((each) => canDraw(each, segment));
-    const drawn = path ? { text: segment, path } : BOX;
-    const { file } = open(drawn.path);
+  for (const piece of pieces) {
+    const { file } = open(piece.path);
     const last = runs.at(-1);
-    if (last?.file === file) last.text += drawn.text;
-    else runs.push({ text: drawn.text, file });
+    if (last?.file === file) last.text += piece.text;
+    else runs.push({ text: piece.text, file });
   }
   return runs;
 }
