@@ -1,10 +1,13 @@
 import { isLiveStatus, isOpenStatus, pickupOf, type Ride } from '@homebell/domain';
 import { addMinutes } from 'date-fns';
 
-/** After this long, a child who was left without a ride has been collected some other way. */
-const TROUBLE_MINUTES = 90;
+/** For this long after its pickup time, Home points out what went wrong with an ended ride. */
+const RECENT_MINUTES = 90;
 
 type Group = 'troubled' | 'live' | 'upcoming' | 'finished';
+
+export const isRecent = (ride: Ride, now: Date) =>
+  now < addMinutes(ride.scheduledAt, RECENT_MINUTES);
 
 const goesAhead = ({ status }: Ride) =>
   status === 'completed' || (isOpenStatus(status) && status !== 'pendingPayment');
@@ -16,17 +19,15 @@ function isRebooked(missed: Ride, rides: Ride[]): boolean {
       ride.childId === missed.childId &&
       pickupOf(ride).placeId === pickupOf(missed).placeId &&
       ride.scheduledAt >= (missed.endedAt ?? missed.scheduledAt) &&
-      new Date(ride.scheduledAt) < troubleEnd(missed),
+      isRecent(missed, new Date(ride.scheduledAt)),
   );
 }
-
-const troubleEnd = (missed: Ride) => addMinutes(missed.scheduledAt, TROUBLE_MINUTES);
 
 function groupOf(ride: Ride, rides: Ride[], now: Date): Group {
   if (isLiveStatus(ride.status)) return 'live';
   if (isOpenStatus(ride.status)) return 'upcoming';
   const leftChild = ride.status === 'noDriver' || ride.cancelReason === 'childAbsent';
-  return leftChild && now < troubleEnd(ride) && !isRebooked(ride, rides) ? 'troubled' : 'finished';
+  return leftChild && isRecent(ride, now) && !isRebooked(ride, rides) ? 'troubled' : 'finished';
 }
 
 /** Sorts a day's rides into Home's sections. */

@@ -44,6 +44,14 @@ it('a day with no rides leads to setting up a package', async () => {
   expect(currentRoute().name).toBe('PackageSetup');
 });
 
+it('a day with no rides says when the next one is', async () => {
+  const next = aRide({ scheduledAt: '2027-03-17T07:30:00.000Z' });
+
+  await openHome({ 'GET /rides': ({ params }) => (params.to ? listOf() : listOf(next)) });
+
+  expect(screen.getByText("Ari's next ride: Wed 17 Mar at 07:30")).toBeOnTheScreen();
+});
+
 it('an order that was never paid for is not a ride', async () => {
   await openHome(today(aRide({ status: 'cancelled', cancelReason: 'unpaid' })));
 

@@ -1,13 +1,13 @@
 import { useRides } from '@homebell/client';
 import { firstName, formatLocalDate, isLiveStatus } from '@homebell/domain';
-import { Button, Row, Screen, StateMessage } from '@homebell/ui';
+import { Button, Row, Screen } from '@homebell/ui';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { QueryView, useAppNavigation, useToday, useUser } from '../../common/index.ts';
 import { NoticeBell } from '../notifications/notice-bell.tsx';
 import { PushInvitation } from '../notifications/push-invitation.tsx';
 import { SosButton } from '../sos/sos-button.tsx';
-import { NextRide } from './next-ride.tsx';
+import { NoRides } from './no-rides.tsx';
 import { RenewalProblems } from './renewal-problems.tsx';
 import { TodaysRides } from './todays-rides.tsx';
 
@@ -25,7 +25,6 @@ export function HomeScreen() {
   const today = useToday();
   const rides = useTodaysRides();
   const liveRide = rides.data?.find(({ status }) => isLiveStatus(status));
-  const bookQuickRide = () => navigation.navigate('QuickRide');
 
   const footer = (
     <Row>
@@ -34,7 +33,7 @@ export function HomeScreen() {
         kind="tinted"
         icon="car-outline"
         label={t('home.quickRide')}
-        onPress={bookQuickRide}
+        onPress={() => navigation.navigate('QuickRide')}
       />
       <SosButton size={52} rideId={liveRide?.id} />
     </Row>
@@ -50,15 +49,7 @@ export function HomeScreen() {
   const noRides = (
     <>
       {reminders}
-      <StateMessage
-        icon="calendar-blank-outline"
-        title={t('home.empty.title')}
-        message={t('home.empty.message')}
-      >
-        <Button label={t('home.empty.setUp')} onPress={() => navigation.navigate('PackageSetup')} />
-        <Button kind="text" label={t('home.empty.book')} onPress={bookQuickRide} />
-      </StateMessage>
-      <NextRide />
+      <NoRides />
     </>
   );
 

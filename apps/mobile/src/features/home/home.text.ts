@@ -13,6 +13,7 @@ export const home = {
   empty: {
     title: 'No rides today',
     message: 'Set up the school run once, and it keeps going by itself.',
+    next: "{{child}}'s next ride: {{when}}",
     setUp: 'Set up a package',
     book: 'Book a quick ride',
   },
@@ -25,7 +26,6 @@ export const home = {
     free: 'Free',
     confirm: "Cancel today's rides",
     keep: 'Keep them',
-    done: "{{child}}'s school rides are cancelled for today",
   },
   renewal: {
     heading: "{{child}}'s school rides",
@@ -35,6 +35,5 @@ export const home = {
     unbooked: 'Rides from {{from}} to {{to}} are not booked until you renew.',
     oldPrice: 'It was {{was}}.',
     renew: 'Renew now for {{price}}',
-    open: 'See the package',
   },
 } as const;

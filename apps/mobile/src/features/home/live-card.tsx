@@ -1,7 +1,19 @@
 import type { Ride } from '@homebell/domain';
-import { Avatar, Button, Card, Column, Line, Pill, Row, Text, themedStyles } from '@homebell/ui';
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  Line,
+  Pill,
+  Row,
+  space,
+  Text,
+  themedStyles,
+} from '@homebell/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
 import { useAppNavigation, useNow } from '../../common/index.ts';
 import { describeRide, namesIn } from '../../common/rides/describe-ride.ts';
 import { DriverRow } from '../../common/rides/driver-row.tsx';
@@ -22,10 +34,15 @@ export function LiveCard({ ride, isFirst, children }: LiveCardProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const names = namesIn(ride);
+  const watch = () => navigation.navigate('LiveRide', { rideId: ride.id });
 
   return (
     <Card style={styles.card}>
-      <Column gap="sm">
+      <Pressable
+        accessible={false}
+        onPress={watch}
+        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+      >
         <Row>
           <Avatar {...ride.child} name={names.child} />
           <Text variant="strong" grow>
@@ -34,7 +51,7 @@ export function LiveCard({ ride, isFirst, children }: LiveCardProps) {
           <Pill tone="live" label={t('home.live')} />
         </Row>
         <Eta ride={ride} />
-      </Column>
+      </Pressable>
       <SosBanner ride={ride} />
       <SignalBanner ride={ride} />
       {children}
@@ -46,7 +63,7 @@ export function LiveCard({ ride, isFirst, children }: LiveCardProps) {
           icon="map-marker-radius-outline"
           label={t('home.watch')}
           aria-label={t('home.watchChild', names)}
-          onPress={() => navigation.navigate('LiveRide', { rideId: ride.id })}
+          onPress={watch}
         />
         <RunningLate ride={ride} />
       </Column>
@@ -56,4 +73,6 @@ export function LiveCard({ ride, isFirst, children }: LiveCardProps) {
 
 const useStyles = themedStyles((palette) => ({
   card: { borderWidth: 1.5, borderColor: `${palette.live.strong}66` },
+  summary: { gap: space.sm },
+  pressed: { opacity: 0.6 },
 }));

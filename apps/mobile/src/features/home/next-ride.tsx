@@ -1,5 +1,5 @@
 import { ridesApi } from '@homebell/client';
-import { addLocalDays } from '@homebell/domain';
+import { addLocalDays, type Ride } from '@homebell/domain';
 import { Section } from '@homebell/ui';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -7,14 +7,17 @@ import { useToday } from '../../common/index.ts';
 import { RideCard } from '../../common/rides/ride-card.tsx';
 
 /** The first ride after today, if there is one. */
-export function NextRide() {
-  const { t } = useTranslation();
+export function useNextRide(): Ride | undefined {
   const from = addLocalDays(useToday(), 1);
-  const ride = useQuery({
+  return useQuery({
     queryKey: ['rides', 'next', from],
     queryFn: () => ridesApi.page({ from, phase: 'open', limit: 1 }),
   }).data?.items[0];
+}
 
+export function NextRide() {
+  const { t } = useTranslation();
+  const ride = useNextRide();
   if (!ride) return null;
   return (
     <Section title={t('home.sections.next')}>

@@ -8,7 +8,7 @@ import { DriverRow } from '../../common/rides/driver-row.tsx';
 import { RideCard } from '../../common/rides/ride-card.tsx';
 import { RideProblems } from '../live-ride/ride-problems.tsx';
 import { RunningLate } from '../live-ride/running-late.tsx';
-import { groupRides, offersDayOff } from './group-rides.ts';
+import { groupRides, isRecent, offersDayOff } from './group-rides.ts';
 import { LiveCard } from './live-card.tsx';
 import { NextRide } from './next-ride.tsx';
 import { NotGoingToday } from './not-going-today.tsx';
@@ -21,7 +21,8 @@ interface TodaysRidesProps {
 
 export function TodaysRides({ rides, reminders }: TodaysRidesProps) {
   const { t } = useTranslation();
-  const { troubled, live, upcoming, finished } = groupRides(rides, useNow());
+  const now = useNow();
+  const { troubled, live, upcoming, finished } = groupRides(rides, now);
 
   return (
     <>
@@ -52,7 +53,9 @@ export function TodaysRides({ rides, reminders }: TodaysRidesProps) {
       {finished.length > 0 && (
         <Section title={t('home.sections.finished')}>
           {finished.map((ride) => (
-            <RideCard key={ride.id} ride={ride} />
+            <RideCard key={ride.id} ride={ride}>
+              {ride.status === 'completed' && isRecent(ride, now) && <DriverProblems ride={ride} />}
+            </RideCard>
           ))}
         </Section>
       )}
@@ -60,7 +63,7 @@ export function TodaysRides({ rides, reminders }: TodaysRidesProps) {
   );
 }
 
-/** A change of driver shows only in the timeline, which a list of rides doesn't carry. */
+/** A change of driver or a distant drop-off shows only in the timeline, which lists lack. */
 function DriverProblems({ ride }: { ride: Ride }) {
   return <RideProblems ride={ride} timeline={useRide(ride.id).data?.timeline} />;
 }

@@ -31,6 +31,7 @@ export function OpenRidePanel({ ride, restingHeight }: RidePanelProps) {
   const { supportPhone } = useArea();
   const dial = useDial();
   const params = { rideId: ride.id };
+  const problems = <RideProblems ride={ride} timeline={ride.timeline} />;
   const header = (
     <>
       <Headline ride={ride} />
@@ -40,7 +41,7 @@ export function OpenRidePanel({ ride, restingHeight }: RidePanelProps) {
 
   return (
     <MapPanel restingHeight={restingHeight} header={header}>
-      {ride.driver && <DriverRow driver={ride.driver} />}
+      {ride.driver ? <DriverRow driver={ride.driver} /> : problems}
       <Row gap="xs" align="flex-start">
         <SosTile {...params} />
         <ActionTile
@@ -60,7 +61,7 @@ export function OpenRidePanel({ ride, restingHeight }: RidePanelProps) {
           onPress={() => navigation.navigate('RideChat', params)}
         />
       </Row>
-      <RideProblems ride={ride} timeline={ride.timeline} />
+      {ride.driver && problems}
       <RunningLate ride={ride} />
       <Section title={t('liveRide.timeline')}>
         <RideTimeline ride={ride} />
