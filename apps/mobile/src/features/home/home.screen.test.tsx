@@ -10,7 +10,7 @@ import {
   UNREACHABLE,
   wait,
 } from '../../../../../test/phone/index.ts';
-import { aLiveRide, at, entry } from '../live-ride/live-ride.fixtures.ts';
+import { aLiveRide, entry } from '../live-ride/live-ride.fixtures.ts';
 import { homeRoutes } from './home.routes.ts';
 import { HomeScreen } from './home.screen.tsx';
 
