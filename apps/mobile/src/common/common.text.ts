@@ -33,6 +33,7 @@ export const common = {
   },
   pickers: {
     child: 'Child',
+    everyone: 'Everyone',
     addChild: 'Add a child',
     choosePlace: 'Choose a place',
     addPlace: 'Add a new place',

@@ -15,6 +15,7 @@ export const times = {
   hours: 'Pickups run from {{first}} to {{last}}.',
   week: {
     open: 'Different on some days',
+    openOwn: 'Different on {{days}}',
     title: 'Times for each day',
     hint: 'Tap a time to change it for that day alone.',
     mode: "How to set a day's time",

@@ -22,7 +22,7 @@ export function TimingField({
   earliestPickup,
 }: TimingFieldProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'times' });
-  const { pickup, dropOff, error, retry, pick } = useTiming(itinerary, value);
+  const { pickup, dropOff, isLoading, error, retry, pick } = useTiming(itinerary, value);
   const { arriveBy } = value;
 
   const tileFor = (mode: TimingMode, time = '') => ({
@@ -32,7 +32,7 @@ export function TimingField({
   });
 
   function describeDropOff() {
-    if (!dropOff) return error ? undefined : t('working');
+    if (!dropOff) return isLoading ? t('working') : undefined;
     if (!arriveBy) return t('dropOff', { time: dropOff });
     return t(dropOff > arriveBy ? 'dropOffLate' : 'dropOffInTime', { time: dropOff });
   }

@@ -22,7 +22,7 @@ export function withoutAgreedPickup(wanted: WantedTime): WantedTime {
   return wanted.arriveBy ? { arriveBy: wanted.arriveBy } : wanted;
 }
 
-/** Where a ride goes, and on which days. */
+/** Where a ride goes, and on which days. It has no places until all of them are chosen. */
 export type Itinerary = Omit<TimingRequest, 'mode' | 'time'>;
 
 export function timingRequest(itinerary: Itinerary, wanted: WantedTime): TimingRequest {
@@ -35,7 +35,8 @@ export function timingRequest(itinerary: Itinerary, wanted: WantedTime): TimingR
 export function useTiming(itinerary: Itinerary, wanted: WantedTime) {
   const { t } = useTranslation();
   const { pickers } = useDevice();
-  const { data, error, refetch } = useRideTiming(timingRequest(itinerary, wanted));
+  const request = itinerary.placeIds.length > 0 ? timingRequest(itinerary, wanted) : null;
+  const { data, error, isLoading, refetch } = useRideTiming(request);
   const pickup = wanted.pickup ?? data?.pickupTime;
   const dropOff = data?.dropOffTime;
   // The drop-off has lost its seconds, so this rounds up.
@@ -55,5 +56,5 @@ export function useTiming(itinerary: Itinerary, wanted: WantedTime) {
     return isArrival ? { arriveBy: time } : { pickup: time };
   }
 
-  return { pickup, dropOff, travelMinutes, error, retry: () => void refetch(), pick };
+  return { pickup, dropOff, travelMinutes, isLoading, error, retry: () => void refetch(), pick };
 }

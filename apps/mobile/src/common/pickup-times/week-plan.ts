@@ -81,6 +81,10 @@ export function findOwnTime(plan: WeekPlan, weekday: Weekday, type: SchoolRideTy
   return plan.own.find((each) => each.weekday === weekday && each.type === type);
 }
 
+export function daysWithOwnTimes(plan: WeekPlan, weekdays: Weekday[]): Weekday[] {
+  return weekdays.filter((day) => plan.own.some(({ weekday }) => weekday === day));
+}
+
 export function withUsualTime(plan: WeekPlan, type: SchoolRideType, wanted: WantedTime): WeekPlan {
   return tidy({ ...plan, usual: { ...plan.usual, [type]: wanted } });
 }

@@ -2,15 +2,17 @@ import { FIRST_PICKUP, LAST_PICKUP, SCHOOL_RIDE_TYPES } from '@homebell/domain';
 import { Button, Card, Column, Line, Text } from '@homebell/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeWeekdays } from '../time/day-words.ts';
 import { TimingField } from './timing-field.tsx';
-import { itineraryOf, withUsualTime } from './week-plan.ts';
+import { daysWithOwnTimes, itineraryOf, withUsualTime } from './week-plan.ts';
 import { WeekdayTimes, type WeekTimesProps } from './weekday-times.tsx';
 
 /** A package's two usual times. Each weekday's own stay tucked away until they are wanted. */
 export function WeekTimes(props: WeekTimesProps) {
   const { run, value: plan, onChange } = props;
   const { t } = useTranslation('translation', { keyPrefix: 'times' });
-  const [showsDays, setShowsDays] = useState(plan.own.length > 0);
+  const [showsDays, setShowsDays] = useState(false);
+  const days = describeWeekdays(daysWithOwnTimes(plan, run.weekdays));
 
   return (
     <Column gap="sm">
@@ -33,7 +35,7 @@ export function WeekTimes(props: WeekTimesProps) {
           <Button
             kind="text"
             icon="calendar-week-outline"
-            label={t('week.open')}
+            label={days ? t('week.openOwn', { days }) : t('week.open')}
             onPress={() => setShowsDays(true)}
           />
         )}

@@ -77,6 +77,7 @@ it('one weekday can be given an arrival of its own', async () => {
 it('a weekday can go back to the usual times', async () => {
   const { server } = await open(aPackage({ dayTimes: [{ weekday: 3, pmTime: '13:15' }] }));
 
+  await tap('Different on Wed');
   await tap('Use the usual times on Wednesday');
   await tap('Save the new times');
 

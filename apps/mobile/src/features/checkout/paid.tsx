@@ -3,6 +3,7 @@ import {
   Button,
   type ButtonProps,
   Card,
+  Column,
   FactRow,
   Line,
   Screen,
@@ -12,6 +13,7 @@ import {
 import { CommonActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAppNavigation, useFormat } from '../../common/index.ts';
 
 export interface PaidProps {
@@ -42,20 +44,28 @@ export function Paid({ payment, outcome, next }: PaidProps) {
 
   return (
     <Screen footer={<Button {...next} />}>
-      <StateMessage icon="check-bold" tone="done" title={t('title')} message={outcome} />
-      <Card>
-        <Text variant="strong">{payment.description}</Text>
-        <FactRow label={t('number')} value={payment.receiptNo ?? ''} />
-        <FactRow label={t('at')} value={format.dayAndTime(payment.at)} />
-        <Line />
-        <FactRow total label={t('total')} value={format.money(payment.amountMinor)} />
-      </Card>
-      <Button
-        kind="text"
-        icon="receipt-text-outline"
-        label={t('receipt')}
-        onPress={() => navigation.navigate('Receipt', { paymentId: payment.id })}
-      />
+      <Column justify="center" style={styles.middle}>
+        <View>
+          <StateMessage icon="check-bold" tone="done" title={t('title')} message={outcome} />
+        </View>
+        <Card>
+          <Text variant="strong">{payment.description}</Text>
+          <FactRow label={t('number')} value={payment.receiptNo ?? ''} />
+          <FactRow label={t('at')} value={format.dayAndTime(payment.at)} />
+          <Line />
+          <FactRow total label={t('total')} value={format.money(payment.amountMinor)} />
+        </Card>
+        <Button
+          kind="text"
+          icon="receipt-text-outline"
+          label={t('receipt')}
+          onPress={() => navigation.navigate('Receipt', { paymentId: payment.id })}
+        />
+      </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1 },
+});

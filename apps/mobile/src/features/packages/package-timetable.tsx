@@ -12,7 +12,7 @@ import { useToday } from '../../common/index.ts';
 import { describeWeekdays } from '../../common/time/day-words.ts';
 import { LegTable } from '../../common/pickup-times/leg-table.tsx';
 import { laterDate } from '../../common/time/wall-clock.ts';
-import { findOwnTime, planFrom } from '../../common/pickup-times/week-plan.ts';
+import { daysWithOwnTimes, findOwnTime, planFrom } from '../../common/pickup-times/week-plan.ts';
 
 /** The times in force, and then each change that is still to come. */
 export function PackageTimetable({ bought }: { bought: Package }) {
@@ -34,7 +34,7 @@ export function PackageTimetable({ bought }: { bought: Package }) {
 function TimesTable({ times, weekdays }: { times: TimesChange; weekdays: Weekday[] }) {
   const { t } = useTranslation('translation', { keyPrefix: 'packages.times' });
   const plan = planFrom(times);
-  const ownDays = weekdays.filter((day) => plan.own.some(({ weekday }) => weekday === day));
+  const ownDays = daysWithOwnTimes(plan, weekdays);
   const usualDays = weekdays.filter((day) => !ownDays.includes(day));
 
   const rows = [usualDays, ...ownDays.map((day) => [day])].flatMap((days) => {

@@ -1,9 +1,10 @@
 import { useChildren } from '@homebell/client';
-import { type Child, firstName, isLocalDate } from '@homebell/domain';
-import { Avatar, Button, Chip, ChipStrip, Column, Screen } from '@homebell/ui';
+import { isLocalDate } from '@homebell/domain';
+import { Button, Column, Screen } from '@homebell/ui';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { type TabProps, useToday } from '../../common/index.ts';
+import { ChildFilter } from '../../common/pickers/child-filter.tsx';
 import { Calendar } from './calendar.tsx';
 import { DayRides } from './day-rides.tsx';
 import { PackageList } from './package-list.tsx';
@@ -50,36 +51,5 @@ export function ScheduleScreen({ route, navigation }: TabProps<'Schedule'>) {
       <DayRides date={date} childId={childId} family={family} />
       <PackageList childId={childId} />
     </Screen>
-  );
-}
-
-interface ChildFilterProps {
-  family: Child[];
-  value: string | undefined;
-  onChange: (childId: string | undefined) => void;
-}
-
-/** It is also the key to the calendar's colours. */
-function ChildFilter({ family, value, onChange }: ChildFilterProps) {
-  const { t } = useTranslation();
-  return (
-    <ChipStrip>
-      <Chip
-        role="radio"
-        label={t('schedule.everyone')}
-        selected={!value}
-        onPress={() => onChange(undefined)}
-      />
-      {family.map((child) => (
-        <Chip
-          key={child.id}
-          role="radio"
-          label={firstName(child.name)}
-          leading={<Avatar {...child} size={28} />}
-          selected={child.id === value}
-          onPress={() => onChange(child.id)}
-        />
-      ))}
-    </ChipStrip>
   );
 }

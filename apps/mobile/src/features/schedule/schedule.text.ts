@@ -1,7 +1,6 @@
 export const schedule = {
   title: 'Schedule',
   daysOff: 'Days off',
-  everyone: 'Everyone',
   calendar: {
     today: 'Today',
     week: { previous: 'Previous week', next: 'Next week', toggle: '{{month}}: show the month' },
