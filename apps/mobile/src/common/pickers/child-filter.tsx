@@ -9,7 +9,7 @@ interface ChildFilterProps {
 }
 
 /** Narrows a screen to one child. It is also the key to the children's colours. */
-function ChildFilter({ family, value, onChange }: ChildFilterProps) {
+export function ChildFilter({ family, value, onChange }: ChildFilterProps) {
   const { t } = useTranslation();
   return (
     <ChipStrip>

@@ -1,4 +1,4 @@
-import { addLocalDays, type LocalDate, type LocalTime, weekdayOf } from '@homebell/domain';
+import { type LocalDate, type LocalTime } from '@homebell/domain';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
 const minuteOfDay = (time: LocalTime) =>
@@ -16,7 +16,5 @@ export function shiftTime(time: LocalTime, minutes: number): LocalTime {
   const minute = Math.min(Math.max(minuteOfDay(time) + minutes, 0), minutesInDay - 1);
   return `${twoDigits(Math.floor(minute / minutesInHour))}:${twoDigits(minute % minutesInHour)}`;
 }
-
-export const mondayOf = (date: LocalDate) => addLocalDays(date, 1 - weekdayOf(date));
 
 export const laterDate = (one: LocalDate, other: LocalDate) => (one > other ? one : other);

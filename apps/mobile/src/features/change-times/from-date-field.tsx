@@ -1,9 +1,13 @@
-import { addLocalDays, type LocalDate, MAX_TIMES_CHANGE_LEAD_DAYS } from '@homebell/domain';
+import {
+  addLocalDays,
+  type LocalDate,
+  MAX_TIMES_CHANGE_LEAD_DAYS,
+  mondayOf,
+} from '@homebell/domain';
 import { Chip, Field, Row } from '@homebell/ui';
 import { daysInWeek } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { type Binding, useFormat, useToday } from '../../common/index.ts';
-import { mondayOf } from '../../common/time/wall-clock.ts';
 import { useDevice } from '../../device/device.context.tsx';
 
 interface FromDateFieldProps extends Binding<LocalDate> {

@@ -1,21 +1,16 @@
-import { useMoveRide } from '@homebell/client';
 import {
   canChangeStatus,
   cancellationFee,
   checkMovable,
-  checkPickupTime,
-  formatWallTime,
-  FREE_CHANGE_MINUTES,
   freeChangeDeadline,
-  type Instant,
   type Ride,
-  toWallTime,
 } from '@homebell/domain';
-import { Banner, Button, Column, haptics, Text } from '@homebell/ui';
+import { Banner, Button, Column, Text } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
-import { Problem, useAppNavigation, useArea, useFormat, useNow } from '../../common/index.ts';
+import { useAppNavigation, useFormat, useNow } from '../../common/index.ts';
 import { useDeadline } from '../../common/time/use-deadline.ts';
 import { RunningLate } from '../live-ride/running-late.tsx';
+import { MovedNote } from './moved-note.tsx';
 
 /** What can still be done about a ride, and until when. For a cancelled one, what it cost. */
 export function RideTerms({ ride }: { ride: Ride }) {
@@ -33,36 +28,9 @@ function FreeToChange({ ride }: { ride: Ride }) {
   const deadline = useDeadline(freeChangeDeadline(ride.scheduledAt));
   return (
     <Column gap="sm">
-      {!!ride.movedFrom && <MovedNote rideId={ride.id} movedFrom={ride.movedFrom} />}
+      {!!ride.movedFrom && <MovedNote ride={ride} movedFrom={ride.movedFrom} />}
       <Banner tone="done" icon="clock-check-outline" message={t('ride.deadline', { deadline })} />
     </Column>
-  );
-}
-
-function MovedNote({ rideId, movedFrom }: { rideId: string; movedFrom: Instant }) {
-  const { t } = useTranslation();
-  const { timeZone } = useArea();
-  const move = useMoveRide();
-  const usual = toWallTime(movedFrom, timeZone);
-  const limits = { now: useNow(), timeZone, noticeMinutes: FREE_CHANGE_MINUTES };
-  const isUsualTooSoon = checkPickupTime(new Date(movedFrom), limits) !== null;
-
-  function putBack() {
-    haptics.select();
-    move.mutate({ id: rideId, ...usual });
-  }
-  const action = { label: t('ride.putBack'), busy: move.isPending, onPress: putBack };
-
-  return (
-    <>
-      <Banner
-        tone="action"
-        icon="clock-edit-outline"
-        message={t('ride.movedFrom', { usual: formatWallTime(usual) })}
-        action={isUsualTooSoon ? undefined : action}
-      />
-      <Problem error={move.error} onRetry={putBack} />
-    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import { addLocalDays, type LocalDate } from '@homebell/domain';
+import { addLocalDays, type LocalDate, mondayOf } from '@homebell/domain';
 import {
   addMonths,
   eachWeekOfInterval,
@@ -8,7 +8,6 @@ import {
   startOfMonth,
 } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
-import { mondayOf } from '../../common/time/wall-clock.ts';
 
 export type CalendarSpan = 'week' | 'month';
 

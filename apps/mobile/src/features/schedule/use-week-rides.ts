@@ -1,9 +1,8 @@
 import { useRides } from '@homebell/client';
-import { addLocalDays, type LocalDate, type Ride, toWallTime } from '@homebell/domain';
+import { addLocalDays, type LocalDate, type Ride, toWallTime, mondayOf } from '@homebell/domain';
 import { compareAsc } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 import { useArea } from '../../common/index.ts';
-import { mondayOf } from '../../common/time/wall-clock.ts';
 
 const byTimeThenChild = (one: Ride, other: Ride) =>
   compareAsc(one.scheduledAt, other.scheduledAt) ||
