@@ -34,7 +34,7 @@ const forbiddenImports = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '.area*', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', '.area*', 'test-results', 'dev/phone/public/*.mjs']),
   js.configs.recommended,
   tseslint.configs.recommendedTypeChecked,
   {
