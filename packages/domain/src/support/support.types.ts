@@ -2,6 +2,7 @@ import type { Role } from '../accounts/account.types.ts';
 import type { Page, PageRequest, Repeatable } from '../api/api.types.ts';
 import type { ChatMessage } from '../chat/chat.types.ts';
 import type { Driver } from '../drivers/driver.types.ts';
+import type { DriverDocuments } from '../drivers/documents.types.ts';
 import type { LatLng } from '../geo/distance.ts';
 import type { Payment, RefundReason } from '../money/payment.types.ts';
 import type { Ping, Ride, RideDetail } from '../rides/ride.types.ts';
@@ -92,13 +93,8 @@ export interface SupportDriver extends Driver {
   submittedAt: Instant;
 }
 
-export interface ReviewedDocument {
-  url: string;
-  isPdf: boolean;
-}
-
 export interface SupportDriverDetail extends SupportDriver {
-  documents: Record<'photo' | 'licence' | 'registration', ReviewedDocument | null>;
+  documents: DriverDocuments;
   /** Changes whenever anything that the agent checks does. A verdict must quote it. */
   version: string;
   actions: AgentAction[];

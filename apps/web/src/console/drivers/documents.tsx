@@ -1,10 +1,10 @@
-import type { ReviewedDocument, SupportDriverDetail } from '@homebell/domain';
+import type { DriverDocument, SupportDriverDetail } from '@homebell/domain';
 import { Anchor, Group, Paper, Title } from '@mantine/core';
 import classes from './documents.module.css';
 
 interface DocumentProps {
   title: string;
-  file: ReviewedDocument | null;
+  file: DriverDocument | null;
 }
 
 /** Side by side, so that the face, the name and the plate can be compared. */

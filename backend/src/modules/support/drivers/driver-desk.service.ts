@@ -1,10 +1,4 @@
-import {
-  type Page,
-  type ReviewedDocument,
-  type SupportDriver,
-  type SupportDriverDetail,
-  toE164,
-} from '@homebell/domain';
+import { type Page, type SupportDriver, type SupportDriverDetail, toE164 } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { mapPage, readPage } from '../../../common/paging/read-page.ts';
@@ -13,7 +7,6 @@ import { DriverEntity } from '../../drivers/driver.entity.ts';
 import { presentDriver } from '../../drivers/driver.view.ts';
 import { Drivers } from '../../drivers/drivers.service.ts';
 import { FileLinks } from '../../files/file-links.service.ts';
-import { FileEntity } from '../../files/file.entity.ts';
 import { AgentActions } from '../agent-actions.service.ts';
 import { presentContact } from '../contact.view.ts';
 import type { DriverFilterDto } from '../support.dto.ts';
@@ -57,11 +50,7 @@ export class DriverDesk {
     const driver = await this.drivers.read(id);
     return {
       ...this.present(driver),
-      documents: {
-        photo: await this.documentIn(driver.photoFileId),
-        licence: await this.documentIn(driver.licenceFileId),
-        registration: await this.documentIn(driver.registrationFileId),
-      },
+      documents: await this.drivers.documentsOf(driver),
       version: versionOf(driver, driver.user.name),
       actions: await this.actions.takenOn(id, Object.values(VERDICT_ACTIONS)),
     };
@@ -74,15 +63,5 @@ export class DriverDesk {
       contact: presentContact(driver.user),
       submittedAt: driver.submittedAt.toISOString(),
     };
-  }
-
-  private async documentIn(id: string | null): Promise<ReviewedDocument | null> {
-    const url = this.links.urlOf(id);
-    if (!id || !url) return null;
-    const isPdf = await this.db.manager.existsBy(FileEntity, {
-      id,
-      contentType: 'application/pdf',
-    });
-    return { url, isPdf };
   }
 }
