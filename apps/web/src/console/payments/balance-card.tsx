@@ -50,6 +50,11 @@ export function BalanceCard({ parent }: { parent: Contact }) {
   );
 }
 
+/** An erased parent has no phone to search by, and may still be owed their balance. */
+export function BalanceIfErased({ owner }: { owner: Contact }) {
+  return owner.role === 'parent' && !owner.phone && <BalanceCard parent={owner} />;
+}
+
 function Statement({ entries }: { entries: BalanceEntry[] }) {
   const format = useFormat();
   const [isOpen, { open, close }] = useDisclosure();

@@ -15,6 +15,7 @@ import { Card, DetailHeader, Facts } from '../parts/detail.tsx';
 import { History } from '../parts/history.tsx';
 import { QueryView } from '../parts/query-view.tsx';
 import { useFormat } from '../parts/use-format.ts';
+import { BalanceIfErased } from './balance-card.tsx';
 import { PaymentsLink } from './payments-link.tsx';
 import { RefundForm } from './refund-form.tsx';
 
@@ -82,6 +83,7 @@ function Receipt({ payment }: { payment: SupportPaymentDetail }) {
         />
       </Card>
       <History title="Refunds" entries={refunds} />
+      <BalanceIfErased owner={payment.parent} />
     </>
   );
 }

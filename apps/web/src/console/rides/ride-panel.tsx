@@ -1,4 +1,4 @@
-import { useLiveRide, useSupportRide } from '@homebell/client';
+import { useLiveRide, useRideRating, useSupportRide } from '@homebell/client';
 import type { RideStatus, Stop, SupportRide } from '@homebell/domain';
 import { Badge, Stack, Text } from '@mantine/core';
 import { Plate } from '../../common/parts.tsx';
@@ -72,6 +72,7 @@ export function RideStatusBadge({ status }: { status: RideStatus }) {
 function RideFacts({ ride }: { ride: SupportRide }) {
   const format = useFormat();
   const { etaAt, position, signalLost } = useLiveRide(ride, (live) => live);
+  const rating = useRideRating(ride.id).data?.rating;
   const { child, driver } = ride;
   const stops = ride.stops.map((stop) => [nameOfStop(stop), <Address stop={stop} />] as const);
 
@@ -89,6 +90,8 @@ function RideFacts({ ride }: { ride: SupportRide }) {
         "Parent's notes": child?.notes && <Text size="sm">{child.notes}</Text>,
         Car: driver && `${driver.vehicle.make} ${driver.vehicle.model}`,
         Plate: driver && <Plate plate={driver.vehicle.plate} />,
+        "Parent's rating": rating && `${rating.stars} out of 5`,
+        "Parent's comment": rating?.comment && <Text size="sm">{rating.comment}</Text>,
       }}
     />
   );

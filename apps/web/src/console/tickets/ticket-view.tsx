@@ -7,6 +7,7 @@ import { PhoneLink, ROLE_NAMES } from '../parts/contacts.tsx';
 import { Card, DetailHeader } from '../parts/detail.tsx';
 import { Problem, QueryView } from '../parts/query-view.tsx';
 import { useFormat } from '../parts/use-format.ts';
+import { BalanceIfErased } from '../payments/balance-card.tsx';
 import { PaymentsLink } from '../payments/payments-link.tsx';
 import { RideStatusBadge } from '../rides/ride-panel.tsx';
 import { titleOfRide } from '../rides/ride-wording.ts';
@@ -46,6 +47,7 @@ export function TicketView({ id }: { id: string }) {
             )}
           </DetailHeader>
           <Problem error={close.error} />
+          <BalanceIfErased owner={owner} />
           {nextRides.length > 0 && <NextRides rides={nextRides} />}
           <Paper className={classes.chat}>
             <Conversation query={messages} actions={actions} />
