@@ -7,6 +7,8 @@ import * as migrations from './migrations/index.ts';
 import { SnakeNamingStrategy } from './snake-naming.strategy.ts';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+/** Longer than the gap between sweeps, since a new connection costs as much as dozens of queries. */
+const KEEP_IDLE_CONNECTION_MS = 120_000;
 
 export function databaseOptions(url: string): DataSourceOptions {
   return {
@@ -20,6 +22,7 @@ export function databaseOptions(url: string): DataSourceOptions {
     installExtensions: false,
     parseInt8: true,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    extra: { idleTimeoutMillis: KEEP_IDLE_CONNECTION_MS },
     poolErrorHandler: (error) => logFailure('Database', error),
   };
 }

@@ -4,21 +4,26 @@ import { DataSource, type EntityManager } from 'typeorm';
 import type { Session } from '../../common/access/caller.decorator.ts';
 import { hashToken, newSecretToken } from '../../common/access/secret-token.ts';
 import { Clock } from '../../infra/clock/clock.ts';
+import { shareLookups } from '../../infra/database/share-lookups.ts';
 import { EventBus } from '../../infra/events/event-bus.ts';
 import { SessionEntity } from './session.entity.ts';
 import { UserEntity } from './user.entity.ts';
 import { presentUser } from './user.view.ts';
 
+type SessionRow = Session & { tokenHash: string };
+
 /** Plain SQL, because it runs for every request. */
-const FIND_SESSION = `
-  SELECT id, phone, (
+const FIND_SESSIONS = `
+  SELECT token_hash AS "tokenHash", id, phone, (
     SELECT json_build_object('id', users.id, 'role', users.role)
     FROM users WHERE users.phone = sessions.phone
   ) AS member
-  FROM sessions WHERE token_hash = $1`;
+  FROM sessions WHERE token_hash = ANY($1)`;
 
 @Injectable()
 export class Sessions {
+  private readonly findByHash = shareLookups((tokenHashes) => this.findAll(tokenHashes));
+
   constructor(
     private readonly db: DataSource,
     private readonly clock: Clock,
@@ -33,9 +38,8 @@ export class Sessions {
     return { token, user: user && presentUser(user) };
   }
 
-  async find(token: string): Promise<Session | null> {
-    const [session] = await this.db.query<Session[]>(FIND_SESSION, [hashToken(token)]);
-    return session ?? null;
+  find(token: string): Promise<Session | null> {
+    return this.findByHash(hashToken(token));
   }
 
   signOut(sessionId: string): Promise<void> {
@@ -48,5 +52,10 @@ export class Sessions {
       await tx.delete(SessionEntity, id);
       await this.events.publish(tx, 'accessEnded', { grantId: id });
     }
+  }
+
+  private async findAll(tokenHashes: string[]): Promise<Map<string, Session>> {
+    const rows = await this.db.query<SessionRow[]>(FIND_SESSIONS, [tokenHashes]);
+    return new Map(rows.map(({ tokenHash, ...session }) => [tokenHash, session]));
   }
 }

@@ -1,10 +1,10 @@
+import { KEEP_POSITIONS_HOURS } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { subHours } from 'date-fns';
 import { DataSource } from 'typeorm';
 import { Clock } from '../../../infra/clock/clock.ts';
 import { RunsEvery, type Sweep } from '../../../infra/sweeps/sweep.decorator.ts';
 
-const KEEP_PINGS_HOURS = 30 * 24;
 const MAX_PINGS_PER_RUN = 10_000;
 
 const DELETE_OLDEST = `
@@ -21,7 +21,7 @@ export class OldPingsSweep implements Sweep {
   ) {}
 
   async run(): Promise<number> {
-    const before = subHours(this.clock.now(), KEEP_PINGS_HOURS);
+    const before = subHours(this.clock.now(), KEEP_POSITIONS_HOURS);
     const [, deleted] = await this.db.query<[[], number]>(DELETE_OLDEST, [
       before,
       MAX_PINGS_PER_RUN,

@@ -8,6 +8,8 @@ const SUBJECTS_OF_NOTICES: Partial<Record<NotificationKind, Resource[]>> = {
   refunded: ['packages', 'payments'],
   wentOffline: ['driver', 'offers'],
   verification: ['driver', 'offers'],
+  balance: ['payments'],
+  rideClash: ['packages'],
   chat: ['chat'],
 };
 
