@@ -1,12 +1,13 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { unavailable } from '../../common/errors/api.error.ts';
 
 const MAX_BATCH_SIZE = 1000;
 const MAX_WAIT_MS = 8000;
 
-// A large batch costs less for each item, so the busier the queue, the longer it gathers.
+// A larger batch costs less for each item, so a busy queue gathers one before it writes.
 const GATHER_MS_PER_ITEM = 10;
-const MAX_GATHER_MS = 100;
+const MAX_GATHER_MS = 140;
+/** Gathering more than this would save little, and add to the delay. */
+const ENOUGH_ITEMS = 80;
 
 /** `later` puts the item in the next batch. */
 export type Outcome = 'done' | 'later' | Error;
@@ -22,6 +23,7 @@ interface Waiting<Item> {
 export class BatchQueue<Item> {
   private waiting: Waiting<Item>[] = [];
   private running: Promise<void> | null = null;
+  private stopGathering?: () => void;
 
   constructor(private readonly write: (items: Item[]) => Promise<Outcome[]>) {}
 
@@ -30,6 +32,7 @@ export class BatchQueue<Item> {
     return new Promise((resolve, reject) => {
       this.waiting.push({ item, giveUpAtMs: performance.now() + MAX_WAIT_MS, resolve, reject });
       this.running ??= this.run();
+      if (this.waiting.length >= ENOUGH_ITEMS) this.stopGathering?.();
     });
   }
 
@@ -40,10 +43,16 @@ export class BatchQueue<Item> {
   private async run(): Promise<void> {
     while (this.waiting.length > 0) {
       const batch = this.waiting.splice(0, MAX_BATCH_SIZE);
-      const gatherMs = Math.min(batch.length * GATHER_MS_PER_ITEM, MAX_GATHER_MS);
-      await Promise.all([this.settle(batch), sleep(gatherMs)]);
+      await Promise.all([this.settle(batch), this.gatherAfter(batch.length)]);
     }
     this.running = null;
+  }
+
+  private gatherAfter(batchSize: number): Promise<void> {
+    return new Promise((resolve) => {
+      this.stopGathering = resolve;
+      setTimeout(resolve, Math.min(batchSize * GATHER_MS_PER_ITEM, MAX_GATHER_MS));
+    });
   }
 
   private async settle(batch: Waiting<Item>[]): Promise<void> {

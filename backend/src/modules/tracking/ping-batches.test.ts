@@ -6,17 +6,18 @@ import { SYSTEM } from '../rides/actor.ts';
 import { lockRide } from '../rides/find-ride.ts';
 import { PingIntake } from './ping-intake.service.ts';
 import { ReportBatches } from './report-batches.service.ts';
+import { lockTracks } from './track.queries.ts';
 import { countPings, rideUnderWay } from './tracking.fixtures.ts';
 
 const server = useTestServer();
 
-/** Resolves to the function that lets the ride go. */
+/** Gives the open transaction that holds the ride. */
 async function holdRide(ride) {
   const runner = server.db.createQueryRunner();
   onTestFinished(() => runner.release());
   await runner.startTransaction();
   await lockRide(runner.manager, SYSTEM, ride.id);
-  return () => runner.commitTransaction();
+  return runner;
 }
 
 const reportOf = ({ ride, driver, road, car }, details) => ({
@@ -27,25 +28,38 @@ const reportOf = ({ ride, driver, road, car }, details) => ({
 
 it("a ride that another transaction holds delays no other ride's ping", async () => {
   const [held, free] = [await rideUnderWay(server), await rideUnderWay(server)];
-  const letGo = await holdRide(held.ride);
+  const holder = await holdRide(held.ride);
 
   const { outcomes } = await server.app.get(ReportBatches).write([reportOf(held), reportOf(free)]);
 
-  await letGo();
+  await holder.commitTransaction();
   expect(outcomes).toEqual(['later', 'done']);
 });
 
 it('a ping that had to wait for its ride is stored once the ride is free', async () => {
   const { ride, road, car } = await rideUnderWay(server);
   const write = vi.spyOn(server.app.get(ReportBatches), 'write');
-  const letGo = await holdRide(ride);
+  const holder = await holdRide(ride);
   const sending = car.moveTo(road.pointAt(50));
   await vi.waitUntil(() => write.mock.calls.length > 1, 5000);
 
-  await letGo();
+  await holder.commitTransaction();
 
   await sending;
   expect(await countPings(server)).toBe(1);
+});
+
+it("a batch that skips a ride leaves its track free for the ride's holder", async () => {
+  const { ride } = await rideUnderWay(server);
+  const holder = await holdRide(ride);
+
+  const holdersRows = await server.db.transaction(async (batch) => {
+    await lockTracks(batch, [ride.id]);
+    return lockTracks(holder.manager, [ride.id]);
+  });
+
+  await holder.commitTransaction();
+  expect(holdersRows).toMatchObject([{ id: ride.id }]);
 });
 
 it('a value that PostgreSQL refuses fails only its own report', async () => {
