@@ -1,6 +1,6 @@
 import { isLiveStatus } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
-import { Any, DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import { unavailable } from '../../common/errors/api.error.ts';
 import { logFailure } from '../../common/errors/log-failure.ts';
 import { Clock } from '../../infra/clock/clock.ts';

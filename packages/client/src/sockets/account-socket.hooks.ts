@@ -19,7 +19,7 @@ export const accountChannel = new Channel<AccountFrame>({
 export const useAccountConnection = () => useStore(connection);
 
 /** Hears every frame of the account's socket. */
-export function useAccountFrames(onFrame: (frame: AccountFrame) => void): void {
+function useAccountFrames(onFrame: (frame: AccountFrame) => void): void {
   const hear = useEffectEvent(onFrame);
   useEffect(() => accountChannel.join((frame) => hear(frame)), []);
 }
