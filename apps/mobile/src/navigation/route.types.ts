@@ -35,7 +35,7 @@ export type StackParams = {
   ChangeTimes: { packageId: string };
   MakeUpRide: { packageId: string };
   DaysOff: { childId?: string; date?: LocalDate } | undefined;
-  QuickRide: { childId?: string; placeIds?: string[] } | undefined;
+  QuickRide: { childId?: string; placeIds?: string[]; date?: LocalDate } | undefined;
   Payment: { orderId: string };
   Receipt: { paymentId: string };
 

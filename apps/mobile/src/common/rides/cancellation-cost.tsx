@@ -3,6 +3,11 @@ import { Banner, Column, Text } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../time/use-format.ts';
 
+export function StrandedChildWarning() {
+  const { t } = useTranslation('translation', { keyPrefix: 'rideParts.cost' });
+  return <Banner title={t('strandsTitle')} message={t('strands')} />;
+}
+
 /** What a cancellation would cost, in words, after a warning if it leaves a child at school. */
 export function CancellationCostNote({ cost }: { cost: CancellationCost }) {
   const { t } = useTranslation('translation', { keyPrefix: 'rideParts.cost' });
@@ -18,7 +23,7 @@ export function CancellationCostNote({ cost }: { cost: CancellationCost }) {
 
   return (
     <>
-      {cost.strandsChild && <Banner title={t('strandsTitle')} message={t('strands')} />}
+      {cost.strandsChild && <StrandedChildWarning />}
       <Column gap="xs" aria-live="polite">
         <Text variant="strong">
           {returned ? t(`${price}With`, { fee, returned }) : t(price, { fee })}

@@ -3,6 +3,7 @@ import { Banner, Button, Column } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useArea, useFormat, useNow } from '../../common/index.ts';
 import { namesIn } from '../../common/rides/describe-ride.ts';
+import { sameRideAgain } from '../../common/rides/same-ride-again.ts';
 import { useDial } from '../sos/use-dial.ts';
 import { dropOffReason, findRideProblems, type RideProblem } from './find-ride-problems.ts';
 
@@ -92,10 +93,6 @@ function WaysForward({ ride }: { ride: Ride }) {
   const navigation = useAppNavigation();
   const { supportPhone } = useArea();
   const dial = useDial();
-  const sameTrip = {
-    childId: ride.childId ?? undefined,
-    placeIds: ride.stops.map(({ placeId }) => placeId),
-  };
   return (
     <Column gap="sm">
       <Button
@@ -103,7 +100,7 @@ function WaysForward({ ride }: { ride: Ride }) {
         tone="attention"
         icon="car-outline"
         label={t('liveRide.problems.bookAgain')}
-        onPress={() => navigation.navigate('QuickRide', sameTrip)}
+        onPress={() => navigation.navigate('QuickRide', sameRideAgain(ride))}
       />
       <Button
         kind="tinted"

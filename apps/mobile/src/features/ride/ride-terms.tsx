@@ -8,6 +8,7 @@ import {
 import { Banner, Button, Column, Text } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useFormat, useNow } from '../../common/index.ts';
+import { sameRideAgain } from '../../common/rides/same-ride-again.ts';
 import { useDeadline } from '../../common/time/use-deadline.ts';
 import { RunningLate } from '../live-ride/running-late.tsx';
 import { MovedNote } from './moved-note.tsx';
@@ -40,10 +41,6 @@ function TooLateToMove({ ride, rule }: { ride: Ride; rule: string }) {
   const { money } = useFormat();
   const feeMinor = cancellationFee(ride, useNow());
   const cost = feeMinor > 0 ? t('fee', { fee: money(feeMinor) }) : t('free');
-  const sameWay = {
-    childId: ride.childId ?? undefined,
-    placeIds: ride.stops.map(({ placeId }) => placeId),
-  };
 
   return (
     <Column gap="sm">
@@ -53,7 +50,7 @@ function TooLateToMove({ ride, rule }: { ride: Ride; rule: string }) {
         kind="tinted"
         icon="car-outline"
         label={t('quickRide')}
-        onPress={() => navigation.navigate('QuickRide', sameWay)}
+        onPress={() => navigation.navigate('QuickRide', sameRideAgain(ride))}
       />
       {!ride.driver && (
         <Text variant="caption" ink="quiet">

@@ -74,7 +74,7 @@ function NoRides({ date, childId }: DayRidesProps) {
   const navigation = useAppNavigation();
   const nextStep = date >= useToday() && {
     subtitle: t('quickRide'),
-    onPress: () => navigation.navigate('QuickRide', { childId }),
+    onPress: () => navigation.navigate('QuickRide', { childId, date }),
   };
   return (
     <RowGroup>

@@ -1,6 +1,7 @@
 import { encodePolyline } from '@homebell/domain';
 import { LANDMARKS } from '../../../../../dev/town/landmarks.ts';
 import { driveOn, driveTo, goOnline, sendStep } from '../../../../../test/harness/driving.ts';
+import { giveVerdict, submitDocuments } from '../../../../../test/harness/onboarding.ts';
 import { bookQuickRide } from '../../../../../test/harness/orders.ts';
 import { buyPackage } from '../../../../../test/harness/packages.ts';
 import {
@@ -15,7 +16,6 @@ import { openAccountSocket, openRideSocket } from '../../../../../test/harness/s
 import { pressSos } from '../../../../../test/harness/support.ts';
 import { askForCode } from '../../accounts/sign-in.fixtures.ts';
 import { say } from '../../chat/chat.fixtures.ts';
-import { FileEntity } from '../../files/file.entity.ts';
 
 /** Every note and message on the ride names both sides. */
 const ABOUT_BOTH = 'Sam Okafor took Ari Evans to Willow Crescent';
@@ -62,6 +62,14 @@ async function sendPing(server, driver, ride) {
   await bodyOf(driver.post(`/rides/${ride.id}/pings`, { pings }));
 }
 
+async function onboardADriver(server, agent) {
+  const driver = await addDriver(server, { verificationStatus: 'pending' });
+  await giveVerdict(agent, driver, 'reject', "Sam Okafor's licence is blurred");
+  await submitDocuments(driver);
+  await giveVerdict(agent, driver, 'approve');
+  return goOnline(driver, NEAR_HOME);
+}
+
 async function loseARide(server, family, driver, agent) {
   const ride = await bookQuickRide(family);
   await driveTo(server, ride, 'driverArriving', { driver });
@@ -94,13 +102,11 @@ export async function useEverything(server) {
   const family = await addFamily(server);
   const { parent, child } = family;
   const agent = await addAgent(server);
-  const driver = await goOnline(await addDriver(server), NEAR_HOME);
+  const driver = await onboardADriver(server, agent);
 
   const bytes = await blankImage().toBuffer();
   await bodyOf(parent.put(`/children/${child.id}/photo`).attach('photo', bytes, 'ari.jpg'));
   await bodyOf(parent.patch(`/children/${child.id}`, { notes: 'Peanut allergy' }));
-  const licence = { ownerId: driver.id, contentType: 'image/jpeg', bytes };
-  await server.db.manager.insert(FileEntity, licence);
   await buyPackage(family, { weekdays: [3, 5] });
   const friday = { childIds: [child.id], fromDate: '2027-03-12', toDate: '2027-03-12' };
   await bodyOf(parent.post('/days-off', friday));

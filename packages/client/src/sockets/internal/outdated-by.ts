@@ -6,6 +6,7 @@ const SUBJECTS_OF_NOTICES: Partial<Record<NotificationKind, Resource[]>> = {
   renewed: ['packages', 'payments'],
   renewalNeeded: ['packages', 'payments'],
   refunded: ['packages', 'payments'],
+  balance: ['payments'],
   wentOffline: ['driver', 'offers'],
   verification: ['driver', 'offers'],
   balance: ['payments'],

@@ -1,0 +1,48 @@
+export const deleteAccount = {
+  title: 'Delete account',
+  now: 'Straight away',
+  after: 'After {{days}} days',
+  grace: 'Until then you can sign in and keep your account.',
+  parent: {
+    rides_one: '{{count}} ride is cancelled',
+    rides_other: '{{count}} rides are cancelled',
+    ridesDetail: 'There are no late fees.',
+    stops: 'Packages and renewals end',
+    stopsDetail: "You can't book new rides.",
+    erasedDetail: 'Your name and number, children, photos, places, routes and messages.',
+    money: 'Payment records stay, without your name',
+    moneyDetail: 'Share any receipts that you need first.',
+  },
+  driver: {
+    rides_one: '{{count}} ride is handed back',
+    rides_other: '{{count}} rides are handed back',
+    ridesDetail: 'We look for another driver.',
+    stops: 'You go offline',
+    stopsDetail: 'You get no more offers.',
+    erasedDetail: 'Your name and number, documents, vehicle, ratings, routes and messages.',
+    money: 'Your earnings history goes too',
+    moneyDetail: "Check with support that you've been paid first.",
+  },
+  erased: 'Your details are erased',
+  refund: '{{amount}} is refunded',
+  refundDetail: "That is for all the rides that you haven't used.",
+  childAboard: 'The ride under way finishes',
+  childAboardDetail: 'Tracking, chat and SOS work until the drop-off.',
+  payOut: 'We owe you {{amount}}',
+  payOutDetail:
+    'That is your balance, with any refunds. Support will message you to pay it back, so look in the chat before your account is erased.',
+  chat: 'Open chat',
+  action: 'Delete my account',
+  confirm: {
+    title: 'Delete your account?',
+    message:
+      "You have {{days}} days to change your mind, but rides that you give up now won't come back.",
+    action: 'Delete the account',
+  },
+  keep: 'Keep my account',
+  pending: {
+    title: 'Your account is due to be deleted',
+    message: 'It will be erased at {{deadline}}. Until then you can keep it.',
+    kept: 'Your account is staying',
+  },
+} as const;

@@ -1,0 +1,33 @@
+export const history = {
+  title: 'History',
+  empty: {
+    title: 'No past rides yet',
+    titleFor: '{{child}} has no past rides',
+    message: 'Each ride appears here once it is over, with its route and receipt.',
+    action: 'Book a quick ride',
+  },
+  pastRide: 'Past ride',
+  map: 'Map of the route driven',
+  noTrail: 'We have no record of the route driven. Routes are kept for {{days}} days.',
+  times: 'Times',
+  fare: {
+    title: 'Fare',
+    ride: 'Ride of {{km}} km',
+    packageRide: 'Package ride of {{km}} km',
+    receipt: 'Receipt',
+    packageReceipt: "The package's receipt",
+    refunded: 'No driver was found, and the fare is refunded.',
+    credit: 'No driver was found, and the ride became a credit.',
+  },
+  rating: {
+    question: 'How was the ride with {{driver}}?',
+    stars_one: '{{count}} star',
+    stars_other: '{{count}} stars',
+    comment: 'Comment (optional)',
+    commentHint: "Support reads this. {{driver}} doesn't.",
+    send: 'Send rating',
+    thanks: 'Thank you for your rating',
+    given_one: 'You gave {{count}} star',
+    given_other: 'You gave {{count}} stars',
+  },
+} as const;
