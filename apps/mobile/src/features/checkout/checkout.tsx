@@ -39,9 +39,11 @@ export function Checkout({ order, isWithdrawn, children, ...afterwards }: Checko
   return (
     <Screen footer={<PayButton order={payment} paying={paying} />}>
       {children}
-      <Text variant="caption" ink="quiet">
-        {t('checkout.heldUntil', { deadline })}
-      </Text>
+      {!paying.awaitsConfirmation && (
+        <Text variant="caption" ink="quiet">
+          {t('checkout.heldUntil', { deadline })}
+        </Text>
+      )}
     </Screen>
   );
 }

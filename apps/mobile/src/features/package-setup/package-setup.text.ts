@@ -33,8 +33,7 @@ export const packageSetup = {
     renewsTitle: 'Renews automatically',
     renews:
       "On {{date}} we'll charge {{price}} for {{dates}}. You can turn this off at any time, and unused rides are refunded.",
-    siblings:
-      'Some of these rides are at the same time as those of {{names}}. Each child gets a car of their own.',
+    siblings: '{{names}} will be riding at the same time. Each child gets a car of their own.',
     and: ' and ',
     dates: 'Every date',
     arrives: 'arrives {{time}}',
