@@ -11,9 +11,10 @@ function connect(adapter, readToken = async () => 'token') {
 }
 
 const answering = (status, data?) => vi.fn(async () => ({ status, data, headers: {} }));
+const SIGNED_OUT = { error: { code: 'signedOut', message: 'Sign in.' } };
 
 it('a 401 signs the user out', async () => {
-  const onSignedOut = connect(answering(401));
+  const onSignedOut = connect(answering(401, SIGNED_OUT));
 
   await expect(http.get('/me')).rejects.toMatchObject({ status: 401 });
 
@@ -22,17 +23,32 @@ it('a 401 signs the user out', async () => {
 
 it("a late 401 for an earlier sign-in doesn't end the present one", async () => {
   const tokens = ['earlier', 'present'];
-  const onSignedOut = connect(answering(401), async () => tokens.shift());
+  const onSignedOut = connect(answering(401, SIGNED_OUT), async () => tokens.shift());
 
   await expect(http.get('/me')).rejects.toMatchObject({ status: 401 });
 
   expect(onSignedOut).not.toHaveBeenCalled();
 });
 
-it("a proxy's error page counts as an unreachable server", async () => {
-  connect(answering(502, '<html>Bad Gateway</html>'));
+it.each([
+  [502, '<html>Bad Gateway</html>'],
+  [403, '<html>Blocked by the school</html>'],
+  [404, { error: 'no route' }],
+])("a proxy's %i page counts as an unreachable server", async (status, page) => {
+  connect(answering(status, page));
 
-  await expect(http.get('/me')).rejects.toMatchObject({ refusal: { code: 'unreachable' } });
+  await expect(http.get('/me')).rejects.toMatchObject({
+    refusal: { code: 'unreachable' },
+    isPassing: true,
+  });
+});
+
+it("a proxy's 401 signs nobody out", async () => {
+  const onSignedOut = connect(answering(401, '<html>Log in to this network</html>'));
+
+  await expect(http.get('/me')).rejects.toThrow();
+
+  expect(onSignedOut).not.toHaveBeenCalled();
 });
 
 it('a request is given up after 10 seconds', async () => {

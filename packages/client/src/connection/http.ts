@@ -26,12 +26,14 @@ async function request<Reply>(config: AxiosRequestConfig): Promise<Reply> {
   const serverTime: unknown = response.headers[SERVER_TIME_HEADER];
   const newOffsetMs = typeof serverTime === 'string' ? learnServerTime(serverTime, sentAtMs) : null;
   if (newOffsetMs !== null) connection.onClockSet?.(newOffsetMs);
+  if (response.status < 400) return response.data as Reply;
+
+  const error = new RequestError(response);
   // A late 401 for an earlier sign-in must not end the present one.
-  if (response.status === 401 && token && token === (await connection.readToken())) {
+  if (error.status === 401 && token && token === (await connection.readToken())) {
     connection.onSignedOut();
   }
-  if (response.status >= 400) throw new RequestError(response);
-  return response.data as Reply;
+  throw error;
 }
 
 export const http = {

@@ -8,14 +8,15 @@ const UNREACHABLE: Refusal = {
 
 /** How every request fails. Its message is fit to show. */
 export class RequestError extends Error {
-  /** Null when no reply came. */
+  /** Null when our server didn't answer. A proxy's or a Wi-Fi portal's error page is no answer. */
   readonly status: number | null;
   readonly refusal: Refusal;
 
   constructor(response?: AxiosResponse<Partial<ErrorReply> | null>) {
-    const refusal = response?.data?.error ?? UNREACHABLE;
+    const reply = response?.data?.error?.code ? response : undefined;
+    const refusal = reply?.data?.error ?? UNREACHABLE;
     super(refusal.message);
-    this.status = response?.status ?? null;
+    this.status = reply?.status ?? null;
     this.refusal = refusal;
   }
 

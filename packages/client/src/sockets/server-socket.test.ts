@@ -87,7 +87,11 @@ it('a phone that is back online dials at once', async () => {
 
 it.each([
   ['the server ends its access', undefined, (socket) => socket.close(ACCESS_ENDED_CODE)],
-  ['its handshake is refused', { status: 404 }, (socket) => socket.emit('error')],
+  [
+    'its handshake is refused',
+    { status: 404, data: { error: { code: 'notFound' } } },
+    (socket) => socket.emit('error'),
+  ],
 ])('a socket stops trying when %s', async (_, reply, refuse) => {
   const states = await dial(reply);
 
