@@ -58,6 +58,25 @@ it('an order that was never paid for is not a ride', async () => {
   expect(screen.getByText('No rides today')).toBeOnTheScreen();
 });
 
+describe('after midnight', () => {
+  const scheduledAt = '2027-03-14T21:00:00.000Z';
+  const yesterday = (ride) => ({
+    'GET /rides': ({ params }) => (params.from === '2027-03-14' ? listOf(ride) : listOf()),
+  });
+
+  it('a ride that is still under way stays', async () => {
+    await openHome(yesterday(aLiveRide({ status: 'onboard', scheduledAt })));
+
+    expect(screen.getByText('Ari is on the way to school')).toBeOnTheScreen();
+  });
+
+  it('a ride that is over goes', async () => {
+    await openHome(yesterday(aRide({ status: 'completed', scheduledAt })));
+
+    expect(screen.getByText('No rides today')).toBeOnTheScreen();
+  });
+});
+
 it("a failed read doesn't pass for a day with no rides", async () => {
   await openHome({ 'GET /rides': UNREACHABLE });
 

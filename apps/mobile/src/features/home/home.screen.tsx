@@ -1,22 +1,15 @@
-import { useRides } from '@homebell/client';
 import { firstName, formatLocalDate, isLiveStatus } from '@homebell/domain';
 import { Button, Row, Screen } from '@homebell/ui';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { QueryView, useAppNavigation, useToday, useUser } from '../../common/index.ts';
+import { useTodaysRides } from '../../common/rides/use-booked-rides.ts';
 import { NoticeBell } from '../notifications/notice-bell.tsx';
 import { PushInvitation } from '../notifications/push-invitation.tsx';
 import { SosButton } from '../sos/sos-button.tsx';
 import { NoRides } from './no-rides.tsx';
 import { RenewalProblems } from './renewal-problems.tsx';
 import { TodaysRides } from './todays-rides.tsx';
-
-/** An order that was never paid for isn't a ride. */
-function useTodaysRides() {
-  const today = useToday();
-  const { data, error, refetch } = useRides({ from: today, to: today });
-  return { data: data?.filter(({ cancelReason }) => cancelReason !== 'unpaid'), error, refetch };
-}
 
 export function HomeScreen() {
   const { t } = useTranslation();
