@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import { render, screen } from '@testing-library/react-native';
 import {
   aChild,
@@ -105,6 +106,14 @@ it('the banner goes by itself once the server answers again', async () => {
   await wait(5000);
 
   expect(screen.queryByText(OFFLINE)).toBeNull();
+});
+
+it('an app that is reopened in a process that never ended counts as in front', async () => {
+  focusManager.setFocused(false);
+
+  await launch(MAYA);
+
+  expect(focusManager.isFocused()).toBe(true);
 });
 
 it('a token that the server has dropped leaves no name or draft on the phone', async () => {

@@ -23,6 +23,8 @@ export function useConnectivity(): void {
   const isOnline = useIsOnline();
 
   useEffect(() => {
+    // Android keeps this code running after the app is closed, and iOS may start it unseen.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const watch = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
     });

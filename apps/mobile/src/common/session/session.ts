@@ -1,6 +1,7 @@
 import { createQueryClient } from '@homebell/client';
 import type { SignIn } from '@homebell/domain';
 import { forgetPhotos } from '@homebell/ui';
+import { focusManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import type { TokenStore } from '../../device/device.types.ts';
 import { resetUserStores, userStoresRestored } from './user-store.ts';
@@ -19,11 +20,20 @@ function forgetUser(): void {
   void forgetPhotos();
 }
 
+function onceInFront(act: () => void): void {
+  const stop = focusManager.subscribe((isInFront) => {
+    if (!isInFront) return;
+    stop();
+    act();
+  });
+}
+
 export async function restoreSession(tokenStore: TokenStore): Promise<void> {
-  // A keychain that can't be read now may be readable at the next launch, so nothing is thrown out.
   const token = await tokenStore.read().catch(() => undefined);
   await userStoresRestored();
   if (token === null) forgetUser();
+  // iOS may start the app before a restarted phone is first unlocked, when nothing can be read.
+  if (token === undefined) onceInFront(() => void restoreSession(tokenStore));
   useSessionStatus.setState(token ? 'signedIn' : 'signedOut');
 }
 
