@@ -1,11 +1,14 @@
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 /** Opens and closes with no animation. While it is open, queries find only what is inside it. */
-export function InstantModal({ isVisible, onModalHide, children }) {
+export function InstantModal({ isVisible, onModalHide, onDismiss, children }) {
   const wasVisible = useRef(false);
   useEffect(() => {
-    if (wasVisible.current && !isVisible) onModalHide?.();
+    if (wasVisible.current && !isVisible) {
+      onModalHide?.();
+      if (Platform.OS === 'ios') onDismiss?.();
+    }
     wasVisible.current = isVisible;
   });
   return isVisible ? (

@@ -11,6 +11,7 @@ export * from './feedback/banner.tsx';
 export * from './feedback/haptics.ts';
 export * from './feedback/skeleton.tsx';
 export * from './feedback/state-message.tsx';
+export * from './feedback/use-announcement.ts';
 export * from './fields/field.tsx';
 export * from './fields/picker-field.tsx';
 export * from './fields/text-field.tsx';

@@ -23,13 +23,9 @@ export function RouteFrame({ children }: { children: ReactNode }) {
       style={styles.frame}
     >
       {!isOnline && (
-        <Row
-          aria-live="polite"
-          gap="sm"
-          style={[styles.offline, { paddingTop: statusBarHeight + space.sm }]}
-        >
+        <Row gap="sm" style={[styles.offline, { paddingTop: statusBarHeight + space.sm }]}>
           <Icon name="cloud-off-outline" size={18} ink="attention" />
-          <Text variant="label" ink="attention" grow>
+          <Text announced variant="label" ink="attention" grow>
             {t('common.offline')}
           </Text>
         </Row>

@@ -2,6 +2,7 @@ import { Icon, textStyles, usePalette } from '@homebell/ui';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '../common/session/signed-in.context.ts';
 import { Covered } from './route-frame.tsx';
@@ -29,10 +30,17 @@ function tabScreen<Name extends keyof TabParams>(
   );
 }
 
+/** Android's labels grow with the phone's text size. iOS enlarges one while it is held. */
+function useTabBarHeight(): number {
+  const { fontScale } = useWindowDimensions();
+  const growth = Platform.OS === 'android' ? textStyles.small.lineHeight * (fontScale - 1) : 0;
+  return TAB_BAR_HEIGHT + growth + useSafeAreaInsets().bottom;
+}
+
 export function Tabs() {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { bottom } = useSafeAreaInsets();
+  const height = useTabBarHeight();
   const { tabs } = routesFor(useUser().role);
 
   return (
@@ -43,7 +51,7 @@ export function Tabs() {
         tabBarInactiveTintColor: palette.quietText,
         tabBarLabelStyle: textStyles.small,
         tabBarStyle: {
-          height: TAB_BAR_HEIGHT + bottom,
+          height,
           paddingTop: 2,
           backgroundColor: palette.card,
         },

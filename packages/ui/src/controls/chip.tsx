@@ -59,7 +59,13 @@ export function Chip(props: ChipProps) {
         ]}
       >
         {icon ? <Icon name={icon} size={18} ink={ink} /> : leading}
-        <Text variant="label" ink={ink} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          ink={ink}
+          numberOfLines={1}
+          maxFontSizeMultiplier={grow ? 1.3 : 2}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

@@ -1,11 +1,12 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../content/icon.tsx';
 import { Text } from '../content/text.tsx';
 import { Button, type ButtonProps } from '../controls/button.tsx';
 import { Column, Row } from '../layout/flow.tsx';
 import { corners, space, type Tone } from '../theme/tokens.ts';
 import { usePalette } from '../theme/use-palette.ts';
+import { useAnnouncement } from './use-announcement.ts';
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -38,10 +39,7 @@ export function Banner({
 }: BannerProps) {
   const backgroundColor = usePalette()[tone].tint;
   const isError = tone === 'danger';
-
-  useEffect(() => {
-    if (isError) AccessibilityInfo.announceForAccessibility(message);
-  }, [isError, message]);
+  useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : null);
 
   return (
     <Column style={[styles.banner, { backgroundColor }]}>

@@ -16,7 +16,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
       <Text variant="label">{label}</Text>
       {children}
       {!!error && (
-        <Text role="alert" aria-live="polite" variant="caption" ink="danger">
+        <Text role="alert" announced variant="caption" ink="danger">
           {error}
         </Text>
       )}

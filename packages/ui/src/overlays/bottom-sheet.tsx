@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -23,6 +23,9 @@ export interface BottomSheetProps {
 
 /** The library reads 0 as "use the default". */
 const NO_MOTION_MS = 1;
+
+/** There the library calls a sheet hidden before the system has taken it down. */
+const isIos = Platform.OS === 'ios';
 
 export function BottomSheet({
   visible,
@@ -49,7 +52,8 @@ export function BottomSheet({
       isVisible={visible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalHide={isIos ? undefined : onHidden}
+      onDismiss={isIos ? onHidden : undefined}
       backdropColor={scrim}
       backdropOpacity={0.55}
       animationInTiming={motionMs}

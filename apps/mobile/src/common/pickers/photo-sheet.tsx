@@ -1,6 +1,7 @@
 import { Banner, BottomSheet, Button, ListRow, SheetRows } from '@homebell/ui';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device.context.tsx';
 import type { PhotoRequest, PickedFile } from '../../device/device.types.ts';
@@ -16,48 +17,59 @@ interface PhotoSheetProps {
   children?: ReactNode;
 }
 
-/** Camera or library. The system's picker opens over the sheet, which closes once there is a photo. */
+/** Camera or library. The sheet goes first: iOS can't take it down under a picker that is closing. */
 export function PhotoSheet({ square, onPick, children, ...sheet }: PhotoSheetProps) {
   const { t } = useTranslation();
   const { files, openSettings } = useDevice();
 
-  const picking = useMutation({
+  const [chosen, setChosen] = useState<PhotoRequest['source'] | null>(null);
+
+  const choosing = useMutation({
     async mutationFn(source: PhotoRequest['source']) {
       if (source === 'camera' && (await files.requestCamera()) !== 'granted') return 'refused';
-      const photo = await files.pickPhoto({ source, square });
-      if (!photo) return 'dismissed';
-      onPick(photo);
+      setChosen(source);
       sheet.onClose();
-      return 'picked';
+      return 'chosen';
     },
   });
+  const picking = useMutation({
+    mutationFn: (source: PhotoRequest['source']) => files.pickPhoto({ source, square }),
+    onSuccess: (photo) => photo && onPick(photo),
+  });
+
+  function openPicker() {
+    if (chosen) picking.mutate(chosen);
+    setChosen(null);
+  }
 
   return (
-    <BottomSheet {...sheet}>
-      <SheetRows>
-        <ListRow
-          icon="camera-outline"
-          title={t('common.photo.take')}
-          onPress={() => picking.mutate('camera')}
-        />
-        <ListRow
-          icon="image-outline"
-          title={t('common.photo.choose')}
-          onPress={() => picking.mutate('library')}
-        />
-        {children}
-      </SheetRows>
-      {picking.data === 'refused' && (
-        <Banner message={t('common.photo.cameraRefused')}>
-          <Button
-            kind="tinted"
-            tone="attention"
-            label={t('common.openSettings')}
-            onPress={() => void openSettings()}
+    <>
+      <BottomSheet {...sheet} onHidden={openPicker}>
+        <SheetRows>
+          <ListRow
+            icon="camera-outline"
+            title={t('common.photo.take')}
+            onPress={() => choosing.mutate('camera')}
           />
-        </Banner>
-      )}
-      <Problem error={picking.error} />
-    </BottomSheet>
+          <ListRow
+            icon="image-outline"
+            title={t('common.photo.choose')}
+            onPress={() => choosing.mutate('library')}
+          />
+          {children}
+        </SheetRows>
+        {choosing.data === 'refused' && (
+          <Banner message={t('common.photo.cameraRefused')}>
+            <Button
+              kind="tinted"
+              tone="attention"
+              label={t('common.openSettings')}
+              onPress={() => void openSettings()}
+            />
+          </Banner>
+        )}
+      </BottomSheet>
+      <Problem error={choosing.error ?? picking.error} />
+    </>
   );
 }

@@ -12,7 +12,7 @@ import {
 } from '@homebell/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import { drafts } from '../../common/index.ts';
 import { chatOutbox } from './chat-outbox.ts';
 
@@ -21,6 +21,7 @@ export function Composer({ rideId }: { rideId: string | null }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   const draftKey = `chat ${rideId}`;
   const [text, setText] = useState(() => drafts.read<ChatInput>(draftKey)?.text ?? '');
   const problem = findTextProblem(text, CHAT_TEXT_RULE);
@@ -53,7 +54,7 @@ export function Composer({ rideId }: { rideId: string | null }) {
           multiline
           value={text}
           onChangeText={edit}
-          style={[styles.input, !text && styles.empty]}
+          style={[styles.input, !text && !hasLargeText && styles.empty]}
         />
         <View style={[styles.disc, !problem && styles.ready]}>
           <IconButton

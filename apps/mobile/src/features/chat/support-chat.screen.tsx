@@ -1,13 +1,11 @@
 import { Button, StateMessage } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
-import { useArea } from '../../common/index.ts';
-import { useDial } from '../sos/use-dial.ts';
+import { useCallSupport } from '../sos/use-dial.ts';
 import { Conversation } from './conversation.tsx';
 
 export function SupportChatScreen() {
   const { t } = useTranslation();
-  const { supportPhone } = useArea();
-  const dial = useDial();
+  const callSupport = useCallSupport();
   return (
     <Conversation
       rideId={null}
@@ -18,12 +16,7 @@ export function SupportChatScreen() {
           title={t('chat.support.emptyTitle')}
           message={t('chat.support.empty')}
         >
-          <Button
-            kind="tinted"
-            icon="phone"
-            label={t('chat.support.call')}
-            onPress={() => dial(supportPhone)}
-          />
+          <Button kind="tinted" icon="phone" label={t('chat.support.call')} onPress={callSupport} />
         </StateMessage>
       }
     />

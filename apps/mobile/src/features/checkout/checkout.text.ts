@@ -40,5 +40,4 @@ export const checkout = {
     toRide: 'Follow this ride',
   },
   confirmedLater: 'Your payment of {{price}} is confirmed',
-  refusedLater: "We couldn't complete your order",
 } as const;

@@ -1,42 +1,32 @@
 import { RequestError } from '@homebell/client';
 import { formatMoney } from '@homebell/domain';
-import { BottomSheet, useToast } from '@homebell/ui';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useToast } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
-import { Problem, useIsOnline } from '../../common/index.ts';
-import { unconfirmedPurchases, useConfirmPurchase } from './purchases.ts';
+import { useRetries } from '../../common/queries/use-retries.ts';
+import { useConfirmPurchase, useUnconfirmed } from './purchases.ts';
 
+/** Longer than a request can take, so that the Payment screen's own confirmation ends first. */
 const RETRY_MS = 15_000;
 
 /** Confirms the purchases that a lost connection, or the app being closed, cut short. */
 export function PurchaseCourier() {
   const { t } = useTranslation('translation', { keyPrefix: 'checkout' });
   const toast = useToast();
-  const isOnline = useIsOnline();
+  const { purchases } = useUnconfirmed();
   const confirmation = useConfirmPurchase();
-  const [refusal, setRefusal] = useState<unknown>(null);
 
-  const confirmAll = useEffectEvent(async () => {
-    for (const purchase of unconfirmedPurchases()) {
+  async function confirmAll() {
+    for (const purchase of purchases) {
       try {
         const { status, amountMinor, currency } = await confirmation.mutateAsync(purchase);
         const price = formatMoney(amountMinor, currency);
         if (status === 'paid') toast(t('confirmedLater', { price }));
       } catch (error) {
-        if (RequestError.isRefusal(error)) setRefusal(error);
+        if (error instanceof RequestError && !error.isPassing) toast(error.message);
       }
     }
-  });
+  }
 
-  useEffect(() => {
-    if (isOnline) void confirmAll();
-    const timer = setInterval(() => void confirmAll(), RETRY_MS);
-    return () => clearInterval(timer);
-  }, [isOnline]);
-
-  return (
-    <BottomSheet visible={!!refusal} title={t('refusedLater')} onClose={() => setRefusal(null)}>
-      <Problem error={refusal} />
-    </BottomSheet>
-  );
+  useRetries(confirmAll, purchases.length > 0, RETRY_MS);
+  return null;
 }

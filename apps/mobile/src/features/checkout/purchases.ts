@@ -5,11 +5,11 @@ import { createUserStore } from '../../common/index.ts';
 import { useDevice } from '../../device/device.context.tsx';
 
 /** Purchases that have taken money, and that the server hasn't answered for yet. */
-const useUnconfirmed = createUserStore<{ purchases: PaymentConfirmation[] }>('purchases', {
+export const useUnconfirmed = createUserStore<{ purchases: PaymentConfirmation[] }>('purchases', {
   purchases: [],
 });
 
-export const unconfirmedPurchases = () => useUnconfirmed.getState().purchases;
+const unconfirmedPurchases = () => useUnconfirmed.getState().purchases;
 
 async function keep(purchase: PaymentConfirmation): Promise<void> {
   await useUnconfirmed.setState({ purchases: [...unconfirmedPurchases(), purchase] });

@@ -10,13 +10,14 @@ const SLIDE = { transitionProperty: 'maxHeight', transitionDuration: MOTION_MS }
 
 interface MapPanelProps {
   restingHeight: number;
-  /** Stays in view while the rest scrolls. */
+  /** These two stay in view while the rest scrolls. */
   header: ReactNode;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Rests over the foot of the map, and rises when it is scrolled or its grip is tapped. */
-export function MapPanel({ restingHeight, header, children }: MapPanelProps) {
+export function MapPanel({ restingHeight, header, footer, children }: MapPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -31,7 +32,9 @@ export function MapPanel({ restingHeight, header, children }: MapPanelProps) {
   }
 
   return (
-    <Animated.View style={[styles.panel, size, !useReducedMotion() && SLIDE]}>
+    <Animated.View
+      style={[styles.panel, size, { paddingBottom: bottom }, !useReducedMotion() && SLIDE]}
+    >
       <Pressable
         role="button"
         aria-label={t(isRaised ? 'liveRide.showLess' : 'liveRide.showMore')}
@@ -45,10 +48,11 @@ export function MapPanel({ restingHeight, header, children }: MapPanelProps) {
       <ScrollView
         ref={content}
         onScrollBeginDrag={() => setRaised(true)}
-        contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
+        contentContainerStyle={styles.content}
       >
         {children}
       </ScrollView>
+      {!!footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   );
 }
@@ -72,5 +76,11 @@ const useStyles = themedStyles((palette) => ({
     borderBottomWidth: 1,
     borderBottomColor: palette.border,
   },
-  content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  footer: {
+    marginHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
 }));

@@ -1,12 +1,12 @@
 import { chatDriverOf, type RideDetail } from '@homebell/domain';
 import { ActionTile, Button, Column, IconTile, Row, Section, Text } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, useArea, useFormat, useNow } from '../../common/index.ts';
+import { useAppNavigation, useFormat, useNow } from '../../common/index.ts';
 import { describeRide, namesIn } from '../../common/rides/describe-ride.ts';
 import { DriverRow } from '../../common/rides/driver-row.tsx';
 import { RideTimeline } from '../../common/rides/ride-timeline.tsx';
 import { SosTile } from '../sos/sos-button.tsx';
-import { useDial } from '../sos/use-dial.ts';
+import { useCallSupport } from '../sos/use-dial.ts';
 import { Eta } from './eta.tsx';
 import { MapPanel } from './map-panel.tsx';
 import { RideProblems } from './ride-problems.tsx';
@@ -19,19 +19,41 @@ interface RidePanelProps {
 
 function Headline({ ride }: { ride: RideDetail }) {
   return (
-    <Text variant="heading" aria-live="polite" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+    <Text variant="heading" announced numberOfLines={2} maxFontSizeMultiplier={1.4}>
       {describeRide(ride, useNow()).sentence}
     </Text>
+  );
+}
+
+/** Kept out of the scrolling part, where a trembling thumb would end the SOS hold. */
+function Actions({ ride }: { ride: RideDetail }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const callSupport = useCallSupport();
+  const params = { rideId: ride.id };
+
+  return (
+    <Row gap="xs" align="flex-start">
+      <SosTile {...params} />
+      <ActionTile
+        icon="share-variant-outline"
+        label={t('liveRide.share')}
+        onPress={() => navigation.navigate('ShareRide', params)}
+      />
+      <ActionTile icon="headset" label={t('liveRide.callSupport')} onPress={callSupport} />
+      <ActionTile
+        icon="message-text-outline"
+        label={t('liveRide.chat')}
+        disabled={!chatDriverOf(ride)}
+        onPress={() => navigation.navigate('RideChat', params)}
+      />
+    </Row>
   );
 }
 
 export function OpenRidePanel({ ride, restingHeight }: RidePanelProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { supportPhone } = useArea();
-  const dial = useDial();
-  const params = { rideId: ride.id };
-  const problems = <RideProblems ride={ride} timeline={ride.timeline} />;
   const header = (
     <>
       <Headline ride={ride} />
@@ -40,28 +62,9 @@ export function OpenRidePanel({ ride, restingHeight }: RidePanelProps) {
   );
 
   return (
-    <MapPanel restingHeight={restingHeight} header={header}>
-      {ride.driver ? <DriverRow driver={ride.driver} /> : problems}
-      <Row gap="xs" align="flex-start">
-        <SosTile {...params} />
-        <ActionTile
-          icon="share-variant-outline"
-          label={t('liveRide.share')}
-          onPress={() => navigation.navigate('ShareRide', params)}
-        />
-        <ActionTile
-          icon="headset"
-          label={t('liveRide.callSupport')}
-          onPress={() => dial(supportPhone)}
-        />
-        <ActionTile
-          icon="message-text-outline"
-          label={t('liveRide.chat')}
-          disabled={!chatDriverOf(ride)}
-          onPress={() => navigation.navigate('RideChat', params)}
-        />
-      </Row>
-      {ride.driver && problems}
+    <MapPanel restingHeight={restingHeight} header={header} footer={<Actions ride={ride} />}>
+      {ride.driver && <DriverRow driver={ride.driver} />}
+      <RideProblems ride={ride} timeline={ride.timeline} />
       <RunningLate ride={ride} />
       <Section title={t('liveRide.timeline')}>
         <RideTimeline ride={ride} />
@@ -69,7 +72,7 @@ export function OpenRidePanel({ ride, restingHeight }: RidePanelProps) {
       <Button
         kind="text"
         label={t('liveRide.details')}
-        onPress={() => navigation.navigate('Ride', params)}
+        onPress={() => navigation.navigate('Ride', { rideId: ride.id })}
       />
     </MapPanel>
   );

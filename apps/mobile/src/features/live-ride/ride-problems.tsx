@@ -1,10 +1,10 @@
 import { destinationOf, type Ride, type TimelineEntry } from '@homebell/domain';
 import { Banner, Button, Column } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, useArea, useFormat, useNow } from '../../common/index.ts';
+import { useAppNavigation, useFormat, useNow } from '../../common/index.ts';
 import { namesIn } from '../../common/rides/describe-ride.ts';
 import { sameRideAgain } from '../../common/rides/same-ride-again.ts';
-import { useDial } from '../sos/use-dial.ts';
+import { useCallSupport } from '../sos/use-dial.ts';
 import { dropOffReason, findRideProblems, type RideProblem } from './find-ride-problems.ts';
 
 /** Whatever has gone wrong with a ride, each with its next step. */
@@ -91,8 +91,7 @@ function ProblemBanner({ problem, ride, timeline }: ProblemBannerProps) {
 function WaysForward({ ride }: { ride: Ride }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { supportPhone } = useArea();
-  const dial = useDial();
+  const callSupport = useCallSupport();
   return (
     <Column gap="sm">
       <Button
@@ -107,7 +106,7 @@ function WaysForward({ ride }: { ride: Ride }) {
         tone="attention"
         icon="phone-outline"
         label={t('liveRide.callSupport')}
-        onPress={() => dial(supportPhone)}
+        onPress={callSupport}
       />
     </Column>
   );

@@ -1,6 +1,6 @@
 import { useLiveRide } from '@homebell/client';
 import type { Ride } from '@homebell/domain';
-import { Banner } from '@homebell/ui';
+import { Banner, useAnnouncement } from '@homebell/ui';
 import { differenceInSeconds, secondsToMinutes } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../common/index.ts';
@@ -20,9 +20,12 @@ export function SignalBanner({ ride }: { ride: Ride }) {
 function Outage({ ride, isOurs }: { ride: Ride; isOurs: boolean }) {
   const { t } = useTranslation();
   const age = usePositionAge(ride);
-  if (isOurs) return <Banner icon="sync" title={t('liveRide.reconnecting')} message={age} />;
+  const title = t(isOurs ? 'liveRide.reconnecting' : 'liveRide.signalLost');
+  useAnnouncement(title);
+
+  if (isOurs) return <Banner icon="sync" title={title} message={age} />;
   const message = `${age} ${t('liveRide.supportKnows')}`;
-  return <Banner icon="signal-off" title={t('liveRide.signalLost')} message={message} />;
+  return <Banner icon="signal-off" title={title} message={message} />;
 }
 
 function usePositionAge(ride: Ride): string {

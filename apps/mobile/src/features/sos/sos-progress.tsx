@@ -1,6 +1,6 @@
 import { useOwnSos } from '@homebell/client';
 import type { SosStatus } from '@homebell/domain';
-import { Column, type IconName, StateMessage, type Tone } from '@homebell/ui';
+import { type IconName, StateMessage, type Tone, useAnnouncement } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../common/index.ts';
 import { useSosOutbox } from './sos-outbox.ts';
@@ -27,13 +27,9 @@ function useStage(sosId: string): Stage {
 export function SosProgress({ sosId }: { sosId: string }) {
   const { t } = useTranslation();
   const stage = useStage(sosId);
+  const title = t(`sos.progress.${stage}.title`);
+  useAnnouncement(title);
   return (
-    <Column aria-live="polite" style={{ flexGrow: 1 }}>
-      <StateMessage
-        {...LOOKS[stage]}
-        title={t(`sos.progress.${stage}.title`)}
-        message={t(`sos.progress.${stage}.message`)}
-      />
-    </Column>
+    <StateMessage {...LOOKS[stage]} title={title} message={t(`sos.progress.${stage}.message`)} />
   );
 }

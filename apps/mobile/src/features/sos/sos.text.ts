@@ -21,7 +21,7 @@ export const sos = {
     stored: {
       title: "Support hasn't been reached yet",
       message:
-        "Your SOS is saved, and goes as soon as you're connected. A call works without data.",
+        "A call works without data. Your SOS is saved: keep Homebell open, and it goes as soon as you're connected.",
     },
     open: {
       title: 'Support has been alerted',

@@ -1,6 +1,7 @@
 import { formatPhone } from '@homebell/domain';
 import { useToast } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
+import { useArea } from '../../common/index.ts';
 import { useDevice } from '../../device/device.context.tsx';
 
 /** Opens the dialler, or shows the number on a device that has none. */
@@ -11,4 +12,10 @@ export function useDial(): (phone: string) => void {
   return (phone) => {
     call(phone).catch(() => showToast(t('sos.cannotCall', { phone: formatPhone(phone) })));
   };
+}
+
+export function useCallSupport(): () => void {
+  const { supportPhone } = useArea();
+  const dial = useDial();
+  return () => dial(supportPhone);
 }
