@@ -20,6 +20,11 @@ import { addEntry, lockBalance } from './ledger.ts';
 
 const ENTRIES_SHOWN = 20;
 
+const ALREADY_RECORDED = {
+  code: 'transferAlreadyRecorded',
+  message: 'This transfer has already been recorded, with other details. Check the balance.',
+};
+
 function presentEntry({ id, kind, amountMinor, agent, at }: BalanceEntryEntity): BalanceEntry {
   return { id, kind, amountMinor, agentName: agent?.name ?? null, at: at.toISOString() };
 }
@@ -53,7 +58,8 @@ export class Balances {
     await this.requireParent(parentId);
     await this.db.transaction(async (tx) => {
       const balanceMinor = (await lockBalance(tx, parentId)) + balanceChangeOf(transfer);
-      if (await tx.existsBy(BalanceEntryEntity, { id })) return;
+      if (await tx.existsBy(BalanceEntryEntity, { id, parentId, kind, amountMinor })) return;
+      if (await tx.existsBy(BalanceEntryEntity, { id })) throw refused(ALREADY_RECORDED);
       if (balanceMinor < 0 || balanceMinor > MAX_BALANCE_MINOR) {
         const message = `A balance can't be ${this.inWords(balanceMinor)}. Check the amount.`;
         throw refused({ code: 'impossibleBalance', message });
