@@ -1,5 +1,6 @@
 import { createApp } from '@homebell/backend/create-app';
 import { Sweeper } from '@homebell/backend/infra/sweeps/sweeper';
+import { publishOpenApi } from '@homebell/backend/publish-open-api';
 import { add } from 'date-fns';
 import { DataSource } from 'typeorm';
 import { DevModule } from '../../dev/server/dev.module.ts';
@@ -24,6 +25,7 @@ export class TestServer {
       { ...standIns, ...gateways },
       { modules: [DevModule, ...modules], logger: ['error'], forceCloseConnections: true },
     );
+    publishOpenApi(this.app);
     await this.app.listen(0, '127.0.0.1');
     this.url = await this.app.getUrl();
     this.db = this.app.get(DataSource);

@@ -2,10 +2,10 @@ import { TravelHistory } from '@homebell/backend/modules/area/travel-times/trave
 import { afterAll, afterEach, beforeAll, inject, onTestFinished, vi } from 'vitest';
 import { createScratchDatabase, dropDatabase } from '../../dev/database/databases.ts';
 import { loadDevConfig } from '../../dev/server/dev-config.ts';
+import { FrozenClock } from '../../dev/server/stand-ins/frozen-clock.ts';
 import { PushRecorder } from '../../dev/server/stand-ins/push-recorder.ts';
 import { SmsInbox } from '../../dev/server/stand-ins/sms-inbox.ts';
 import { FlaggedPaymentProvider } from '../billing/flagged-payment.provider.ts';
-import { FrozenClock } from './frozen-clock.ts';
 import { sampleTownIn } from './sample-town-in.ts';
 import { TestServer } from './test-server.ts';
 
@@ -21,8 +21,8 @@ async function emptyTables(db) {
   await db.query(`WITH ${deletions.join(', ')} SELECT`);
 }
 
-/** A server for this file's tests. Each test starts with empty tables and the clock at `now`. */
-export function useTestServer({ now = SCHOOL_MORNING, timeZone, settings, ...parts } = {}) {
+/** A server for this file's tests, whose records last from one test to the next. */
+export function useLastingServer({ now = SCHOOL_MORNING, timeZone, settings, ...parts } = {}) {
   const server = new TestServer({
     clock: new FrozenClock(now),
     sms: new SmsInbox(),
@@ -36,6 +36,18 @@ export function useTestServer({ now = SCHOOL_MORNING, timeZone, settings, ...par
     await server.start(loadDevConfig({ DATABASE_URL, AREA_DIR, ...settings }), parts);
   });
 
+  afterAll(async () => {
+    await server.stop();
+    await dropDatabase(server.config.databaseUrl);
+  });
+
+  return server;
+}
+
+/** A server for this file's tests. Each test starts with empty tables and the clock at `now`. */
+export function useTestServer({ now = SCHOOL_MORNING, ...options } = {}) {
+  const server = useLastingServer({ now, ...options });
+
   afterEach(async () => {
     vi.restoreAllMocks();
     // Work that the test set off may still be writing, and get in the way of the first try.
@@ -47,11 +59,6 @@ export function useTestServer({ now = SCHOOL_MORNING, timeZone, settings, ...par
     server.push.tokens.length = 0;
     server.payments.charges.clear();
     server.payments.refunds.clear();
-  });
-
-  afterAll(async () => {
-    await server.stop();
-    await dropDatabase(server.config.databaseUrl);
   });
 
   return server;
