@@ -33,6 +33,8 @@ interface FieldOptions {
   nullable?: boolean;
   /** It is a list of such values. */
   list?: Range;
+  /** What OpenAPI says of it, in place of its plain type. */
+  schema?: ApiPropertyOptions;
 }
 
 interface Range {
@@ -43,9 +45,13 @@ interface Range {
 /** Validates a DTO's property and describes it in OpenAPI. */
 function field(schema: ApiPropertyOptions, options: FieldOptions, ...rules: PropertyDecorator[]) {
   const { optional, nullable, list } = options;
-  const shape = { required: !optional && !nullable, nullable, isArray: Boolean(list) };
+  const shape = {
+    required: !optional && !nullable,
+    nullable,
+    ...(list && { isArray: true, minItems: list.min, maxItems: list.max }),
+  };
   return applyDecorators(
-    ApiProperty({ ...schema, ...shape } as ApiPropertyOptions),
+    ApiProperty({ ...(options.schema ?? schema), ...shape } as ApiPropertyOptions),
     ...(optional ? [Transform(({ value }): unknown => value ?? undefined)] : []),
     ...(optional || nullable ? [IsOptional()] : []),
     ...(list ? [IsArray(), ArrayMinSize(list.min), ArrayMaxSize(list.max)] : []),
@@ -91,10 +97,14 @@ export function TextField(rule: TextRule, options?: FieldOptions) {
     tooLong: `must be at most ${rule.maxLength} characters`,
     unreadable: 'holds a character that is not text',
   };
-  return CheckedField((text) => {
+  const findProblem = (text: string) => {
     const problem = findTextProblem(text, rule);
     return problem && wording[problem];
-  }, options);
+  };
+  return CheckedField(findProblem, {
+    ...options,
+    schema: { type: String, maxLength: rule.maxLength },
+  });
 }
 
 /** The zone is required: without one, the instant would depend on where the server stands. */
@@ -104,15 +114,21 @@ export const isInstant = (text: string) =>
   !Number.isNaN(Date.parse(text));
 
 export const DateField = (options?: FieldOptions) =>
-  CheckedField((text) => (isLocalDate(text) ? null : 'must be a date like 2027-03-15'), options);
+  CheckedField((text) => (isLocalDate(text) ? null : 'must be a date like 2027-03-15'), {
+    ...options,
+    schema: { type: String, format: 'date' },
+  });
 
 export const TimeField = (options?: FieldOptions) =>
-  CheckedField((text) => (isLocalTime(text) ? null : 'must be a time like 07:30'), options);
+  CheckedField((text) => (isLocalTime(text) ? null : 'must be a time like 07:30'), {
+    ...options,
+    schema: { type: String, example: '07:30' },
+  });
 
 export const InstantField = (options?: FieldOptions) =>
   CheckedField(
     (text) => (isInstant(text) ? null : 'must be an instant like 2027-03-15T07:30:00Z'),
-    options,
+    { ...options, schema: { type: String, format: 'date-time' } },
   );
 
 export const IdField = (options: FieldOptions = {}) =>

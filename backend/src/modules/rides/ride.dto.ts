@@ -6,6 +6,7 @@ import {
   RIDE_PHASES,
   type RideFilter,
 } from '@homebell/domain';
+import { ApiExtraModels, refs } from '@nestjs/swagger';
 import { ValidateIf } from 'class-validator';
 import {
   CheckedField,
@@ -42,6 +43,7 @@ export class RideFilterDto extends PageDto implements RideFilter {
   phase?: RideFilter['phase'];
 }
 
+@ApiExtraModels(WallTimeDto)
 export class QuickRideDto extends RepeatableDto implements QuickRideInput {
   @IdField()
   childId!: string;
@@ -50,7 +52,9 @@ export class QuickRideDto extends RepeatableDto implements QuickRideInput {
   placeIds!: string[];
 
   @ValidateIf((_ride, when) => when !== 'now')
-  @NestedField(WallTimeDto)
+  @NestedField(WallTimeDto, {
+    schema: { oneOf: [{ type: 'string', enum: ['now'] }, ...refs(WallTimeDto)] },
+  })
   when!: QuickRideInput['when'];
 
   @TimeField({ optional: true })
