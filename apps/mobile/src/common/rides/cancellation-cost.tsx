@@ -24,8 +24,8 @@ export function CancellationCostNote({ cost }: { cost: CancellationCost }) {
   return (
     <>
       {cost.strandsChild && <StrandedChildWarning />}
-      <Column gap="xs" aria-live="polite">
-        <Text variant="strong">
+      <Column gap="xs">
+        <Text announced variant="strong">
           {returned ? t(`${price}With`, { fee, returned }) : t(price, { fee })}
         </Text>
         {price === 'fee' && (

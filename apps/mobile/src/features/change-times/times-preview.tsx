@@ -17,7 +17,7 @@ export function PreviewSummary({
     t('renewals'),
   ];
   return (
-    <Text aria-live="polite" variant="caption" align="center">
+    <Text announced variant="caption" align="center">
       {sentences.filter(Boolean).join(' ')}
     </Text>
   );

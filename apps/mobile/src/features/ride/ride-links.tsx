@@ -1,8 +1,9 @@
-import { usePackage, useRides } from '@homebell/client';
+import { usePackage } from '@homebell/client';
 import { isOpenStatus, type Ride, toWallTime } from '@homebell/domain';
 import { ListRow, RowGroup } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useArea, useToday } from '../../common/index.ts';
+import { useTodaysRides } from '../../common/rides/use-booked-rides.ts';
 import { namesIn } from '../../common/rides/describe-ride.ts';
 import { offersDayOff } from '../home/group-rides.ts';
 import { useMayBookMakeUp } from '../packages/series.ts';
@@ -13,7 +14,7 @@ export function RideLinks({ ride }: { ride: Ride }) {
   const navigation = useAppNavigation();
   const today = useToday();
   const { date } = toWallTime(ride.scheduledAt, useArea().timeZone);
-  const todaysRides = useRides({ from: today, to: today }).data ?? [];
+  const todaysRides = useTodaysRides().data ?? [];
   const { packageId } = ride;
   const mayBookMakeUp = useMayBookMakeUp(usePackage(packageId).data);
   if (!packageId) return null;
