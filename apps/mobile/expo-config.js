@@ -1,4 +1,8 @@
 const path = require('node:path');
+const { version } = require('./package.json');
+
+/** Google Play takes an upload only if this has risen. 1.4.12 is 1004012. */
+const versionCode = version.split('.').reduce((code, part) => code * 1000 + Number(part), 0);
 
 const INDIGO = '#4F46E5';
 
@@ -14,7 +18,7 @@ module.exports = function expoConfig({ name, appId, googleServicesFile }) {
   return {
     name,
     slug: 'homebell',
-    version: require('./package.json').version,
+    version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
@@ -22,10 +26,12 @@ module.exports = function expoConfig({ name, appId, googleServicesFile }) {
     ios: {
       bundleIdentifier: appId,
       config: { usesNonExemptEncryption: false },
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
     },
     android: {
       package: appId,
+      versionCode,
       googleServicesFile,
       // The offline cache holds children's names and addresses.
       allowBackup: false,

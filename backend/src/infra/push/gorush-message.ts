@@ -16,11 +16,17 @@ export function toGorushMessage(phone: PushToken, push: Push, iosBundleId: strin
     tokens: [phone.token],
     platform: GORUSH_PLATFORMS[phone.platform],
     priority: 'high',
+    // Without these two, Android shows nothing while the app is open.
+    title,
+    message,
   };
   if (phone.platform === 'android') {
     const data = { title, message, body: JSON.stringify(about), channelId: ANDROID_CHANNEL };
-    return { ...envelope, data };
+    const android = { priority: 'high', notification: { channel_id: ANDROID_CHANNEL } };
+    return { ...envelope, android, data };
   }
-  const alert = { title, message, sound: 'default', push_type: 'alert' };
+  // Only a time-sensitive alert can pass a Focus, or escape the daily summary.
+  const level = rideId ? 'time-sensitive' : 'active';
+  const alert = { sound: 'default', push_type: 'alert', interruption_level: level };
   return { ...envelope, ...alert, topic: iosBundleId, data: { body: about } };
 }

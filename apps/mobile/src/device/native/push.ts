@@ -13,6 +13,7 @@ async function createChannel() {
   await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
     name: t('device.pushChannel'),
     importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
   });
 }
 
