@@ -6,7 +6,7 @@ import {
   waitForChildUntil,
 } from '@homebell/domain';
 import { Button, haptics, useToast } from '@homebell/ui';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../common/index.ts';
 import { takeStep } from '../streaming/streaming.ts';
@@ -47,16 +47,16 @@ export function StepButtons(props: DrivingProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'driverRide' });
   const { take, whyNot } = useSteps(props);
   const [asked, setAsked] = useState<StepKind | null>(null);
-  const stoppedAtMs = useRef(0);
+  const [isPausing, setIsPausing] = useState(false);
   const hasWaited = useNow() >= waitForChildUntil(ride);
   const distance = describeDistance(fix ? metresFromStop(fix, next.stop) : 0);
   const howFar = t('awayStop.title', { distance, place: next.stop.label });
 
   function press() {
-    if (Math.abs(Date.now() - stoppedAtMs.current) < DOUBLE_TAP_MS) return;
     if (next.kind === 'pickUp' || (fix && !isAtStop(fix, next.stop))) return setAsked(next.kind);
-    if (next.kind === 'stopDone') stoppedAtMs.current = Date.now();
     take(next.kind);
+    setIsPausing(true);
+    setTimeout(() => setIsPausing(false), DOUBLE_TAP_MS);
   }
 
   const sheetFor = (kind: StepKind) => ({
@@ -79,7 +79,13 @@ export function StepButtons(props: DrivingProps) {
           onPress={() => setAsked('childAbsent')}
         />
       )}
-      <Button large label={t(`steps.${next.kind}`)} disabledReason={whyNot} onPress={press} />
+      <Button
+        large
+        label={t(`steps.${next.kind}`)}
+        disabled={isPausing}
+        disabledReason={whyNot}
+        onPress={press}
+      />
       <PhotoCheck {...sheetFor('pickUp')} ride={ride} />
       <AbsenceSheet {...sheetFor('childAbsent')} ride={ride} />
       <DistantStopSheet {...sheetFor('stopDone')} title={howFar} />
