@@ -1,5 +1,5 @@
 import type { User } from '@homebell/domain';
-import { Body, Controller, Get, Patch, Post } from '@nestjs/common';
+import { Body, Controller, Get, Post } from '@nestjs/common';
 import { Allow } from '../../common/access/allow.decorator.ts';
 import {
   Caller,
@@ -7,7 +7,7 @@ import {
   type Member,
   type Session,
 } from '../../common/access/caller.decorator.ts';
-import { ProfileDto, SignUpDto } from './account.dto.ts';
+import { SignUpDto } from './account.dto.ts';
 import { presentUser } from './user.view.ts';
 import { Users } from './users.service.ts';
 
@@ -25,11 +25,5 @@ export class ProfileController {
   @Allow('parent', 'driver', 'agent')
   async read(@Caller() caller: Member): Promise<User> {
     return presentUser(await this.users.read(caller.id));
-  }
-
-  @Patch()
-  @Allow('parent', 'driver', 'agent')
-  async edit(@Caller() caller: Member, @Body() input: ProfileDto): Promise<User> {
-    return presentUser(await this.users.editProfile(caller.id, input));
   }
 }

@@ -1,4 +1,4 @@
-import type { ProfileInput, Role } from '@homebell/domain';
+import type { Role } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { refused } from '../../common/errors/api.error.ts';
@@ -35,10 +35,5 @@ export class Users {
 
   read(id: string): Promise<UserEntity> {
     return this.db.manager.findOneByOrFail(UserEntity, { id });
-  }
-
-  async editProfile(id: string, { name }: ProfileInput): Promise<UserEntity> {
-    await this.db.manager.update(UserEntity, id, { name });
-    return this.read(id);
   }
 }

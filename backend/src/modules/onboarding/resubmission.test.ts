@@ -129,3 +129,15 @@ it("an agent can't approve a document that was replaced while they looked", asyn
 
   expect(refusal).toMatchObject({ status: 409, code: 'documentsChanged' });
 });
+
+it.each([
+  ['approve', 'Samuel Obi', 'pending'],
+  ['reject', 'Samuel Okafor', 'pending'],
+  ['approve', 'SAM OKAFOR', 'approved'],
+])('after "%s", Sam Okafor renamed "%s" is %s', async (verdict, name, verificationStatus) => {
+  const { driver } = await addReviewedDriver(server, verdict);
+
+  await bodyOf(driver.patch('/me', { name }));
+
+  expect(await bodyOf(driver.get('/driver'))).toMatchObject({ name, verificationStatus });
+});

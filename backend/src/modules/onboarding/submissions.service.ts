@@ -5,6 +5,7 @@ import {
   checkPlate,
   detailsOf,
   type DriverDetails,
+  readsTheSame,
   tidyDetails,
   toWallTime,
 } from '@homebell/domain';
@@ -14,7 +15,8 @@ import { badInput, refused } from '../../common/errors/api.error.ts';
 import { Clock } from '../../infra/clock/clock.ts';
 import { ROW_LOCK } from '../../infra/database/locks.ts';
 import { EventBus } from '../../infra/events/event-bus.ts';
-import { lockActiveAccount } from '../accounts/lock-account.ts';
+import { lockAccount, lockActiveAccount } from '../accounts/lock-account.ts';
+import { UserEntity } from '../accounts/user.entity.ts';
 import { Area } from '../area/area.ts';
 import { StandDowns } from '../dispatch/hand-backs/stand-downs.service.ts';
 import { DriverEntity } from '../drivers/driver.entity.ts';
@@ -23,7 +25,9 @@ import { RideEntity } from '../rides/ride.entity.ts';
 import type { NewDocuments } from './prepare-documents.ts';
 import { storeDocuments } from './store-documents.ts';
 
-/** The family would be shown a face or a plate that nobody has checked. */
+type Submitted = Partial<DriverEntity> & { id: string };
+
+/** The family would be shown a name, a face or a plate that nobody has checked. */
 async function requireNoChildAboard(tx: EntityManager, driverId: string): Promise<void> {
   if (await tx.existsBy(RideEntity, { driverId, endedAt: IsNull(), status: 'onboard' })) {
     throw refused({ code: 'rideUnderWay', message: "Finish the ride that you're on first." });
@@ -57,13 +61,27 @@ export class Submissions {
       const hasNewFiles = Object.keys(replaced).length > 0;
       if (held && !hasNewFiles && areSameDetails(detailsOf(held), typed)) return;
 
-      await requireNoChildAboard(tx, id);
       const { licenceNo, licenceExpiry, ...vehicle } = tidyDetails(typed);
-      const submitted = { id, licenceNo, licenceExpiry, vehicle, submittedAt: this.clock.now() };
-      await tx.save(DriverEntity, { ...submitted, ...replaced, ...standingAfterChange(held) });
-      await this.standDowns.standDown(tx, id, SYSTEM);
-      await this.events.refreshQueue(tx, 'drivers');
+      await this.sendForReview(tx, held, { id, licenceNo, licenceExpiry, vehicle, ...replaced });
     });
+  }
+
+  rename(id: string, name: string): Promise<UserEntity> {
+    return this.db.transaction(async (tx) => {
+      const user = await lockAccount(tx, id);
+      const held = await tx.findOne(DriverEntity, { where: { id }, lock: ROW_LOCK });
+      if (held && !readsTheSame(user.name, name)) await this.sendForReview(tx, held, { id });
+      await tx.update(UserEntity, id, { name });
+      return { ...user, name };
+    });
+  }
+
+  private async sendForReview(tx: EntityManager, held: DriverEntity | null, changed: Submitted) {
+    await requireNoChildAboard(tx, changed.id);
+    const submittedAt = this.clock.now();
+    await tx.save(DriverEntity, { ...changed, ...standingAfterChange(held), submittedAt });
+    await this.standDowns.standDown(tx, changed.id, SYSTEM);
+    await this.events.refreshQueue(tx, 'drivers');
   }
 
   private check({ licenceNo, licenceExpiry, plate }: DriverDetails): void {

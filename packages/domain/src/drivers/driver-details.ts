@@ -20,6 +20,8 @@ const asPrinted = (typed: string) => singleSpaced(typed.normalize('NFKC')).toUpp
 
 const lettersAndDigits = (typed: string) => asPrinted(typed).replace(/[^\p{L}\p{N}]/gu, '');
 
+export const readsTheSame = (one: string, other: string) => asPrinted(one) === asPrinted(other);
+
 export function detailsOf(
   driver: Pick<Driver, 'licenceNo' | 'licenceExpiry' | 'vehicle'>,
 ): DriverDetails {
@@ -42,8 +44,8 @@ export function areSameDetails(one: DriverDetails, other: DriverDetails): boolea
   return (
     lettersAndDigits(one.licenceNo) === lettersAndDigits(other.licenceNo) &&
     one.licenceExpiry === other.licenceExpiry &&
-    asPrinted(one.make) === asPrinted(other.make) &&
-    asPrinted(one.model) === asPrinted(other.model) &&
+    readsTheSame(one.make, other.make) &&
+    readsTheSame(one.model, other.model) &&
     lettersAndDigits(one.plate) === lettersAndDigits(other.plate) &&
     one.seats === other.seats
   );

@@ -2,7 +2,7 @@ import { palettes } from '@homebell/ui/tokens';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import type { LocationStream } from '../device.types.ts';
-import { toFix } from '../fix.ts';
+import { toLiveFixes } from './live-fixes.ts';
 import { EVERY_SECOND } from './locator.ts';
 
 const TASK = 'homebell.ride-location';
@@ -13,7 +13,7 @@ export const locationStream: LocationStream = {
       TASK,
       async ({ data, error }) => {
         // An error means that there is no fix for now. The system keeps trying.
-        if (!error) await listener(data.locations.map(toFix));
+        if (!error) await listener(toLiveFixes(data.locations));
       },
     );
   },

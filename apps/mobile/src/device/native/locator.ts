@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import type { Fix, Locator, Permission } from '../device.types.ts';
 import { toFix } from '../fix.ts';
+import { toLiveFixes } from './live-fixes.ts';
 import { toPermission } from './permission.ts';
 
 const FIX_WAIT_MS = 8000;
@@ -46,7 +47,7 @@ export const locator: Locator = {
 
   watch(onFix) {
     const watching = Location.watchPositionAsync(EVERY_SECOND, (found) =>
-      onFix(toFix(found)),
+      toLiveFixes([found]).forEach((fix) => onFix(fix)),
     ).catch(() => null);
     return () => void watching.then((subscription) => subscription?.remove());
   },

@@ -21,14 +21,16 @@ export const account = {
     action: 'Sign out',
     title: 'Sign out of Homebell?',
     parent: "Booked rides go ahead, but this phone won't be told about them.",
-    driver: "This phone won't get offers or share your location until you sign in again.",
+    driver: "You'll go offline. Any rides that you have accepted stay yours.",
+    onRide: 'Finish your ride first, so that the family can go on following the car.',
     stay: 'Stay signed in',
   },
   profile: {
     title: 'Profile',
     name: 'Your name',
     parentHint: 'Support sees this name when you get in touch.',
-    driverHint: 'Families see this name. It must match your licence.',
+    driverHint:
+      'Families see this name. It must match your licence, so a change takes you offline and hands back your rides until we have approved it.',
     phone: 'The number that you sign in with',
     saved: 'Profile saved',
   },

@@ -1,12 +1,15 @@
+import { driversApi } from '@homebell/client';
 import { Confirmation, ListRow } from '@homebell/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Problem, useSignOut, useUser } from '../../common/index.ts';
+import { useIsOnRide } from '../streaming/ping-outbox.ts';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const { role } = useUser();
-  const signOut = useSignOut();
+  const signOut = useSignOut(role === 'driver' ? driversApi.goOffline : undefined);
+  const isOnRide = useIsOnRide();
   const [isAsking, setIsAsking] = useState(false);
 
   return (
@@ -20,7 +23,8 @@ export function SignOutRow() {
       <Confirmation
         visible={isAsking}
         title={t('account.signOut.title')}
-        message={t(`account.signOut.${role}`)}
+        message={t(`account.signOut.${isOnRide ? 'onRide' : role}`)}
+        disabled={isOnRide}
         confirmLabel={t('account.signOut.action')}
         cancelLabel={t('account.signOut.stay')}
         busy={signOut.isPending}

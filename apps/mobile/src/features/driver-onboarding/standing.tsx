@@ -88,7 +88,7 @@ function SentDocuments() {
                 key={kind}
                 icon={DOCUMENT_ICONS[kind]}
                 title={t(`documents.${kind}.title`)}
-                subtitle={t(document.isPdf ? 'file.pdf' : 'file.image')}
+                subtitle={document.isPdf ? t('file.pdf') : undefined}
                 onPress={() => open(document.url)}
               />
             );

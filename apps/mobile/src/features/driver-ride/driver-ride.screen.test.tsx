@@ -2,11 +2,18 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { aRide, NOW, SCHOOL, tap, wait } from '../../../../../test/phone/index.ts';
+import { resetUserStores } from '../../common/session/user-store.ts';
 import { anEarning, aWeek } from '../earnings/earnings.fixtures.ts';
 import { refreshRides } from '../streaming/step-log.ts';
 import { openDriverRide } from './driver-ride.fixtures.ts';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+// A ping that is still waiting on its socket would hold up the next test's pings.
+afterEach(async () => {
+  act(() => resetUserStores());
+  await wait(3000);
+});
 
 it('an accepted ride says when to set off', async () => {
   await openDriverRide('assigned');
@@ -14,7 +21,7 @@ it('an accepted ride says when to set off', async () => {
   expect(screen.getByText('Set off by 07:18')).toBeOnTheScreen();
 });
 
-it('it keeps the screen awake', async () => {
+it('the screen is kept awake', async () => {
   useKeepAwake.mockClear();
 
   await openDriverRide('onboard');
@@ -22,7 +29,7 @@ it('it keeps the screen awake', async () => {
   expect(useKeepAwake).toHaveBeenCalled();
 });
 
-it("it shows the family's notes", async () => {
+it("the family's notes are shown", async () => {
   const child = { ...aRide().child, notes: 'Needs a booster seat' };
 
   await openDriverRide('driverArriving', { changes: { child } });
@@ -30,7 +37,7 @@ it("it shows the family's notes", async () => {
   expect(screen.getByText('Needs a booster seat')).toBeOnTheScreen();
 });
 
-it('it shows that the child is running late', async () => {
+it("the parent's word that the child is running late is shown", async () => {
   await openDriverRide('arrived', { changes: { runningLateAt: NOW } });
 
   expect(screen.getByText('Ari is running a couple of minutes late.')).toBeOnTheScreen();

@@ -31,6 +31,7 @@ export function DrivingPanel(props: DrivingProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + space.md;
+  const isParked = next.kind === 'start' || next.kind === 'pickUp';
   const isRunningLate = !!ride.runningLateAt && AWAITING_PICKUP_STATUSES.includes(ride.status);
 
   return (
@@ -45,7 +46,7 @@ export function DrivingPanel(props: DrivingProps) {
         {!!ride.child?.notes && (
           <Row gap="sm" align="flex-start">
             <Icon name="note-text-outline" size={20} />
-            <Text variant="caption" numberOfLines={next.stop.kind === 'pickup' ? 3 : 1} grow>
+            <Text variant="caption" numberOfLines={isParked ? 3 : 1} grow>
               {ride.child.notes}
             </Text>
           </Row>

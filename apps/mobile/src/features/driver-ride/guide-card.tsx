@@ -18,7 +18,7 @@ import {
   type Tone,
 } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../common/index.ts';
+import { useFormat, useNow } from '../../common/index.ts';
 import { namesIn } from '../../common/rides/describe-ride.ts';
 import { describeDistance } from './describe-distance.ts';
 import type { DrivingProps } from './driving.types.ts';
@@ -50,6 +50,7 @@ export function GuideCard(props: GuideProps) {
   const { ride, next, fix } = props;
   const { t } = useTranslation('translation', { keyPrefix: 'driverRide.guide' });
   const format = useFormat();
+  const now = useNow();
   const { label, tone } = useSettingOff(ride);
   const time = format.time(ride.promisedAt ?? ride.scheduledAt);
 
@@ -57,7 +58,9 @@ export function GuideCard(props: GuideProps) {
     return <Guide icon="clock-outline" tone={tone} title={label} words={t('pickupAt', { time })} />;
   }
   if (next.kind === 'pickUp' && (!fix || isAtStop(fix, next.stop))) {
-    const words = t('waitUntil', { time, until: format.time(waitForChildUntil(ride)) });
+    const until = waitForChildUntil(ride);
+    const words =
+      now < until ? t('waitUntil', { time, until: format.time(until) }) : t('wasDue', { time });
     return <Guide icon="account-clock-outline" title={t('waiting', namesIn(ride))} words={words} />;
   }
   return <Directions {...props} />;

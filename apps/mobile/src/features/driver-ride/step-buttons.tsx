@@ -1,4 +1,5 @@
 import {
+  AT_STOP_METRES,
   checkStep,
   isAtStop,
   metresFromStop,
@@ -27,7 +28,11 @@ function useSteps({ ride, next, fix }: DrivingProps) {
     if (!fix) return { whyNot: t('driverRide.noPosition') };
     const stopOrder = kind === 'stopDone' ? next.stop.order : undefined;
     const step = { ...stepAt(fix, kind), stopOrder, reason };
-    return { step, whyNot: checkStep(ride, step)?.message };
+    const refusal = checkStep(ride, step);
+    if (refusal?.code !== 'tooFar') return { step, whyNot: refusal?.message };
+    // Rounded up, so that 152 m never reads as 150.
+    const distance = describeDistance(metresFromStop(fix, next.stop), Math.ceil);
+    return { whyNot: t('driverRide.tooFar', { distance, metres: AT_STOP_METRES }) };
   }
 
   function take(kind: StepKind, reason?: string) {
@@ -49,7 +54,7 @@ export function StepButtons(props: DrivingProps) {
   const [asked, setAsked] = useState<StepKind | null>(null);
   const [isPausing, setIsPausing] = useState(false);
   const hasWaited = useNow() >= waitForChildUntil(ride);
-  const distance = describeDistance(fix ? metresFromStop(fix, next.stop) : 0);
+  const distance = describeDistance(fix ? metresFromStop(fix, next.stop) : 0, Math.ceil);
   const howFar = t('awayStop.title', { distance, place: next.stop.label });
 
   function press() {

@@ -1,11 +1,11 @@
 import { useRide, useRideFrames } from '@homebell/client';
 import { isOpenStatus, type RideDetail } from '@homebell/domain';
-import { Column, corners, IconButton, Row, Screen, space } from '@homebell/ui';
+import { Column, corners, Row, Screen, space } from '@homebell/ui';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { QueryView, type ScreenProps, useAppNavigation } from '../../common/index.ts';
+import { QueryView, type ScreenProps } from '../../common/index.ts';
+import { BackButton } from '../../navigation/back-button.tsx';
 import { EndedRideMap, OpenRideMap } from './ride-maps.tsx';
 import { EndedRidePanel, OpenRidePanel } from './ride-panels.tsx';
 import { SignalBanner } from './signal-banner.tsx';
@@ -66,19 +66,6 @@ function MapAndPanel({ ride }: { ride: RideDetail }) {
       </Row>
       <RidePanel ride={ride} restingHeight={panelHeight} />
     </View>
-  );
-}
-
-function BackButton() {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <IconButton
-      raised
-      icon="arrow-left"
-      label={t('common.back')}
-      onPress={() => navigation.goBack()}
-    />
   );
 }
 

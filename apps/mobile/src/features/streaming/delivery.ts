@@ -14,7 +14,9 @@ export function isRefusedByServer(error: unknown): error is RequestError {
 export function oneRunAtATime(work: () => Promise<void>): () => Promise<void> {
   let current: { sinceMs: number; done: Promise<void> } | undefined;
   return () => {
-    if (current && Date.now() - current.sinceMs < STUCK_AFTER_MS) return current.done;
+    const runningMs = Date.now() - (current?.sinceMs ?? 0);
+    // It is negative once the phone's clock has been set back.
+    if (current && runningMs >= 0 && runningMs < STUCK_AFTER_MS) return current.done;
     const done = work().finally(() => {
       if (current?.done === done) current = undefined;
     });

@@ -37,6 +37,8 @@ export const usePingOutbox = createUserStore<PingOutbox>('pings', {
   unsent: [],
 });
 
+export const useIsOnRide = () => usePingOutbox(({ rideId }) => rideId !== null);
+
 export function sharePositionFor(rideId: string): void {
   void usePingOutbox.setState({ rideId, heardAtMs: Date.now() });
 }

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useIsOnline } from '../../common/index.ts';
 import { useDevice } from '../../device/device.context.tsx';
 import type { Locator } from '../../device/device.types.ts';
-import { usePingOutbox } from './ping-outbox.ts';
+import { useIsOnRide } from './ping-outbox.ts';
 import { useLocationPermission } from './use-location-permission.ts';
 
 const REFRESH_EVERY_MS = 20_000;
@@ -31,11 +31,11 @@ function keepRefreshing(location: Locator): () => void {
 /** Tells the search where an online driver is, and takes one who can't be tracked offline. */
 export function PositionKeeper() {
   const { location } = useDevice();
-  const { isMissing } = useLocationPermission();
+  const { isMissing, checkedAtMs } = useLocationPermission();
   const { mutate: setOnline } = useSetOnline();
   const isConnected = useIsOnline();
   const takesOffers = !!useDriver().data?.online && isConnected;
-  const isOnRide = usePingOutbox(({ rideId }) => rideId !== null);
+  const isOnRide = useIsOnRide();
 
   useEffect(() => {
     if (takesOffers && isMissing) setOnline({ online: false });
@@ -44,7 +44,7 @@ export function PositionKeeper() {
   useEffect(() => {
     if (!takesOffers || isOnRide) return;
     return keepRefreshing(location);
-  }, [takesOffers, isOnRide, location]);
+  }, [takesOffers, isOnRide, location, checkedAtMs]);
 
   return null;
 }

@@ -10,6 +10,7 @@ import {
   PING_INTERVAL_MS,
   sharePositionFor,
   stopSharingFor,
+  useIsOnRide,
   usePingOutbox,
 } from './ping-outbox.ts';
 import { isWaiting, useStepLog, useWithOwnSteps } from './step-log.ts';
@@ -65,10 +66,10 @@ export function StreamKeeper() {
   const toast = useToast();
   const { location, locationStream } = useDevice();
   const { permission, isMissing, checkedAtMs } = useLocationPermission();
-  const isSharing = usePingOutbox(({ rideId }) => rideId !== null);
+  const isOnRide = useIsOnRide();
   const hasPings = usePingOutbox(({ unsent }) => unsent.length > 0);
   const hasUnsent = useStepLog(({ log }) => log.some(isWaiting)) || hasPings;
-  const isNeeded = isSharing || hasUnsent;
+  const isNeeded = isOnRide || hasUnsent;
 
   useFollowRides();
   useRetries(hasUnsent);
@@ -79,7 +80,7 @@ export function StreamKeeper() {
     else if (permission === 'granted') startStream(locationStream).catch(() => undefined);
   }, [locationStream, isNeeded, permission, checkedAtMs]);
 
-  const isCutOff = isSharing && isMissing;
+  const isCutOff = isOnRide && isMissing;
   useEffect(() => {
     if (!isCutOff) return;
     haptics.warn();

@@ -179,9 +179,3 @@ export async function restartFromStorage() {
   await AsyncStorage.multiSet(stored);
   await Promise.all([usePingOutbox.persist.rehydrate(), useStepLog.persist.rehydrate()]);
 }
-
-// A ping that is still waiting for its socket would hold up the next test's pings.
-afterEach(async () => {
-  act(() => resetUserStores());
-  await wait(3000);
-});
