@@ -3,7 +3,7 @@ import { Button, Row, Screen } from '@homebell/ui';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { QueryView, useAppNavigation, useToday, useUser } from '../../common/index.ts';
-import { useTodaysRides } from '../../common/rides/use-booked-rides.ts';
+import { useTodaysRides } from '../../common/rides/use-todays-rides.ts';
 import { NoticeBell } from '../notifications/notice-bell.tsx';
 import { PushInvitation } from '../notifications/push-invitation.tsx';
 import { SosButton } from '../sos/sos-button.tsx';

@@ -3,7 +3,7 @@ import { isOpenStatus, type Ride, toWallTime } from '@homebell/domain';
 import { ListRow, RowGroup } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useArea, useToday } from '../../common/index.ts';
-import { useTodaysRides } from '../../common/rides/use-booked-rides.ts';
+import { useTodaysRides } from '../../common/rides/use-todays-rides.ts';
 import { namesIn } from '../../common/rides/describe-ride.ts';
 import { offersDayOff } from '../home/group-rides.ts';
 import { useMayBookMakeUp } from '../packages/series.ts';

@@ -1,8 +1,9 @@
+import { useRides } from '@homebell/client';
 import { addLocalDays, type LocalDate, type Ride, toWallTime, mondayOf } from '@homebell/domain';
 import { compareAsc } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 import { useArea } from '../../common/index.ts';
-import { useBookedRides } from '../../common/rides/use-booked-rides.ts';
+import { wasBooked } from '../../common/rides/was-booked.ts';
 
 const byTimeThenChild = (one: Ride, other: Ride) =>
   compareAsc(one.scheduledAt, other.scheduledAt) ||
@@ -12,9 +13,9 @@ const byTimeThenChild = (one: Ride, other: Ride) =>
 export function useWeekRides(dayInWeek: LocalDate, childId: string | undefined) {
   const { timeZone } = useArea();
   const from = mondayOf(dayInWeek);
-  const { data, error, refetch } = useBookedRides(from, addLocalDays(from, daysInWeek - 1));
+  const { data, error, refetch } = useRides({ from, to: addLocalDays(from, daysInWeek - 1) });
 
-  const shown = data?.filter((ride) => !childId || ride.childId === childId);
+  const shown = data?.filter(wasBooked).filter((ride) => !childId || ride.childId === childId);
   const ridesOn = (date: LocalDate): Ride[] | undefined =>
     shown
       ?.filter(({ scheduledAt }) => toWallTime(scheduledAt, timeZone).date === date)
