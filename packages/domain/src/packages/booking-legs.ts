@@ -1,7 +1,7 @@
-import { addMinutes, isBefore } from 'date-fns';
+import { isBefore } from 'date-fns';
 import type { Refusal } from '../api/api.types.ts';
 import { overlaps, type PlannedSpan } from '../rides/clash.ts';
-import { BOOKING_NOTICE_MINUTES } from '../rides/pickup-time.ts';
+import { BOOKING_NOTICE_MINUTES, givesNotice } from '../rides/pickup-time.ts';
 import { formatLocalDate, formatWallTime, toWallTime } from '../time/local-time.ts';
 import { isDayOff } from './days-off.ts';
 import type { DayRange } from './days-off.types.ts';
@@ -22,7 +22,7 @@ interface ChildDiary {
 
 export function findSkipReason(leg: PlannedLeg, diary: ChildDiary): SkipReason | null {
   if (isDayOff(leg.date, diary.daysOff)) return 'dayOff';
-  if (isBefore(leg.scheduledAt, addMinutes(diary.now, diary.noticeMinutes))) return 'tooLate';
+  if (!givesNotice(leg.scheduledAt, diary.noticeMinutes, diary.now)) return 'tooLate';
   return diary.busy.some((ride) => overlaps(ride, leg)) ? 'clash' : null;
 }
 
@@ -32,7 +32,7 @@ export function checkFirstRide(legs: PlannedLeg[], daysOff: DayRange[], now: Dat
     const message = 'Every school day in those dates is a day off. Choose a later start date.';
     return { code: 'noSchoolDay', message };
   }
-  if (!isBefore(first.scheduledAt, addMinutes(now, BOOKING_NOTICE_MINUTES))) return null;
+  if (givesNotice(first.scheduledAt, BOOKING_NOTICE_MINUTES, now)) return null;
   const rule = `The first ride must be at least ${BOOKING_NOTICE_MINUTES} minutes away`;
   const message = `${rule}, and would be on ${formatWallTime(first)}. Choose a later start date.`;
   return { code: 'tooSoon', message };

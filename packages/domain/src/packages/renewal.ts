@@ -1,5 +1,4 @@
-import { addMinutes, isBefore } from 'date-fns';
-import { BOOKING_NOTICE_MINUTES } from '../rides/pickup-time.ts';
+import { BOOKING_NOTICE_MINUTES, givesNotice } from '../rides/pickup-time.ts';
 import {
   addLocalDays,
   fromWallTime,
@@ -39,10 +38,10 @@ export function nextRenewalTry(now: Date, timeZone: string): Date {
 }
 
 function hasRideLeft(startDate: LocalDate, pattern: SchoolPattern, calendar: SchoolCalendar) {
-  const earliest = addMinutes(calendar.now, BOOKING_NOTICE_MINUTES);
+  const { now, timeZone, daysOff } = calendar;
   return schoolLegsFrom(startDate, pattern)
-    .filter(({ date }) => !isDayOff(date, calendar.daysOff))
-    .some((leg) => !isBefore(fromWallTime(leg, calendar.timeZone), earliest));
+    .filter(({ date }) => !isDayOff(date, daysOff))
+    .some((leg) => givesNotice(fromWallTime(leg, timeZone), BOOKING_NOTICE_MINUTES, now));
 }
 
 /** The start of the next period that is worth buying. */

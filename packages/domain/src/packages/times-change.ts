@@ -1,6 +1,5 @@
-import { isAfter } from 'date-fns';
 import type { Refusal } from '../api/api.types.ts';
-import { freeChangeDeadline } from '../rides/cancellation.ts';
+import { isFreeToChange } from '../rides/cancellation.ts';
 import type { RideStatus } from '../rides/ride.types.ts';
 import { addLocalDays, type LocalDate } from '../time/local-time.ts';
 import type { StayReason } from './times.types.ts';
@@ -28,6 +27,6 @@ export function findStayReason(
   if (ride.status === 'cancelled') return 'cancelled';
   if (ride.isMakeUp) return 'makeUp';
   if (ride.movedFrom) return 'moved';
-  if (isAfter(now, freeChangeDeadline(ride.scheduledAt))) return 'tooLate';
-  return isAfter(now, freeChangeDeadline(newPickupAt)) ? 'tooSoon' : null;
+  if (!isFreeToChange(ride.scheduledAt, now)) return 'tooLate';
+  return isFreeToChange(newPickupAt, now) ? null : 'tooSoon';
 }

@@ -1,7 +1,8 @@
-import { addMinutes, isAfter, isBefore, subMinutes } from 'date-fns';
+import { addMinutes, isBefore, subMinutes } from 'date-fns';
 import type { Refusal } from '../api/api.types.ts';
 import { percentOf } from '../money/fare.ts';
 import type { Instant } from '../time/local-time.ts';
+import { givesNotice } from './pickup-time.ts';
 import type { RideStatus, Stop } from './ride.types.ts';
 
 export const FREE_CHANGE_MINUTES = 60;
@@ -35,6 +36,10 @@ export function freeChangeDeadline(scheduledAt: Date | Instant): Date {
   return subMinutes(scheduledAt, FREE_CHANGE_MINUTES);
 }
 
+export function isFreeToChange(scheduledAt: Date | Instant, now: Date): boolean {
+  return givesNotice(scheduledAt, FREE_CHANGE_MINUTES, now);
+}
+
 export function lateFeeFor(fareMinor: number): number {
   return percentOf(fareMinor, LATE_FEE_PERCENT);
 }
@@ -48,7 +53,7 @@ export function isDriverLate(ride: CancellableRide, now: Date): boolean {
 
 /** The fee when the parent cancels. */
 export function cancellationFee(ride: CancellableRide, now: Date): number {
-  const isEarlyEnough = !isAfter(now, freeChangeDeadline(ride.scheduledAt));
+  const isEarlyEnough = isFreeToChange(ride.scheduledAt, now);
   const isFree = ride.status === 'pendingPayment' || isEarlyEnough || isDriverLate(ride, now);
   return isFree ? 0 : lateFeeFor(ride.fareMinor);
 }

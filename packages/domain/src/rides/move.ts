@@ -1,4 +1,4 @@
-import { addSeconds, isAfter, isBefore, roundToNearestMinutes, subSeconds } from 'date-fns';
+import { addSeconds, isBefore, roundToNearestMinutes, subSeconds } from 'date-fns';
 import type { Refusal } from '../api/api.types.ts';
 import type { PeriodDates } from '../packages/package.types.ts';
 import {
@@ -9,7 +9,7 @@ import {
   toWallTime,
   type WallTime,
 } from '../time/local-time.ts';
-import { FREE_CHANGE_MINUTES, freeChangeDeadline } from './cancellation.ts';
+import { FREE_CHANGE_MINUTES, isFreeToChange } from './cancellation.ts';
 import { checkClash, type PlannedSpan } from './clash.ts';
 import { checkLegOrder, type OrderedRide } from './leg-order.ts';
 import {
@@ -39,7 +39,7 @@ export function checkMovable(
   ride: { status: RideStatus; scheduledAt: Date | Instant },
   now: Date,
 ): Refusal | null {
-  if (isOpenStatus(ride.status) && isAfter(now, freeChangeDeadline(ride.scheduledAt))) {
+  if (isOpenStatus(ride.status) && !isFreeToChange(ride.scheduledAt, now)) {
     const message = `A ride can't be moved in the last ${FREE_CHANGE_MINUTES} minutes before its pickup.`;
     return { code: 'tooLateToMove', message };
   }

@@ -35,3 +35,12 @@ it('late at night the nearest time is the next morning', () => {
     time: '05:00',
   });
 });
+
+it.each([
+  ['12:00:00.999', undefined],
+  ['12:00:01.000', 'tooSoon'],
+])('at %s, the refusal of a 12:30 pickup is %s', (time, code) => {
+  const now = new Date(`2027-03-01T${time}Z`);
+
+  expect(checkPickupTime(new Date('2027-03-01T12:30Z'), { ...limits, now })?.code).toBe(code);
+});

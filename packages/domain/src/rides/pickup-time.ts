@@ -1,9 +1,10 @@
-import { addMinutes, isBefore } from 'date-fns';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { addMinutes, fromUnixTime, getUnixTime } from 'date-fns';
+import { secondsInMinute } from 'date-fns/constants';
 import type { Refusal } from '../api/api.types.ts';
 import {
   addLocalDays,
   formatWallTime,
+  type Instant,
   type LocalTime,
   toWallTime,
   type WallTime,
@@ -33,9 +34,14 @@ export function isWithinPickupHours(time: LocalTime): boolean {
   return time >= FIRST_PICKUP && time <= LAST_PICKUP;
 }
 
+/** By whole seconds, so that a deadline of 06:30:00 holds until the clock shows 06:30:01. */
+export function givesNotice(pickupAt: Date | Instant, minutes: number, now: Date): boolean {
+  return getUnixTime(pickupAt) - getUnixTime(now) >= minutes * secondsInMinute;
+}
+
 /** The first whole minute that gives enough notice and falls within the hours. */
 export function earliestPickup({ now, timeZone, noticeMinutes }: PickupLimits): WallTime {
-  const wholeMinute = Math.ceil(now.getTime() / millisecondsInMinute) * millisecondsInMinute;
+  const wholeMinute = fromUnixTime(Math.ceil(getUnixTime(now) / secondsInMinute) * secondsInMinute);
   const { date, time } = toWallTime(addMinutes(wholeMinute, noticeMinutes), timeZone);
   if (isWithinPickupHours(time)) return { date, time };
   return { date: time > LAST_PICKUP ? addLocalDays(date, 1) : date, time: FIRST_PICKUP };
@@ -56,7 +62,7 @@ export function checkPickupHours(time: LocalTime): Refusal | null {
 }
 
 export function findBrokenPickupRule(pickupAt: Date, limits: PickupLimits): Refusal | null {
-  if (isBefore(pickupAt, addMinutes(limits.now, limits.noticeMinutes))) {
+  if (!givesNotice(pickupAt, limits.noticeMinutes, limits.now)) {
     const message = `A pickup must be at least ${limits.noticeMinutes} minutes away.`;
     return { code: 'tooSoon', message };
   }
