@@ -6,7 +6,7 @@ import type { Type } from '@nestjs/common';
 import { secondsInHour } from 'date-fns/constants';
 import { crossOriginResourcePolicy } from 'helmet';
 import { FlaggedPaymentProvider } from '../../test/billing/flagged-payment.provider.ts';
-import { ensureDatabase } from '../database/databases.ts';
+import { ensureDatabase } from '@homebell/backend/infra/database/ensure-database';
 import { ensureArea } from '../town/sample-town.ts';
 import { DevModule } from './dev.module.ts';
 import { JumpingClock } from './stand-ins/jumping-clock.ts';

@@ -6,7 +6,7 @@ import { loadConfig } from '@homebell/backend/config/load-config';
 import { readArea } from '@homebell/backend/modules/area/area';
 import { SERVER_TIME_HEADER, toWallTime } from '@homebell/domain';
 import { concurrently } from 'concurrently';
-import { ensureDatabase } from '../database/databases.ts';
+import { ensureDatabase } from '@homebell/backend/infra/database/ensure-database';
 import { loadDevConfig } from '../server/dev-config.ts';
 import { ensureArea } from '../town/sample-town.ts';
 import { fetchWhenUp, requireFreePort } from './ports.ts';

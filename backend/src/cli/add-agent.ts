@@ -1,9 +1,10 @@
 import 'reflect-metadata';
-import { findTextProblem, formatPhone, TEXT_RULES } from '@homebell/domain';
+import { findTextProblem, formatPhone, TEXT_RULES, toE164 } from '@homebell/domain';
 import { OperatorError } from '../common/errors/operator.error.ts';
 import { DatabaseConfig } from '../config/config.ts';
 import { loadConfig } from '../config/load-config.ts';
 import { SystemClock } from '../infra/clock/clock.ts';
+import { ensureDatabase } from '../infra/database/ensure-database.ts';
 import { openDatabase } from '../infra/database/open-database.ts';
 import { readPhone } from '../modules/accounts/read-phone.ts';
 import { Users } from '../modules/accounts/users.service.ts';
@@ -21,7 +22,9 @@ await runCommand(async () => {
   }
 
   const { areaDir, databaseUrl } = loadConfig(DatabaseConfig);
-  const phone = readPhone(typedPhone, readArea(areaDir));
+  // Only a number without its country code needs the area to have been imported.
+  const phone = toE164(typedPhone) ?? readPhone(typedPhone, readArea(areaDir));
+  await ensureDatabase(databaseUrl);
   const db = await openDatabase(databaseUrl);
   await new Users(db, new SystemClock()).signUp({ role: 'agent', phone, name });
   await db.destroy();
