@@ -3,8 +3,8 @@ import { Injectable } from '@nestjs/common';
 import { subMinutes } from 'date-fns';
 import { DataSource, IsNull, LessThan } from 'typeorm';
 import { Clock } from '../../infra/clock/clock.ts';
-import { sweepRows } from '../../infra/sweeps/sweep-rows.ts';
 import { RunsEvery, type Sweep } from '../../infra/sweeps/sweep.decorator.ts';
+import { sweepByAccount } from '../accounts/sweep-by-account.ts';
 import { SYSTEM } from './actor.ts';
 import { Cancellations } from './cancellations.service.ts';
 import { RideEntity } from './ride.entity.ts';
@@ -22,8 +22,12 @@ export class UnpaidRidesSweep implements Sweep {
   run(): Promise<number> {
     const createdAt = LessThan(subMinutes(this.clock.now(), ORDER_LIFE_MINUTES));
     const overdue = { status: 'pendingPayment' as const, endedAt: IsNull(), createdAt };
-    return sweepRows(this.db, RideEntity, overdue, (tx, ride) =>
-      this.cancellations.cancel(tx, ride, { by: SYSTEM, reason: 'unpaid', feeMinor: 0 }),
+    return sweepByAccount<RideEntity>(
+      this.db,
+      (tx, where) => tx.findBy(RideEntity, where),
+      overdue,
+      (tx, ride) =>
+        this.cancellations.cancel(tx, ride, { by: SYSTEM, reason: 'unpaid', feeMinor: 0 }),
     );
   }
 }

@@ -5,7 +5,7 @@ import { RunsEvery, type Sweep } from '../../../infra/sweeps/sweep.decorator.ts'
 import { findPackages, ridesOfPackages } from '../find-package.ts';
 import type { PackageEntity } from '../package.entity.ts';
 import { SchoolCalendars } from '../school-calendars.service.ts';
-import { sweepByAccount } from '../sweep-by-account.ts';
+import { sweepByAccount } from '../../accounts/sweep-by-account.ts';
 import { Settlements } from './settlements.service.ts';
 
 async function findWithNewlyEndedRides(tx: EntityManager, where: FindOptionsWhere<PackageEntity>) {

@@ -3,7 +3,7 @@ import { DataSource, LessThan } from 'typeorm';
 import { Clock } from '../../../infra/clock/clock.ts';
 import { RunsEvery, type Sweep } from '../../../infra/sweeps/sweep.decorator.ts';
 import { findPackages } from '../find-package.ts';
-import { sweepByAccount } from '../sweep-by-account.ts';
+import { sweepByAccount } from '../../accounts/sweep-by-account.ts';
 import { PackageOrders } from './package-orders.service.ts';
 
 /** Discards the packages that weren't paid for in time. */

@@ -3,7 +3,7 @@ import { DataSource, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../../../infra/clock/clock.ts';
 import { RunsEvery, type Sweep } from '../../../infra/sweeps/sweep.decorator.ts';
 import { SeriesEntity } from '../series.entity.ts';
-import { sweepByAccount } from '../sweep-by-account.ts';
+import { sweepByAccount } from '../../accounts/sweep-by-account.ts';
 import { Renewals } from './renewals.service.ts';
 
 @Injectable()

@@ -1,6 +1,6 @@
 import type { DataSource, EntityManager, FindOptionsWhere } from 'typeorm';
 import { logFailure } from '../../common/errors/log-failure.ts';
-import { lockAccount } from '../accounts/lock-account.ts';
+import { lockAccount } from './lock-account.ts';
 
 /**
  * `sweepRows` for rows that their parent's account guards. It locks the account in place of the
