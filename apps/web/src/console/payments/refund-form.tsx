@@ -32,7 +32,7 @@ export function RefundForm({ payment }: { payment: SupportPayment }) {
   return (
     <ActionForm
       form={form}
-      effect={`Up to ${left} can go back to ${payment.parent.name}, the way they paid. It can't be undone.`}
+      effect={`Up to ${left} can go back to ${payment.parent.name}, the way they paid. It comes on top of the automatic refunds for cancelled and unused rides, and can't be undone.`}
       submitLabel={amountMinor ? `Refund ${format.money(amountMinor)}` : 'Refund'}
       onSubmit={({ id, note }) => refund.mutateAsync({ id, note, amountMinor })}
     >

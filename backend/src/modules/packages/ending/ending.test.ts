@@ -65,20 +65,26 @@ describe('a package with one completed ride and one late cancellation', () => {
     expect(await netPaid(server)).toBe(bought.fareMinor + lateFeeOf(bought));
   });
 
-  it("costs the same after support's partial refund", async () => {
+  it('costs that much less after a goodwill refund', async () => {
     await refundAsSupport(500);
 
     await server.moveClockTo(END_OF_WEEK);
 
-    expect(await netPaid(server)).toBe(bought.fareMinor + lateFeeOf(bought));
+    expect(await netPaid(server)).toBe(bought.fareMinor + lateFeeOf(bought) - 500);
   });
 
-  it('takes nothing back when support has refunded more than was unused', async () => {
+  it('promises the same refund for cancelling after a goodwill refund', async () => {
+    await refundAsSupport(500);
+
+    expect((await preview()).refundMinor).toBe(5 * bought.fareMinor - lateFeeOf(bought));
+  });
+
+  it('refunds no more than was paid, whatever support has refunded', async () => {
     await refundAsSupport(bought.priceMinor - 1);
 
     await server.moveClockTo(END_OF_WEEK);
 
-    expect(await netPaid(server)).toBe(1);
+    expect(await netPaid(server)).toBe(0);
   });
 });
 

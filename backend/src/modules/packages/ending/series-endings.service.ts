@@ -3,7 +3,6 @@ import {
   cancellationFee,
   type CancellationPreview,
   checkConsent,
-  splitPrice,
 } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
@@ -24,7 +23,7 @@ import type { PackageEntity } from '../package.entity.ts';
 import { isCancellable, previewCancelling } from '../preview-cancelling.ts';
 import { RenewalChoices } from '../renewal/renewal-choices.service.ts';
 import { SeriesEntity } from '../series.entity.ts';
-import { Settlements } from './settlements.service.ts';
+import { refundOnEnding, Settlements } from './settlements.service.ts';
 
 interface Ending {
   by: Member;
@@ -40,7 +39,7 @@ function refundIfCancelled(period: PackageEntity, rides: SchoolRide[], now: Date
         ? { status: 'cancelled' as const, cancelFeeMinor: cancellationFee(ride, now) }
         : ride,
     );
-  return Math.max(0, splitPrice(period, afterwards).unusedMinor - period.payment.refundedMinor);
+  return refundOnEnding(period, afterwards);
 }
 
 /** Ends whole series: renewal stops, open rides are cancelled, and each period settles. */

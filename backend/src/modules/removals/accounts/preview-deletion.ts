@@ -1,7 +1,8 @@
-import { type DeletionPreview, refundableMinor, splitPrice } from '@homebell/domain';
+import { type DeletionPreview, refundableMinor } from '@homebell/domain';
 import { type EntityManager, In } from 'typeorm';
 import type { Member } from '../../../common/access/caller.decorator.ts';
 import { readBalance } from '../../balances/ledger.ts';
+import { refundOnEnding } from '../../packages/ending/settlements.service.ts';
 import { findPackages, ridesOfPackages } from '../../packages/find-package.ts';
 import { isCancellable } from '../../packages/preview-cancelling.ts';
 import { PaymentEntity } from '../../payments/payment.entity.ts';
@@ -24,7 +25,7 @@ async function refundForPackages(tx: EntityManager, parentId: string): Promise<n
   return sum(
     periods.map((period) => {
       const own = kept.filter(({ packageId }) => packageId === period.id);
-      return Math.max(0, splitPrice(period, own).unusedMinor - period.payment.refundedMinor);
+      return refundOnEnding(period, own);
     }),
   );
 }
