@@ -15,6 +15,7 @@ export class AlertEntity {
   @Column('text')
   kind!: AlertKind;
 
+  @Index()
   @Column('uuid')
   rideId!: string;
 

@@ -8,6 +8,7 @@ import { ExpiredLicencesSweep } from './hand-backs/expired-licences.sweep.ts';
 import { HandBacks } from './hand-backs/hand-backs.service.ts';
 import { StandDowns } from './hand-backs/stand-downs.service.ts';
 import { LateDriversSweep } from './lateness/late-drivers.sweep.ts';
+import { OverdueRidesSweep } from './lateness/overdue-rides.sweep.ts';
 import { RunningLateController } from './lateness/running-late.controller.ts';
 import { RunningLate } from './lateness/running-late.service.ts';
 import { RideNotices } from './notices/ride-notices.service.ts';
@@ -43,6 +44,7 @@ import { StrayPickups } from './steps/stray-pickups.service.ts';
     ExpiredLicencesSweep,
     RunningLate,
     LateDriversSweep,
+    OverdueRidesSweep,
     DriverChooser,
     OfferSender,
     NoDriverSweep,

@@ -76,8 +76,9 @@ export class RideWriter {
     for (const { id, status, driverId } of rides) {
       if (!canChangeStatus(status, to, by.role)) throw refused(wrongStatus(status));
       if (to === 'arrived') await this.alerts.clear(tx, id, ['driverLate']);
+      if (to === 'onboard') await this.alerts.clear(tx, id, ['overdue']);
       if (driverId && !isLiveStatus(to)) {
-        await this.alerts.clear(tx, id, ['signalLost', 'driverLate']);
+        await this.alerts.clear(tx, id, ['signalLost', 'driverLate', 'overdue']);
       }
     }
     const event = { status: to, actorRole: by.role, actorId: by.id, at, note };

@@ -105,6 +105,10 @@ export class RideEntity {
   @InstantColumn({ nullable: true })
   movedFrom!: Date | null;
 
+  /** The `arriveBy` that a moved ride gets when it is put back. */
+  @Column('text', { nullable: true })
+  usualArriveBy!: LocalTime | null;
+
   @Column('boolean', { default: false })
   isMakeUp!: boolean;
 

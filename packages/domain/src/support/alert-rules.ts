@@ -1,6 +1,9 @@
 import type { Refusal } from '../api/api.types.ts';
 import type { AlertKind, AlertStatus } from './alert.types.ts';
 
+/** A wait at the pickup, or a drive with the child, may run this far over before support hears. */
+export const OVERDUE_MINUTES = 20;
+
 /** The child may not be where the parent thinks, such as at the school gate with nobody coming. */
 export const CHILD_WAITING_KINDS: AlertKind[] = ['noDriver', 'childAbsent', 'strayPickup'];
 

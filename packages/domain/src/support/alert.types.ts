@@ -3,7 +3,13 @@ import type { Instant } from '../time/local-time.ts';
 import type { AgentNote } from './support.types.ts';
 
 export type AlertKind =
-  'signalLost' | 'driverLate' | 'noDriver' | 'childAbsent' | 'distantDropOff' | 'strayPickup';
+  | 'signalLost'
+  | 'driverLate'
+  | 'overdue'
+  | 'noDriver'
+  | 'childAbsent'
+  | 'distantDropOff'
+  | 'strayPickup';
 
 /** An open alert has one of the first two, by how grave its kind is. */
 export const ALERT_STATUSES = ['childWaiting', 'rideTrouble', 'closed'] as const;

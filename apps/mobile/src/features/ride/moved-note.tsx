@@ -1,26 +1,15 @@
-import { useMoveRide, usePackage } from '@homebell/client';
+import { useMoveRide } from '@homebell/client';
 import {
   checkPickupTime,
   formatWallTime,
   FREE_CHANGE_MINUTES,
   type Instant,
   type Ride,
-  schoolLegOn,
-  timesOn,
   toWallTime,
-  type WallTime,
 } from '@homebell/domain';
 import { Banner, haptics } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { Problem, useArea, useNow } from '../../common/index.ts';
-
-/** The arrival that the package's usual pickup was worked back from, if it was. */
-function useUsualArrival({ packageId, type }: Ride, { date, time }: WallTime) {
-  const timetable = usePackage(packageId).data?.timetable;
-  if (!timetable || type === 'quick') return null;
-  const leg = schoolLegOn(timesOn(timetable, date), date, type);
-  return leg.time === time ? leg.arriveBy : null;
-}
 
 /** Marks a ride that was moved on its own, and puts it back while there is still time. */
 export function MovedNote({ ride, movedFrom }: { ride: Ride; movedFrom: Instant }) {
@@ -28,13 +17,12 @@ export function MovedNote({ ride, movedFrom }: { ride: Ride; movedFrom: Instant 
   const { timeZone } = useArea();
   const move = useMoveRide();
   const usual = toWallTime(movedFrom, timeZone);
-  const arriveBy = useUsualArrival(ride, usual) ?? undefined;
   const limits = { now: useNow(), timeZone, noticeMinutes: FREE_CHANGE_MINUTES };
   const isUsualTooSoon = checkPickupTime(new Date(movedFrom), limits) !== null;
 
   function putBack() {
     haptics.select();
-    move.mutate({ id: ride.id, ...usual, arriveBy });
+    move.mutate({ id: ride.id, ...usual });
   }
   const action = { label: t('ride.putBack'), busy: move.isPending, onPress: putBack };
 

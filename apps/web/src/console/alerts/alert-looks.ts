@@ -1,4 +1,4 @@
-import type { AlertKind, AlertStatus } from '@homebell/domain';
+import { type AlertKind, type AlertStatus, OVERDUE_MINUTES } from '@homebell/domain';
 import {
   mdiAccessPointOff,
   mdiAccountAlertOutline,
@@ -44,6 +44,11 @@ export const ALERT_KINDS: Record<AlertKind, { title: string; icon: string; advic
     title: 'Driver late or missing',
     icon: mdiClockAlertOutline,
     advice: "Call the driver. If they can't get there soon, change the driver.",
+  },
+  overdue: {
+    title: 'Ride overdue',
+    icon: mdiClockAlertOutline,
+    advice: `The pickup or drop-off is ${OVERDUE_MINUTES} minutes overdue. Call the driver, and find out where the child is.`,
   },
   distantDropOff: {
     title: 'Dropped off elsewhere',

@@ -11,4 +11,5 @@ export * from './1799360257358-support.ts';
 export * from './1799361461778-drivers.ts';
 export * from './1799361582822-sos-positions.ts';
 export * from './1799361702567-ratings-and-erasure.ts';
+export * from './1799362306676-put-backs-and-overdue.ts';
 export * from './1799400000000-room-for-pings.ts';

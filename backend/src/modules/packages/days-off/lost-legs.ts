@@ -17,7 +17,7 @@ export interface LostLeg {
   /** Its entry in the package's `skippedLegs` or `dayOffRideIds`. */
   entry: SkippedLeg | string;
   leg: SchoolLeg;
-  marks?: Pick<RideChanges, 'isMakeUp' | 'movedFrom'>;
+  marks?: Pick<RideChanges, 'isMakeUp' | 'movedFrom' | 'usualArriveBy'>;
   hadLateFee?: boolean;
 }
 
@@ -26,14 +26,15 @@ const usualLeg = ({ series }: PackageEntity, date: LocalDate, type: SchoolRideTy
 
 /** A make-up ride or a moved one comes back at its own time, any other at today's times. */
 function fromCancelledRide(period: PackageEntity, ride: SchoolRide, timeZone: string): LostLeg {
-  const { type, arriveBy, isMakeUp, movedFrom } = ride;
+  const { type, arriveBy, isMakeUp, movedFrom, usualArriveBy } = ride;
   const lost = { entry: ride.id, hadLateFee: ride.cancelFeeMinor > 0 };
   const own = { type, arriveBy, ...toWallTime(ride.scheduledAt, timeZone) };
-  if (isMakeUp) return { ...lost, leg: own, marks: { isMakeUp, movedFrom } };
+  if (isMakeUp) return { ...lost, leg: own, marks: { isMakeUp, movedFrom, usualArriveBy } };
   if (!movedFrom) return { ...lost, leg: usualLeg(period, own.date, type) };
 
   const usual = usualLeg(period, toWallTime(movedFrom, timeZone).date, type);
-  return { ...lost, leg: own, marks: { movedFrom: fromWallTime(usual, timeZone) } };
+  const marks = { movedFrom: fromWallTime(usual, timeZone), usualArriveBy: usual.arriveBy };
+  return { ...lost, leg: own, marks };
 }
 
 /**

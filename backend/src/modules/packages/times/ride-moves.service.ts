@@ -17,7 +17,17 @@ import { Roads } from '../../area/roads/roads.ts';
 import { TravelTimes } from '../../area/travel-times/travel-times.ts';
 import { lockRide } from '../../rides/find-ride.ts';
 import { RideWriter } from '../../rides/ride-writer.service.ts';
+import type { RideChanges, RideEntity } from '../../rides/ride.entity.ts';
 import { Slots } from './slots.service.ts';
+
+/** A ride remembers how it was before its first move, and is like that again once put back. */
+function marksAfterMove(ride: RideEntity, pickupAt: Date, { arriveBy }: RideMove): RideChanges {
+  const movedFrom = ride.movedFrom ?? ride.scheduledAt;
+  const usualArriveBy = ride.movedFrom ? ride.usualArriveBy : ride.arriveBy;
+  return isEqual(pickupAt, movedFrom)
+    ? { arriveBy: arriveBy ?? usualArriveBy, movedFrom: null, usualArriveBy: null }
+    : { arriveBy: arriveBy ?? null, movedFrom, usualArriveBy };
+}
 
 /** Moves one package ride or later quick ride. No offer has gone out for it yet. */
 @Injectable()
@@ -42,12 +52,10 @@ export class RideMoves {
       await this.slots.require(tx, ride, { ...move, route, noticeMinutes: FREE_CHANGE_MINUTES });
 
       const scheduledAt = fromWallTime(move, this.area.timeZone);
-      const usualPickupAt = ride.movedFrom ?? ride.scheduledAt;
       await this.writer.amend(tx, ride, {
         scheduledAt,
         plannedEndAt: addSeconds(scheduledAt, this.travelTimes.cautiousSeconds(route, scheduledAt)),
-        arriveBy: move.arriveBy ?? null,
-        movedFrom: isEqual(scheduledAt, usualPickupAt) ? null : usualPickupAt,
+        ...marksAfterMove(ride, scheduledAt, move),
         ...searchWindowFor(ride.type, scheduledAt, now),
       });
     });

@@ -108,6 +108,21 @@ it('a ride that is put back is as it was', async () => {
   expect(await move(wednesdayAm, WEDNESDAY, '07:30')).toMatchObject(wednesdayAm);
 });
 
+it('a ride that is put back after two moves has its "arrive by" again', async () => {
+  const when = { date: THURSDAY, time: '16:00' };
+  const ride = await bookQuickRide(family, { when, arriveBy: '16:20' });
+  await move(ride, THURSDAY, '17:00');
+  await move(ride, THURSDAY, '18:00');
+
+  expect((await move(ride, THURSDAY, '16:00')).arriveBy).toBe('16:20');
+});
+
+it("a ride can move until its deadline's second is over", async () => {
+  server.clock.jumpTo('2027-03-08T06:30:00.999Z');
+
+  expect((await move(mondayAm, MONDAY, '09:00')).scheduledAt).toBe('2027-03-08T09:00:00.000Z');
+});
+
 describe('a ride moved from 07:30 to 09:00', () => {
   beforeEach(async () => {
     await move(mondayAm, MONDAY, '09:00');

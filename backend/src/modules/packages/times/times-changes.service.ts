@@ -40,7 +40,7 @@ function changesFor(retiming: Retiming, now: Date): RideChanges | null {
     return { scheduledAt, plannedEndAt, arriveBy, ...searchWindowFor(ride.type, scheduledAt, now) };
   }
   // A ride that was moved on its own stays, and is put back to the new time from now on.
-  if (stayReason === 'moved') return { movedFrom: scheduledAt };
+  if (stayReason === 'moved') return { movedFrom: scheduledAt, usualArriveBy: arriveBy };
   return !stayReason && arriveBy !== ride.arriveBy ? { arriveBy } : null;
 }
 

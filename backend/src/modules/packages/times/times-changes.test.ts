@@ -42,6 +42,15 @@ it('a cancelled Wednesday stays cancelled, with its one credit', async () => {
   expect(await mornings()).toEqual(['03-08 07:45', '03-12 07:45']);
 });
 
+it('a ride that is put back gets the "arrive by" of the new times', async () => {
+  await bodyOf(moveRide(parent, bought.rides[2], '2027-03-10', '10:00'));
+  await change({ amArriveBy: '08:05' });
+
+  const putBack = await bodyOf(moveRide(parent, bought.rides[2], '2027-03-10', '07:45'));
+
+  expect(putBack.arriveBy).toBe('08:05');
+});
+
 it('a ride moved on its own stays, and would be put back to the new time', async () => {
   await bodyOf(moveRide(parent, bought.rides[2], '2027-03-10', '10:00'));
 
