@@ -21,6 +21,7 @@ import { Orders } from '../payments/orders.service.ts';
 import { PaymentEntity } from '../payments/payment.entity.ts';
 import { Refunds } from '../payments/refunds.service.ts';
 import type { Actor } from './actor.ts';
+import { childNameOf } from './child-name.ts';
 import { findRide, lockRide } from './find-ride.ts';
 import { RideWriter } from './ride-writer.service.ts';
 import type { RideEntity } from './ride.entity.ts';
@@ -73,9 +74,13 @@ export class Cancellations {
       const ride = await lockRide(tx, parent, rideId);
       if (ride.cancelledBy === 'parent') return;
 
-      const feeMinor = cancellationFee(ride, this.clock.now());
+      const now = this.clock.now();
+      const feeMinor = cancellationFee(ride, now);
       enforce(checkConsent(consent, feeMinor));
       await this.cancel(tx, ride, { by: parent, reason: 'parentChoice', feeMinor });
+
+      const hadSearchBegun = ride.status !== 'pendingPayment' && ride.searchFrom <= now;
+      if (hadSearchBegun) await this.tellParent(tx, ride);
     });
   }
 
@@ -102,6 +107,18 @@ export class Cancellations {
     if (!orderId) return 0;
     const payment = await this.db.manager.findOneByOrFail(PaymentEntity, { id: orderId });
     return payment.paidAt ? payment.amountMinor - payment.refundedMinor : 0;
+  }
+
+  /** A driver may have accepted a moment ago, and that must not be the last that the parent hears. */
+  private async tellParent(tx: EntityManager, ride: RideEntity): Promise<void> {
+    const { time } = toWallTime(ride.scheduledAt, this.area.timeZone);
+    await this.notifier.notify(tx, {
+      userId: ride.parentId,
+      kind: 'cancelled',
+      rideId: ride.id,
+      title: `${await childNameOf(tx, ride)}'s ride is cancelled`,
+      body: `No driver will come for the ${time} ride.`,
+    });
   }
 
   private tellDriver(tx: EntityManager, ride: RideEntity, driverId: string): Promise<void> {

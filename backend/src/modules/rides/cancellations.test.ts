@@ -1,6 +1,12 @@
 import { expect, it } from 'vitest';
 import { bookQuickRide, orderQuickRide, readPayment } from '../../../../test/harness/orders.ts';
-import { addFamily, bodyOf, refusalOf } from '../../../../test/harness/people.ts';
+import {
+  addAgent,
+  addFamily,
+  bodyOf,
+  noticesOf,
+  refusalOf,
+} from '../../../../test/harness/people.ts';
 import { useTestServer } from '../../../../test/harness/use-test-server.ts';
 
 const server = useTestServer({ now: '2027-03-08T06:00:00Z' });
@@ -21,6 +27,40 @@ it('a ride cancelled exactly 60 minutes ahead is refunded in full', async () => 
 
   const payment = await readPayment(parent, ride.orderId);
   expect(payment).toMatchObject({ status: 'refunded', refundedMinor: ride.fareMinor });
+});
+
+it.each([
+  ['06:00:00.999', 0],
+  ['06:00:01.000', 1],
+])('a 07:00 ride cancelled at %s costs %i fifths of its fare', async (time, fifths) => {
+  const { parent, ride } = await bookFor('07:00');
+  server.clock.jumpTo(`2027-03-08T${time}Z`);
+
+  expect((await bodyOf(cancel(parent, ride))).cancelFeeMinor).toBe(fifths * fifthOf(ride));
+});
+
+it.each([
+  ['06:30', 1],
+  ['06:31', 0],
+])('cancelling a %s ride at 06:00 leaves the parent %i notices of it', async (time, notices) => {
+  const { parent, ride } = await bookFor(time);
+
+  await bodyOf(cancel(parent, ride));
+
+  expect(await noticesOf(parent, 'cancelled')).toHaveLength(notices);
+});
+
+it("a goodwill refund comes on top of a cancellation's", async () => {
+  const { parent, ride } = await bookFor('06:30');
+  const agent = await addAgent(server);
+  await bodyOf(
+    agent.post(`/support/payments/${ride.orderId}/refunds`, { amountMinor: 50, note: 'Sorry' }),
+  );
+
+  await bodyOf(cancel(parent, ride));
+
+  const { refundedMinor } = await readPayment(parent, ride.orderId);
+  expect(refundedMinor).toBe(ride.fareMinor - fifthOf(ride) + 50);
 });
 
 it('a ride cancelled 30 minutes ahead costs a fifth of its fare', async () => {
