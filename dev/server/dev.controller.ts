@@ -62,6 +62,8 @@ export class DevController {
       const message = `The clock only jumps forward, and it is ${this.clock.now().toISOString()}.`;
       throw refused({ code: 'inThePast', message });
     }
+    // What is due already, such as the offer for a ride just paid for, belongs before the jump.
+    await this.sweeper.catchUp();
     await this.clock.jumpTo(new Date(now));
     await this.sweeper.catchUp();
     return { now: this.clock.now().toISOString() };
