@@ -52,6 +52,7 @@ function Timing({ ride, timeZone }: RideProps) {
   const isAboard = status === 'onboard';
 
   if (ride.endedAt) return <p>The ride ended at {toWallTime(ride.endedAt, timeZone).time}</p>;
+  if (etaAt && status === 'assigned') return <p>Pickup {dayAndTime(etaAt, now, timeZone)}</p>;
   if (!etaAt || status === 'arrived') {
     return !isAboard && <p>Pickup {dayAndTime(ride.scheduledAt, now, timeZone)}</p>;
   }

@@ -31,6 +31,7 @@ export function framesBetween(before: RideSnapshot | null, after: RideSnapshot):
   if (isNewStatus || before.signalLost !== signalLost) {
     frames.push({ event: 'status', data: { status, signalLost } });
   }
+  if (isNewStatus && status === 'assigned') frames.push({ event: 'eta', data: { etaAt } });
   if (!isLiveStatus(status)) return frames;
 
   const isNewRoute = isNewStatus || before.polyline !== polyline;

@@ -25,6 +25,14 @@ describe('watching', () => {
     });
   });
 
+  it("until its driver sets off, a ride's ETA is the promised pickup", async () => {
+    const { parent, ride } = await rideUnderWay(server, 'assigned');
+
+    const { snapshot } = await openRideSocket(server, parent, ride);
+
+    expect(snapshot.eta).toEqual({ etaAt: ride.promisedAt });
+  });
+
   it('an ended ride shows its status and nothing else', async () => {
     const { driver, ride } = await rideUnderWay(server, 'completed');
 

@@ -18,6 +18,24 @@ it("a good ping becomes the ride's position", async () => {
   expect(await positionOf(parent, ride)).toEqual(ping);
 });
 
+it('the first ping counts, however far it is from where Start was tapped', async () => {
+  const { parent, driver, ride, road, car } = await rideUnderWay(server, 'assigned');
+  await bodyOf(sendStep(driver, ride, 'start', northOf(road.pointAt(0), 5000)));
+
+  const first = await car.moveTo(road.pointAt(50));
+
+  expect(await positionOf(parent, ride)).toEqual(first);
+});
+
+it('a ping stamped a second before a tap counts', async () => {
+  const { parent, ride, road, car } = await rideUnderWay(server);
+  const ping = { ...road.pointAt(20), at: '2027-03-08T07:29:59.000Z' };
+
+  await bodyOf(car.post(ping));
+
+  expect(await positionOf(parent, ride)).toEqual(ping);
+});
+
 describe('a wrong fix', () => {
   it.each([
     ['at 0,0', () => ({ lat: 0, lng: 0 }), {}],
@@ -33,8 +51,8 @@ describe('a wrong fix', () => {
   });
 
   it('that came first loses to the third true one', async () => {
-    const { parent, driver, ride, road, car } = await rideUnderWay(server, 'assigned');
-    await bodyOf(sendStep(driver, ride, 'start', northOf(road.pointAt(0), 5000)));
+    const { parent, ride, road, car } = await rideUnderWay(server);
+    await car.moveTo(northOf(road.pointAt(0), 5000));
     await car.moveTo(road.pointAt(50));
     await car.moveTo(road.pointAt(100));
 

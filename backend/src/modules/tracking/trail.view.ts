@@ -1,14 +1,12 @@
 import { encodePolyline, type Ping, type Stop, type Trail } from '@homebell/domain';
-import { FixFilter } from './eta/fix-filter.ts';
-
-const follows = (last: Ping, fix: Ping) => new FixFilter(last).accept(fix, new Date(fix.at));
+import { FixFilter, isJump } from './eta/fix-filter.ts';
 
 /** With hindsight, a first fix that the others outvoted can be left out too. */
 function believableFixes(pings: Ping[]): Ping[] {
   const filter = new FixFilter();
   const fixes = pings.filter((ping) => filter.accept(ping, new Date(ping.at)));
   const [first, second] = fixes;
-  return first && second && !follows(first, second) ? fixes.slice(1) : fixes;
+  return first && second && isJump(second, first) ? fixes.slice(1) : fixes;
 }
 
 const lineThrough = (fixes: Ping[]) => (fixes.length < 2 ? null : encodePolyline(fixes));

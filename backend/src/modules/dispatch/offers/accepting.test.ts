@@ -113,13 +113,26 @@ it("of two families' 15:00 rides that one driver accepts at once, one is refused
   ]);
 });
 
-it('of two offers that no longer both fit, accepted at once, one is refused', async () => {
-  fixDriveTimes(server, { cautiousSeconds: 300 });
+/** A quick ride fitted before a school ride to the second, 20 seconds ago. */
+async function offerTwoThatNoLongerFit() {
+  fixDriveTimes(server, { cautiousSeconds: 300, typicalSeconds: 300 });
   const { ride, driver } = await offerRide(server);
   await server.moveClockTo(at('07:15'));
   const quickRide = await bookQuickRide(await addFamily(server));
   await server.runDueWork();
   await server.moveClockBy({ seconds: 20 });
+  return { driver, ride, quickRide };
+}
+
+it("a ride that the driver's earlier one would make late can't be accepted", async () => {
+  const { driver, ride, quickRide } = await offerTwoThatNoLongerFit();
+  await bodyOf(answer(driver, quickRide, 'accept'));
+
+  expect(await refusalOf(answer(driver, ride, 'accept'))).toMatchObject({ code: 'clash' });
+});
+
+it('of two offers that no longer both fit, accepted at once, one is refused', async () => {
+  const { driver, ride, quickRide } = await offerTwoThatNoLongerFit();
 
   expect(await acceptAtOnce(driver, [ride, quickRide])).toEqual([
     [200, 'assigned'],

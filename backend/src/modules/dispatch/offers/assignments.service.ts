@@ -42,6 +42,8 @@ export class Assignments {
     // The minutes that a driver takes to answer may make the pickup a little late, but no more.
     const latestAt = latestPickup({ ...ride, isUrgent: true }, now);
     if (!approach || approach.pickupAt > latestAt) return OUT_OF_REACH;
+    const followsAnotherRide = gap.freeAt > now;
+    if (followsAnotherRide && approach.pickupAt > latestPickup(ride, now)) return CLASH;
 
     if (gap.next) {
       const startBy = await this.reach.onwardStart(ride, approach, gap.next);
@@ -54,6 +56,7 @@ export class Assignments {
       changes: {
         driverId,
         promisedAt: approach.pickupAt,
+        etaAt: approach.pickupAt,
         startBy: approach.startBy,
         driverSharePercent: this.config.driverSharePercent,
       },

@@ -1,6 +1,6 @@
 import { toWallTime } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
-import { startOfSecond } from 'date-fns';
+import { fromUnixTime, getUnixTime } from 'date-fns';
 import { DataSource, type EntityManager, IsNull, LessThanOrEqual, MoreThan } from 'typeorm';
 import { Clock } from '../../../infra/clock/clock.ts';
 import { ROW_LOCK, takeTurn } from '../../../infra/database/locks.ts';
@@ -69,7 +69,7 @@ export class SearchSweep implements Sweep {
 
     const drivers = await findOnlineDrivers(turn, toWallTime(now, this.area.timeZone).date);
     // Travel times are whole seconds, and a driver exactly 30 minutes away is near enough.
-    const fleet = new Fleet(drivers, startOfSecond(now));
+    const fleet = new Fleet(drivers, fromUnixTime(getUnixTime(now)));
     const round = new OfferRound(fleet, this.chooser, this.sender);
     const withoutPrevious = await round.offerTo('previous', waiting);
     const withNobodyNew = await round.offerTo('nearest', this.retries.takeDue(withoutPrevious));

@@ -6,9 +6,10 @@ import {
   lateFeeFor,
   metresFromStop,
   type Ping,
+  PING_INTERVAL_SECONDS,
 } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
-import { isBefore } from 'date-fns';
+import { isBefore, max, subSeconds } from 'date-fns';
 import type { EntityManager } from 'typeorm';
 import { Alerts } from '../../alerts/alerts.service.ts';
 import type { Actor } from '../../rides/actor.ts';
@@ -27,7 +28,10 @@ import { RideNotices } from '../notices/ride-notices.service.ts';
 
 /** A step that waited on the phone must not pull the car back to where it was. */
 function latestPosition({ position }: RideEntity, { lat, lng, at }: DriverStep): Ping {
-  return position && isBefore(at, position.at) ? position : { lat, lng, at };
+  if (position && isBefore(at, position.at)) return position;
+  // A tap carries the phone's last fix, so a ping from just before the tap is still news.
+  const fixedAt = subSeconds(at, PING_INTERVAL_SECONDS);
+  return { lat, lng, at: max([fixedAt, position?.at ?? fixedAt]).toISOString() };
 }
 
 /** Writes a step that has been allowed, and tells those who should hear of it. */

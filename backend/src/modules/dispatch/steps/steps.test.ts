@@ -54,7 +54,7 @@ it('Start puts the car on the map where the driver tapped', async () => {
 
   await sendStep(driver, ride, 'start', { lat, lng });
 
-  expect((await reread(ride)).position).toEqual({ lat, lng, at: at('07:00') });
+  expect((await reread(ride)).position).toEqual({ lat, lng, at: at('06:59:55') });
 });
 
 it('a pickup 400 m from the stop is refused', async () => {

@@ -32,7 +32,7 @@ export const isFromFuture = (fix: Ping, now: Date) =>
 
 const isOvertaken = (fix: Ping, last: Ping) => secondsBetween(last, fix) <= 0;
 
-const isJump = (fix: Ping, last: Ping) =>
+export const isJump = (fix: Ping, last: Ping) =>
   metresBetween(last, fix) > WANDER_METRES + MAX_METRES_PER_SECOND * secondsBetween(last, fix);
 
 /** Decides which of one car's fixes to believe. */
@@ -65,11 +65,16 @@ export class FixFilter {
   accept(fix: Ping, now: Date): boolean {
     if (isAtZeroZero(fix) || isVague(fix) || isFromFuture(fix, now)) return false;
     if (this.last && isOvertaken(fix, this.last)) return false;
-    if (this.last && isJump(fix, this.last) && !this.winsVote(fix)) return false;
+    if (this.isDoubtful(fix) && !this.winsVote(fix)) return false;
     this.noteMove(fix);
     this.last = fix;
     this.dissenters = [];
     return true;
+  }
+
+  /** The first fix has at most a tap to go against, and is the more to be trusted of the two. */
+  private isDoubtful(fix: Ping): boolean {
+    return this.last !== null && this.lastMove !== null && isJump(fix, this.last);
   }
 
   private noteMove(fix: Ping): void {

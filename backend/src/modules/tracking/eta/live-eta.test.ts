@@ -22,7 +22,7 @@ it('a ride that was started at 0,0 waits for a true fix before it asks for a rou
 it('true fixes outvote a wrong first one, though each goes to another server', () => {
   const pings = [pingAt(5, 50), pingAt(10, 100), pingAt(15, 150)];
 
-  expect(etaAfter(pings, { from: pingAt(0, 0, 5000) }).position).toEqual(pings[2]);
+  expect(etaAfter([pingAt(1, 0, 5000), ...pings]).position).toEqual(pings[2]);
 });
 
 describe('on the route', () => {
@@ -41,7 +41,9 @@ describe('on the route', () => {
   });
 
   it("a ping that doesn't count leaves the ETA alone", () => {
-    expect(etaAfter([pingAt(5, 1900)]).arrivalAt).toEqual(etaAfter([]).arrivalAt);
+    const good = pingAt(5, 50);
+
+    expect(etaAfter([good, pingAt(10, 1900)]).arrivalAt).toEqual(etaAfter([good]).arrivalAt);
   });
 
   it("passing near the destination early doesn't bring the ETA forward", () => {
