@@ -9,7 +9,6 @@ const SUBJECTS_OF_NOTICES: Partial<Record<NotificationKind, Resource[]>> = {
   balance: ['payments'],
   wentOffline: ['driver', 'offers'],
   verification: ['driver', 'offers'],
-  balance: ['payments'],
   rideClash: ['packages'],
   chat: ['chat'],
 };
