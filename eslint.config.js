@@ -14,7 +14,7 @@ const MODULE_ROWS = [
   ['children', 'drivers'],
   ['rides'],
   ['packages', 'dispatch', 'tracking', 'shares', 'ratings', 'earnings', 'chat', 'sos'],
-  ['checkout', 'onboarding', 'removals', 'support', 'sockets', 'health'],
+  ['checkout', 'onboarding', 'removals', 'support', 'sockets', 'pages', 'health'],
 ];
 
 const moduleFolder = (name) => `backend/src/modules/${name}`;
