@@ -26,6 +26,7 @@ export function rideSamples(scene: Scene): Samples {
     'POST /rides': { as, body: order },
     'GET /rides': { as, query: { ...FIRST_PAGE, ...filter } },
     'GET /rides/:id': { as, params: [rides.onboard.id] },
+    'GET /rides/:id/sos': { as, params: [rides.onboard.id] },
     'GET /rides/:id/trail': { as, params: [rides.completed.id] },
     'POST /rides/:id/reschedule': {
       as,

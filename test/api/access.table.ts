@@ -90,6 +90,7 @@ POST /rides/:id/cancel                200       401       401     403       404 
 POST /rides/:id/rating                201       401       401     403       404           403           403
 GET /rides/:id/rating                 200       401       401     403       404           403           200
 POST /rides/:id/shares                201       401       401     403       404           403           403
+GET /rides/:id/sos                    200       401       401     403       404           403           403
 GET /rides/:id/shares                 200       401       401     403       404           403           403
 DELETE /shares/:id                    200       401       401     403       404           403           403
 

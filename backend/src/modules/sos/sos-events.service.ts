@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { type LatLng, type SosInput, sosPressedAt, type SosStatus } from '@homebell/domain';
+import {
+  type LatLng,
+  MAX_PAGE_SIZE,
+  type SosInput,
+  sosPressedAt,
+  type SosStatus,
+} from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, Not } from 'typeorm';
 import type { Member } from '../../common/access/caller.decorator.ts';
 import { notFound } from '../../common/errors/api.error.ts';
 import { Clock } from '../../infra/clock/clock.ts';
@@ -9,9 +15,11 @@ import { takeTurn } from '../../infra/database/locks.ts';
 import { EventBus } from '../../infra/events/event-bus.ts';
 import { Notifier } from '../notifications/notifier.service.ts';
 import { childNameOf } from '../rides/child-name.ts';
+import { findRide } from '../rides/find-ride.ts';
 import { RideEntity } from '../rides/ride.entity.ts';
 import { findSosRide, wasOpenAt } from './find-sos-ride.ts';
 import { SosEntity } from './sos.entity.ts';
+import { presentRideSos } from './sos.view.ts';
 
 /** A phone with no fix may report 0,0. */
 function phonePositionIn({ lat, lng }: SosInput): LatLng | null {
@@ -43,6 +51,16 @@ export class SosEvents {
     const sos = await this.db.manager.findOneBy(SosEntity, { id, raisedBy: caller.id });
     if (!sos) throw notFound('SOS');
     return sos;
+  }
+
+  /** Newest first. */
+  async unresolvedOn(parent: Member, rideId: string): Promise<SosEntity[]> {
+    await findRide(this.db.manager, parent, rideId);
+    return this.db.manager.find(SosEntity, {
+      where: { rideId, status: Not('resolved') },
+      order: { receivedAt: 'DESC' },
+      take: MAX_PAGE_SIZE,
+    });
   }
 
   /** The caller holds the SOS's row. */
@@ -78,14 +96,15 @@ export class SosEvents {
   /** The driver may be the reason for a parent's SOS, so a driver hears only of their own. */
   private async announce(tx: EntityManager, id: string): Promise<void> {
     await this.events.refreshQueue(tx, 'sos');
-    const { rideId, raisedBy, status, at } = await tx.findOneByOrFail(SosEntity, { id });
+    const sos = await tx.findOneByOrFail(SosEntity, { id });
+    const { rideId, raisedBy } = sos;
     if (!rideId) return;
 
     const { parentId } = await tx.findOneByOrFail(RideEntity, { id: rideId });
     await this.events.publish(tx, 'toRide', {
       rideId,
       userIds: [...new Set([parentId, raisedBy])],
-      frame: { event: 'sos', data: { id, rideId, raisedBy, status, at: at.toISOString() } },
+      frame: { event: 'sos', data: presentRideSos(sos) },
     });
   }
 

@@ -31,5 +31,8 @@ export interface SosEvent {
 /** Sent on `/ride/:id`, to the parent and to whoever pressed it. */
 export interface SosFrame {
   event: 'sos';
-  data: Pick<SosEvent, 'id' | 'rideId' | 'raisedBy' | 'at' | 'status'>;
+  data: RideSos;
 }
+
+/** What a ride's parent is told of an SOS on it. */
+export type RideSos = Pick<SosEvent, 'id' | 'rideId' | 'raisedBy' | 'at' | 'status'>;

@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { AREA, renderScreen, tap, UNREACHABLE, wait } from '../../../../../test/phone/index.ts';
+import {
+  AREA,
+  listOf,
+  renderScreen,
+  tap,
+  UNREACHABLE,
+  wait,
+} from '../../../../../test/phone/index.ts';
 import { at, entry, openLiveRide } from './live-ride.fixtures.ts';
 import { LiveRideScreen } from './live-ride.screen.tsx';
 
@@ -80,21 +87,35 @@ it("the driver's lost signal stops the countdown", async () => {
   expect(screen.queryByText('6 min')).toBeNull();
 });
 
-it("the driver's SOS is shown", async () => {
-  const { hear } = await openLiveRide();
+describe("the driver's SOS", () => {
+  const unresolved = (...events) => ({ [`GET /rides/${ride.id}/sos`]: listOf(...events) });
+  let hear, server, ride;
 
-  await hear('sos', DRIVERS_SOS);
+  beforeEach(async () => {
+    ({ hear, server, ride } = await openLiveRide());
+    server.reply(unresolved(DRIVERS_SOS));
+  });
 
-  expect(screen.getByText('Sam pressed SOS')).toBeOnTheScreen();
-});
+  it('is shown as soon as it is heard', async () => {
+    await hear('sos', DRIVERS_SOS);
 
-it('a resolved SOS is no longer shown', async () => {
-  const { hear } = await openLiveRide();
-  await hear('sos', DRIVERS_SOS);
+    expect(screen.getByText('Sam pressed SOS')).toBeOnTheScreen();
+  });
 
-  await hear('sos', { ...DRIVERS_SOS, status: 'resolved' });
+  it('is shown on reconnecting, if it was pressed while the phone slept', async () => {
+    await hear('status', { status: 'onboard', signalLost: false });
 
-  expect(screen.queryByText('Sam pressed SOS')).toBeNull();
+    expect(screen.getByText('Sam pressed SOS')).toBeOnTheScreen();
+  });
+
+  it('is no longer shown once it is resolved', async () => {
+    await hear('sos', DRIVERS_SOS);
+    server.reply(unresolved());
+
+    await hear('sos', { ...DRIVERS_SOS, status: 'resolved' });
+
+    expect(screen.queryByText('Sam pressed SOS')).toBeNull();
+  });
 });
 
 it('the drop-off takes the car off the map and asks for a rating', async () => {
