@@ -6,6 +6,10 @@ import {
   tap,
   UNREACHABLE,
 } from '../../../../../test/phone/index.ts';
+import { useChatOutbox } from '../chat/chat-outbox.ts';
+import { useUnconfirmed } from '../checkout/purchases.ts';
+import { useSosOutbox } from '../sos/sos-outbox.ts';
+import { useStepLog } from '../streaming/step-log.ts';
 import { AccountScreen } from './account.screen.tsx';
 
 it.each([
@@ -57,4 +61,18 @@ it("a sign-out that the server didn't hear leaves the user signed in, with Retry
 
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(await device.tokenStore.read()).toBe('token');
+});
+
+it.each([
+  ['an SOS', useSosOutbox, { unsent: [{ id: 'sos-1' }] }],
+  ['a drop-off', useStepLog, { log: [{ state: 'waiting', step: { kind: 'dropOff' } }] }],
+  ['a purchase', useUnconfirmed, { purchases: [{ orderId: 'order-1' }] }],
+  ['a message', useChatOutbox, { unsent: [{ text: 'Hello', refusal: null }] }],
+])('nobody can sign out while %s waits to be sent', async (_what, outbox, waiting) => {
+  outbox.setState(waiting);
+  await renderScreen(AccountScreen);
+
+  await tap('Sign out');
+
+  expect(screen.getByRole('button', { name: 'Sign out' })).toBeDisabled();
 });

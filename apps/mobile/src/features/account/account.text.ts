@@ -23,6 +23,8 @@ export const account = {
     parent: "Booked rides go ahead, but this phone won't be told about them.",
     driver: "You'll go offline. Any rides that you have accepted stay yours.",
     onRide: 'Finish your ride first, so that the family can go on following the car.',
+    unsent:
+      "Something that you sent hasn't reached us yet. Get connected, and it will go by itself.",
     stay: 'Stay signed in',
   },
   profile: {

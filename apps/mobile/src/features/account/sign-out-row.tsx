@@ -3,13 +3,13 @@ import { Confirmation, ListRow } from '@homebell/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Problem, useSignOut, useUser } from '../../common/index.ts';
-import { useIsOnRide } from '../streaming/ping-outbox.ts';
+import { useSignOutObstacle } from './use-sign-out-obstacle.ts';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const { role } = useUser();
   const signOut = useSignOut(role === 'driver' ? driversApi.goOffline : undefined);
-  const isOnRide = useIsOnRide();
+  const obstacle = useSignOutObstacle();
   const [isAsking, setIsAsking] = useState(false);
 
   return (
@@ -23,8 +23,8 @@ export function SignOutRow() {
       <Confirmation
         visible={isAsking}
         title={t('account.signOut.title')}
-        message={t(`account.signOut.${isOnRide ? 'onRide' : role}`)}
-        disabled={isOnRide}
+        message={t(`account.signOut.${obstacle ?? role}`)}
+        disabled={obstacle !== null}
         confirmLabel={t('account.signOut.action')}
         cancelLabel={t('account.signOut.stay')}
         busy={signOut.isPending}
