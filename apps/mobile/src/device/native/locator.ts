@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { AppState } from 'react-native';
 import type { Fix, Locator, Permission } from '../device.types.ts';
 import { toFix } from '../fix.ts';
 import { toLiveFixes } from './live-fixes.ts';
@@ -7,8 +8,14 @@ import { toPermission } from './permission.ts';
 const FIX_WAIT_MS = 8000;
 const RECENT_FIX_MS = 2 * 60 * 1000;
 
+/** Otherwise Android asks at every reading to switch on Google's location, even over an SOS call. */
+const NO_PROMPT = { mayShowUserSettingsDialog: false };
+
+const ONCE: Location.LocationOptions = { ...NO_PROMPT, accuracy: Location.Accuracy.High };
+
 /** With no distance between fixes, a parked car goes on reporting. */
 export const EVERY_SECOND: Location.LocationOptions = {
+  ...NO_PROMPT,
   accuracy: Location.Accuracy.BestForNavigation,
   timeInterval: 1000,
   distanceInterval: 0,
@@ -39,16 +46,17 @@ export const locator: Locator = {
 
   current: () =>
     Promise.race([
-      fixOrNull(Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+      fixOrNull(Location.getCurrentPositionAsync(ONCE)),
       new Promise<null>((resolve) => setTimeout(() => resolve(null), FIX_WAIT_MS)),
     ]),
 
   lastKnown: () => fixOrNull(Location.getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS })),
 
   watch(onFix) {
-    const watching = Location.watchPositionAsync(EVERY_SECOND, (found) =>
-      toLiveFixes([found]).forEach((fix) => onFix(fix)),
-    ).catch(() => null);
+    const watching = Location.watchPositionAsync(EVERY_SECOND, (found) => {
+      // A ride keeps the app running behind a locked screen, where nothing needs drawing.
+      if (AppState.currentState !== 'background') toLiveFixes([found]).forEach((fix) => onFix(fix));
+    }).catch(() => null);
     return () => void watching.then((subscription) => subscription?.remove());
   },
 };

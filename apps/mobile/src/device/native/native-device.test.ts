@@ -8,7 +8,7 @@ jest.mock('expo-location', () => ({
   Accuracy: {},
   getBackgroundPermissionsAsync: async () => ({ granted: true }),
   getForegroundPermissionsAsync: jest.fn(),
-  getCurrentPositionAsync: () => new Promise(() => {}),
+  getCurrentPositionAsync: jest.fn(() => new Promise(() => {})),
 }));
 
 jest.mock('expo-notifications', () => {
@@ -37,6 +37,14 @@ it("a fix that doesn't come in 8 seconds is given up", async () => {
   jest.advanceTimersByTime(8000);
 
   expect(await fix).toBeNull();
+});
+
+it("asking for a fix never opens Android's location dialog", () => {
+  void locator.current();
+
+  expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
 });
 
 it('the tap that launched the app is delivered once', () => {
