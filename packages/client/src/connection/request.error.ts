@@ -25,7 +25,7 @@ export class RequestError extends Error {
   }
 
   /** The server said no, and would say it again. */
-  static isRefusal(error: unknown): boolean {
+  static isRefusal(error: unknown): error is RequestError & { status: number } {
     return error instanceof RequestError && !error.isPassing;
   }
 

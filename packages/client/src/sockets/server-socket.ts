@@ -105,7 +105,7 @@ export class ServerSocket<Frame> {
     try {
       await this.options.checkAccess();
     } catch (error) {
-      const isRefused = error instanceof RequestError && !error.isPassing;
+      const isRefused = RequestError.isRefusal(error);
       if (isRefused && socket.shouldReconnect) this.end();
     }
   }

@@ -22,7 +22,7 @@ export function PurchaseCourier() {
         const price = formatMoney(amountMinor, currency);
         if (status === 'paid') toast(t('confirmedLater', { price }));
       } catch (error) {
-        if (error instanceof RequestError && !error.isPassing) toast(error.message);
+        if (RequestError.isRefusal(error)) toast(error.message);
       }
     }
   }

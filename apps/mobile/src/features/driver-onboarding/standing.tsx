@@ -36,10 +36,10 @@ export function Standing({ driver, onEdit }: { driver: Driver; onEdit: () => voi
   return (
     <Screen footer={update} onRefresh={useDriver().refetch}>
       <Card>
-        <Row accessible aria-live="polite">
+        <Row accessible>
           <IconTile {...look} size={56} />
           <Column gap="none" grow>
-            <Text variant="heading" ink={look.tone}>
+            <Text announced variant="heading" ink={look.tone}>
               {t(`statuses.${status}.label`)}
             </Text>
             <Text variant="label">{t(`statuses.${status}.headline`)}</Text>

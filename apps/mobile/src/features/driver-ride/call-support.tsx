@@ -1,18 +1,11 @@
 import { Button, type ButtonProps } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
-import { useArea } from '../../common/index.ts';
-import { useDial } from '../sos/use-dial.ts';
+import { useCallSupport } from '../sos/use-dial.ts';
 
 export function CallSupport(look: Pick<ButtonProps, 'kind' | 'tone'>) {
   const { t } = useTranslation();
-  const { supportPhone } = useArea();
-  const dial = useDial();
+  const callSupport = useCallSupport();
   return (
-    <Button
-      {...look}
-      icon="headset"
-      label={t('driverRide.callSupport')}
-      onPress={() => dial(supportPhone)}
-    />
+    <Button {...look} icon="headset" label={t('driverRide.callSupport')} onPress={callSupport} />
   );
 }

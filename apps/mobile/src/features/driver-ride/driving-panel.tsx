@@ -65,7 +65,7 @@ function NextStop({ ride, next: { stop } }: DrivingProps) {
     <Row>
       <Avatar {...ride.child} name={names.child} size={48} />
       <Column accessible gap="none" grow>
-        <Text variant="heading" aria-live="polite" numberOfLines={1}>
+        <Text variant="heading" announced numberOfLines={1}>
           {t(`driverRide.stops.${stop.kind}`, { ...names, order: stop.order })}
         </Text>
         <Text variant="caption" ink="quiet" numberOfLines={2}>

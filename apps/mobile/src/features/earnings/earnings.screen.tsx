@@ -41,7 +41,7 @@ export function EarningsScreen() {
           label={t('earlier')}
           onPress={() => setWeeksAgo(weeksAgo + 1)}
         />
-        <Text variant="strong" align="center" aria-live="polite" grow>
+        <Text variant="strong" align="center" announced grow>
           {isThisWeek ? t('thisWeek') : dates}
         </Text>
         <IconButton

@@ -8,7 +8,6 @@ import {
   QueryScreen,
   type ScreenProps,
   useAppNavigation,
-  useArea,
   useFormat,
   useNow,
   useOpenTab,
@@ -19,7 +18,7 @@ import { useDeadline } from '../../common/time/use-deadline.ts';
 import { CancelRide } from '../ride/cancel-ride.tsx';
 import { RidePlan } from '../ride/ride-plan.tsx';
 import { RideTerms } from '../ride/ride-terms.tsx';
-import { useDial } from '../sos/use-dial.ts';
+import { useCallSupport } from '../sos/use-dial.ts';
 import { Beacon } from './beacon.tsx';
 
 /** Live Ride takes over from the first driver on, even if that one has handed the ride back. */
@@ -126,8 +125,7 @@ function CostOfCancelling({ ride }: { ride: RideDetail }) {
 function NextSteps({ ride }: { ride: RideDetail }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { supportPhone } = useArea();
-  const dial = useDial();
+  const callSupport = useCallSupport();
 
   return (
     <>
@@ -139,7 +137,7 @@ function NextSteps({ ride }: { ride: RideDetail }) {
         kind="tinted"
         icon="phone-outline"
         label={t('liveRide.callSupport')}
-        onPress={() => dial(supportPhone)}
+        onPress={callSupport}
       />
     </>
   );

@@ -1,9 +1,9 @@
 import { useRetries } from '../../common/queries/use-retries.ts';
-import { deliverUnsent, useSosOutbox } from './sos-outbox.ts';
+import { sendWaitingSos, useSosOutbox } from './sos-outbox.ts';
 
 /** Sends a stored SOS, whichever screen is open. */
 export function SosCourier() {
   const hasUnsent = useSosOutbox(({ unsent }) => unsent.length > 0);
-  useRetries(deliverUnsent, hasUnsent);
+  useRetries(sendWaitingSos, hasUnsent);
   return null;
 }

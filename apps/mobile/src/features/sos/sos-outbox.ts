@@ -24,7 +24,7 @@ function deliver(sos: Sos): void {
   );
 }
 
-export function deliverUnsent(): void {
+export function sendWaitingSos(): void {
   useSosOutbox.getState().unsent.forEach(deliver);
 }
 

@@ -35,10 +35,10 @@ export function LocationAlarm() {
     <>
       {trouble && (
         <Column gap="sm" style={styles.alarm}>
-          <Row accessible role="alert" aria-live="assertive" align="flex-start">
+          <Row accessible role="alert" align="flex-start">
             <Icon name="map-marker-off" size={28} ink="onStrong" />
             <Column gap="none" grow>
-              <Text variant="strong" ink="onStrong">
+              <Text announced variant="strong" ink="onStrong">
                 {t('streaming.alarm.title')}
               </Text>
               <Text variant="caption" ink="onStrong">

@@ -1,10 +1,10 @@
-import { sendPings, serverNow, trackingApi } from '@homebell/client';
+import { sendPings, serverNow, trackingApi, RequestError } from '@homebell/client';
 import { MAX_PINGS_PER_REQUEST, type Ping, PING_INTERVAL_SECONDS } from '@homebell/domain';
 import { focusManager } from '@tanstack/react-query';
 import { secondsToMilliseconds, subMilliseconds } from 'date-fns';
 import { createUserStore } from '../../common/session/user-store.ts';
 import type { Fix } from '../../device/device.types.ts';
-import { isRefusedByServer, oneRunAtATime } from './delivery.ts';
+import { oneRunAtATime } from './one-run-at-a-time.ts';
 import { refreshRides } from './step-log.ts';
 
 export const PING_INTERVAL_MS = secondsToMilliseconds(PING_INTERVAL_SECONDS);
@@ -90,8 +90,8 @@ export const sendWaitingPings = oneRunAtATime(async () => {
     try {
       await send(batch.rideId, batch.pings);
     } catch (error) {
-      if (!isRefusedByServer(error)) return;
-      if (error.status && RIDE_IS_OVER_STATUSES.includes(error.status)) {
+      if (!RequestError.isRefusal(error)) return;
+      if (RIDE_IS_OVER_STATUSES.includes(error.status)) {
         stopSharingFor(batch.rideId);
         refreshRides();
       }

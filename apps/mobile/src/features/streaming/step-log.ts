@@ -1,8 +1,8 @@
-import { dispatchApi } from '@homebell/client';
+import { dispatchApi, RequestError } from '@homebell/client';
 import { type DriverStep, type Ride, withWaitingSteps } from '@homebell/domain';
 import { queryClient } from '../../common/session/session.ts';
 import { createUserStore } from '../../common/session/user-store.ts';
-import { isRefusedByServer, oneRunAtATime } from './delivery.ts';
+import { oneRunAtATime } from './one-run-at-a-time.ts';
 
 interface LoggedStep {
   rideId: string;
@@ -67,7 +67,7 @@ export const sendWaitingSteps = oneRunAtATime(async () => {
       await send(next.rideId, next.step);
       settle(next, { state: 'accepted' });
     } catch (error) {
-      if (!isRefusedByServer(error)) return;
+      if (!RequestError.isRefusal(error)) return;
       settle(next, { state: 'refused', refusal: error.message });
     }
     refreshRides();

@@ -3,16 +3,10 @@ import { isLiveStatus } from '@homebell/domain';
 import { haptics, useToast } from '@homebell/ui';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../common/index.ts';
+import { useRetries } from '../../common/queries/use-retries.ts';
 import { queryClient } from '../../common/session/session.ts';
 import { useDevice } from '../../device/device.context.tsx';
-import {
-  PING_INTERVAL_MS,
-  sharePositionFor,
-  stopSharingFor,
-  useIsOnRide,
-  usePingOutbox,
-} from './ping-outbox.ts';
+import { sharePositionFor, stopSharingFor, useIsOnRide, usePingOutbox } from './ping-outbox.ts';
 import { isWaiting, useStepLog, useWithOwnSteps } from './step-log.ts';
 import { reportFixes, sendWhatWaits, startStream, stopStreamIfIdle } from './streaming.ts';
 import { useLocationPermission } from './use-location-permission.ts';
@@ -46,20 +40,6 @@ function useFollowRides(): void {
   }, [isFresh, rides]);
 }
 
-function useRetries(hasUnsent: boolean): void {
-  const isOnline = useIsOnline();
-
-  useEffect(() => {
-    if (isOnline) void sendWhatWaits();
-  }, [isOnline]);
-
-  useEffect(() => {
-    if (!hasUnsent) return;
-    const timer = setInterval(() => void sendWhatWaits(), PING_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [hasUnsent]);
-}
-
 /** Keeps the location stream running for as long as it is needed, whichever screen is open. */
 export function StreamKeeper() {
   const { t } = useTranslation();
@@ -72,7 +52,7 @@ export function StreamKeeper() {
   const isNeeded = isOnRide || hasUnsent;
 
   useFollowRides();
-  useRetries(hasUnsent);
+  useRetries(sendWhatWaits, hasUnsent);
 
   useEffect(() => {
     if (!isNeeded) void stopStreamIfIdle(locationStream);

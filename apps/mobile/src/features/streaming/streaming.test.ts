@@ -2,6 +2,7 @@ import { learnServerTime } from '@homebell/client';
 import { fakeServer, HOME, NOW, refusal, SCHOOL, wait } from '../../../../../test/phone/index.ts';
 import { connectDevice } from '../../app/connect-device.ts';
 import { endSession } from '../../common/session/session.ts';
+import { useSosOutbox } from '../sos/sos-outbox.ts';
 import {
   aDrivenRide,
   northOf,
@@ -217,4 +218,14 @@ describe('the stream', () => {
 
     expect(phone.isStreaming()).toBe(false);
   });
+});
+
+it('an SOS that was waiting goes with the next ping', async () => {
+  const { server } = await startDriving();
+  server.reply({ 'POST /sos': {} });
+  useSosOutbox.setState({ unsent: [{ id: 'sos-1' }] });
+
+  await wait(11_000);
+
+  expect(server.sent('POST /sos')).toEqual([{ id: 'sos-1' }]);
 });

@@ -2,6 +2,7 @@ import type { DriverStep } from '@homebell/domain';
 import { t } from 'i18next';
 import { userStoresRestored } from '../../common/session/user-store.ts';
 import type { Fix, LocationStream } from '../../device/device.types.ts';
+import { sendWaitingSos } from '../sos/sos-outbox.ts';
 import {
   keepDueFixes,
   sendWaitingPings,
@@ -34,7 +35,11 @@ export async function stopStreamIfIdle(stream: LocationStream): Promise<void> {
 /** The location task's work. It needs no screen: all that it knows comes from storage. */
 export async function reportFixes(stream: LocationStream, fixes: Fix[]): Promise<void> {
   await userStoresRestored();
-  if (keepDueFixes(fixes)) await sendWhatWaits();
+  if (keepDueFixes(fixes)) {
+    // Behind the emergency call, only this task still runs.
+    sendWaitingSos();
+    await sendWhatWaits();
+  }
   await stopStreamIfIdle(stream);
 }
 

@@ -113,7 +113,7 @@ function Answers({ rideId, isFree }: { rideId: string; isFree: boolean }) {
       if (isFree && mustStartSoon(ride)) navigation.navigate('DriverRide', { rideId });
     } catch (error) {
       // A refused offer takes its card away, and the reason must outlast it.
-      if (error instanceof RequestError && !error.isPassing) toast(error.message);
+      if (RequestError.isRefusal(error)) toast(error.message);
     }
   }
 

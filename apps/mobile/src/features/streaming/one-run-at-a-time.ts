@@ -1,11 +1,4 @@
-import { RequestError } from '@homebell/client';
-
 const STUCK_AFTER_MS = 30_000;
-
-/** An error page from a proxy or a Wi-Fi portal is no reason to throw a step away. */
-export function isRefusedByServer(error: unknown): error is RequestError {
-  return RequestError.isRefusal(error) && !RequestError.hasCode(error, 'unreachable');
-}
 
 /**
  * Callers share the run that is under way. Android pauses timers in the background, so a run that
