@@ -5,11 +5,11 @@ import { SERVER_TIME_HEADER } from '@homebell/domain';
 import type { Type } from '@nestjs/common';
 import { secondsInHour } from 'date-fns/constants';
 import { crossOriginResourcePolicy } from 'helmet';
-import { FlaggedPaymentProvider } from '../../test/billing/flagged-payment.provider.ts';
 import { ensureDatabase } from '@homebell/backend/infra/database/ensure-database';
 import { ensureArea } from '../town/sample-town.ts';
 import { DevModule } from './dev.module.ts';
 import { JumpingClock } from './stand-ins/jumping-clock.ts';
+import { LastingPayments } from './stand-ins/lasting-payments.ts';
 import { PushRecorder } from './stand-ins/push-recorder.ts';
 import { SmsInbox } from './stand-ins/sms-inbox.ts';
 
@@ -17,7 +17,7 @@ const STAND_INS = {
   clock: { useClass: JumpingClock },
   sms: { useClass: SmsInbox },
   push: { useClass: PushRecorder },
-  payments: { useClass: FlaggedPaymentProvider },
+  payments: { useClass: LastingPayments },
 };
 
 /** The server with stand-ins and the `/dev` routes. It makes its database and area if need be. */

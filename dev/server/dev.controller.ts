@@ -11,9 +11,9 @@ import type { Instant, Purchase, SignIn } from '@homebell/domain';
 import { Body, Controller, Get, HttpCode, HttpStatus, Inject, Post, Query } from '@nestjs/common';
 import { differenceInSeconds } from 'date-fns';
 import { DataSource } from 'typeorm';
-import { FlaggedPaymentProvider } from '../../test/billing/flagged-payment.provider.ts';
 import { ClockJumpDto, FlaggedPurchaseDto, SmsFilterDto, TestUserDto } from './dev.dto.ts';
 import { JumpingClock } from './stand-ins/jumping-clock.ts';
+import { LastingPayments } from './stand-ins/lasting-payments.ts';
 import { PushRecorder } from './stand-ins/push-recorder.ts';
 import { SmsInbox } from './stand-ins/sms-inbox.ts';
 import { TestUsers } from './test-users.service.ts';
@@ -30,7 +30,7 @@ export class DevController {
     @Inject(Clock) private readonly clock: JumpingClock,
     @Inject(SmsGateway) private readonly sms: SmsInbox,
     @Inject(PushGateway) private readonly push: PushRecorder,
-    @Inject(PaymentProvider) private readonly payments: FlaggedPaymentProvider,
+    @Inject(PaymentProvider) private readonly payments: LastingPayments,
     private readonly db: DataSource,
     private readonly sweeper: Sweeper,
     private readonly testUsers: TestUsers,

@@ -7,7 +7,7 @@ import type {
 } from '@homebell/backend/infra/payments/payment.provider';
 import type { Purchase } from '@homebell/domain';
 
-type Order = Pick<Charge, 'orderId' | 'amountMinor' | 'currency'>;
+export type Order = Pick<Charge, 'orderId' | 'amountMinor' | 'currency'>;
 
 interface Sale extends Order {
   approved: boolean;
@@ -66,14 +66,15 @@ export class FlaggedPaymentProvider implements PaymentProvider {
     return Promise.resolve(sale && chargeFor(sale));
   }
 
-  chargeRenewal(renewal: RenewalCharge, attempt: string): Promise<Purchase> {
+  /** `flag` is for a caller that keeps the flags itself. */
+  chargeRenewal(renewal: RenewalCharge, attempt: string, flag?: boolean): Promise<Purchase> {
     const { orderId, amountMinor, currency } = renewal;
     const previous = fromReference(renewal.previousProviderRef);
     if (!previous) return Promise.reject(new Error('There is no such purchase to renew.'));
 
     const { firstOrderId } = previous;
     this.firstOrderIds.set(orderId, firstOrderId);
-    const approved = this.flags.get(firstOrderId) ?? true;
+    const approved = flag ?? this.flags.get(firstOrderId) ?? true;
     const sale = { orderId, amountMinor, currency, approved, firstOrderId, attempt };
     return Promise.resolve(this.sell(sale));
   }
