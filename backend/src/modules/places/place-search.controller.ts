@@ -20,7 +20,7 @@ export class PlaceSearchController {
   @Get()
   async search(@Caller() parent: Member, @Query() query: PlaceSearchDto): Promise<Page<Address>> {
     const own = await this.places.list(parent.id, { limit: MAX_PLACES });
-    const matches = await this.addressBook.search(query.q, own.items);
+    const matches = await this.addressBook.search(query.q ?? '', own.items);
     return onlyPage(matches.slice(0, query.limit ?? USUAL_MATCHES));
   }
 }

@@ -3,6 +3,6 @@ import { TextField } from '../../common/input/field.decorators.ts';
 import { PageDto } from '../../common/paging/page.dto.ts';
 
 export class PlaceSearchDto extends PageDto {
-  @TextField({ ...TEXT_RULES.address, required: false })
-  q!: string;
+  @TextField({ ...TEXT_RULES.address, required: false }, { optional: true })
+  q?: string;
 }

@@ -62,3 +62,9 @@ it("another parent finds none of them, even by the child's id", async () => {
 
   expect(await itemsOf(other.get(`/rides?childId=${family.child.id}`))).toEqual([]);
 });
+
+it('a filter that is left empty filters nothing', async () => {
+  const query = 'packageId=&childId=&from=&to=&cursor=&limit=';
+
+  expect(await itemsOf(family.parent.get(`/rides?${query}`))).toHaveLength(3);
+});
