@@ -29,7 +29,7 @@ function FareAndButton({ ride }: { ride: QuickRide }) {
       <Button
         label={t('quickRide.pay')}
         busy={order.isPending}
-        disabled={!!slot && !slot.accepted}
+        disabled={!!ride.routeRefusal || (!!slot && !slot.accepted)}
         onPress={submit}
       />
     </>
@@ -38,7 +38,9 @@ function FareAndButton({ ride }: { ride: QuickRide }) {
 
 /** A rule's refusal is advice. Anything else is an error, with Retry. */
 function Obstacle({ ride }: { ride: QuickRide }) {
-  const { quote, order } = ride;
+  const { routeRefusal, quote, order } = ride;
+  if (routeRefusal) return <Banner message={routeRefusal.message} />;
+
   const error = order.error ?? quote.error;
   if (error && RequestError.isRefusal(error)) return <Banner message={error.message} />;
   return <Problem error={error} onRetry={order.error ? ride.submit : () => void quote.refetch()} />;

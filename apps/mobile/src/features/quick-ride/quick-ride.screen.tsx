@@ -41,7 +41,7 @@ function RideForm(sources: QuickRideSources) {
         <ChildPicker {...form.field('childId')} onChange={(childId) => change({ childId })} />
         <RouteField
           value={ride.route}
-          error={ride.routeError}
+          error={form.field('route').error}
           onChange={(route) => change({ route })}
         />
         <When ride={ride} />

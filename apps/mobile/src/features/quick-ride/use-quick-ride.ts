@@ -45,7 +45,7 @@ function useRideForm({ household: { family, places }, suggestion, sentDraft }: Q
       const along = placesAlong(withSavedPlacesOnly(route, places), places);
       return {
         childId: !family.some(({ id }) => id === childId) && t('childMissing'),
-        route: along.length > 0 ? checkStops(along)?.message : t('route.incomplete'),
+        route: along.length === 0 && t('route.incomplete'),
       };
     },
     draftKey: DRAFT_KEY,
@@ -104,7 +104,7 @@ export function useQuickRide(sources: QuickRideSources) {
   return {
     form,
     route,
-    routeError: routeRefusal?.message ?? form.field('route').error,
+    routeRefusal,
     along,
     /** Null unless the ride is for later, and has its child and route. */
     slot: isPlanned && timing === 'later' ? slot : null,

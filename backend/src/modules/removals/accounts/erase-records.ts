@@ -60,7 +60,6 @@ async function eraseNotesOn(tx: EntityManager, rides: TheirRide[]): Promise<void
 async function eraseFamily(tx: EntityManager, parentId: string, rides: TheirRide[]): Promise<void> {
   const rideId = anyOf(rides);
   await tx.update(RideEntity, { parentId }, { stops: [], packageId: null, arriveBy: null });
-  await tx.delete(TrackEntity, { id: rideId });
   await tx.delete(PingEntity, { rideId });
   await tx.delete(ChatMessageEntity, { rideId });
   await tx.delete(ShareLinkEntity, { rideId });
@@ -88,6 +87,7 @@ export async function eraseRecordsOf(tx: EntityManager, member: Member): Promise
   if (role === 'driver') await eraseDriver(tx, id, rides);
   else await eraseFamily(tx, id, rides);
 
+  await tx.delete(TrackEntity, { id: anyOf(rides) });
   await tx.delete(ChatMessageEntity, { ownerId: id });
   await tx.delete(TicketEntity, id);
   await tx.delete(SosEntity, { raisedBy: id });
