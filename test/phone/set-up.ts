@@ -18,13 +18,6 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
-// Dragging needs more of Reanimated than its mock has.
-jest.mock('react-native-reorderable-list', () => ({
-  ...jest.requireActual('react-native-reorderable-list'),
-  ScrollViewContainer: jest.requireActual('react-native').ScrollView,
-  NestedReorderableList: jest.requireActual('react-native').FlatList,
-  useReorderableDrag: () => jest.fn(),
-}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 jest.mock('expo-image', () => jest.requireActual('./stand-ins.tsx').expoImage);

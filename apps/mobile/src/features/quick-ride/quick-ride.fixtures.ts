@@ -10,6 +10,14 @@ import {
 import { familyApi } from '../packages/package.fixtures.ts';
 import { QuickRideScreen } from './quick-ride.screen.tsx';
 
+// Dragging needs more of Reanimated than its mock has.
+jest.mock('react-native-reorderable-list', () => ({
+  ...jest.requireActual('react-native-reorderable-list'),
+  ScrollViewContainer: jest.requireActual('react-native').ScrollView,
+  NestedReorderableList: jest.requireActual('react-native').FlatList,
+  useReorderableDrag: () => jest.fn(),
+}));
+
 export const POOL = aPlace({ id: 'place-pool', label: 'Pool', lat: 52.2 });
 export const LIBRARY = aPlace({ id: 'place-library', label: 'Library', lat: 52.205 });
 export const TO_SCHOOL = { placeIds: [HOME.id, SCHOOL.id] };
