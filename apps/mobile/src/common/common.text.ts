@@ -42,6 +42,7 @@ export const common = {
   photo: {
     take: 'Take a photo',
     choose: 'Choose from library',
+    file: 'Choose a PDF or other file',
     cameraRefused: "Homebell isn't allowed to use the camera. You can allow it in Settings.",
   },
 } as const;

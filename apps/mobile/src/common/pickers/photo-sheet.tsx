@@ -7,10 +7,14 @@ import { useDevice } from '../../device/device.context.tsx';
 import type { PhotoRequest, PickedFile } from '../../device/device.types.ts';
 import { Problem } from '../queries/problem.tsx';
 
+type Source = PhotoRequest['source'] | 'file';
+
 interface PhotoSheetProps {
   visible: boolean;
   title: string;
   square?: boolean;
+  /** For a document, which may also be a PDF or an image among the phone's files. */
+  allowsFile?: boolean;
   onPick: (photo: PickedFile) => void;
   onClose: () => void;
   /** Further rows. */
@@ -18,14 +22,14 @@ interface PhotoSheetProps {
 }
 
 /** Camera or library. The sheet goes first: iOS can't take it down under a picker that is closing. */
-export function PhotoSheet({ square, onPick, children, ...sheet }: PhotoSheetProps) {
+export function PhotoSheet({ square, allowsFile, onPick, children, ...sheet }: PhotoSheetProps) {
   const { t } = useTranslation();
   const { files, openSettings } = useDevice();
 
-  const [chosen, setChosen] = useState<PhotoRequest['source'] | null>(null);
+  const [chosen, setChosen] = useState<Source | null>(null);
 
   const choosing = useMutation({
-    async mutationFn(source: PhotoRequest['source']) {
+    async mutationFn(source: Source) {
       if (source === 'camera' && (await files.requestCamera()) !== 'granted') return 'refused';
       setChosen(source);
       sheet.onClose();
@@ -33,7 +37,8 @@ export function PhotoSheet({ square, onPick, children, ...sheet }: PhotoSheetPro
     },
   });
   const picking = useMutation({
-    mutationFn: (source: PhotoRequest['source']) => files.pickPhoto({ source, square }),
+    mutationFn: (source: Source) =>
+      source === 'file' ? files.pickDocument() : files.pickPhoto({ source, square }),
     onSuccess: (photo) => photo && onPick(photo),
   });
 
@@ -56,6 +61,13 @@ export function PhotoSheet({ square, onPick, children, ...sheet }: PhotoSheetPro
             title={t('common.photo.choose')}
             onPress={() => choosing.mutate('library')}
           />
+          {allowsFile && (
+            <ListRow
+              icon="file-pdf-box"
+              title={t('common.photo.file')}
+              onPress={() => choosing.mutate('file')}
+            />
+          )}
           {children}
         </SheetRows>
         {choosing.data === 'refused' && (

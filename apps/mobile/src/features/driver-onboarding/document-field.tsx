@@ -1,11 +1,9 @@
 import type { DocumentKind } from '@homebell/domain';
 import { Column, corners, type IconName, IconTile, ListRow, RowGroup, Text } from '@homebell/ui';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import { PhotoSheet, Problem } from '../../common/index.ts';
-import { useDevice } from '../../device/device.context.tsx';
+import { PhotoSheet } from '../../common/index.ts';
 import type { PickedFile } from '../../device/device.types.ts';
 
 const THUMBNAIL_SIZE = 56;
@@ -27,13 +25,7 @@ interface DocumentFieldProps {
 
 export function DocumentField({ kind, file, isHeld, error, onPick }: DocumentFieldProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'driverOnboarding' });
-  const { files } = useDevice();
   const [isChoosing, setIsChoosing] = useState(false);
-  const browsing = useMutation({
-    mutationFn: () => files.pickDocument(),
-    onSuccess: (picked) => picked && onPick(picked),
-    onSettled: () => setIsChoosing(false),
-  });
 
   const title = t(`documents.${kind}.title`);
   const hint = isHeld ? t('file.held') : t(`documents.${kind}.hint`);
@@ -62,18 +54,14 @@ export function DocumentField({ kind, file, isHeld, error, onPick }: DocumentFie
           {error}
         </Text>
       )}
-      <Problem error={browsing.error} />
       <PhotoSheet
         visible={isChoosing}
         title={title}
         square={kind === 'photo'}
+        allowsFile={kind === 'registration'}
         onPick={onPick}
         onClose={() => setIsChoosing(false)}
-      >
-        {kind === 'registration' && (
-          <ListRow icon="file-pdf-box" title={t('file.choose')} onPress={() => browsing.mutate()} />
-        )}
-      </PhotoSheet>
+      />
     </Column>
   );
 }

@@ -43,7 +43,6 @@ export const driverOnboarding = {
     registration: { title: 'Registration document', hint: 'A photo or a PDF' },
   },
   file: {
-    choose: 'Choose a PDF or other file',
     picked: 'Ready to send',
     held: 'Already sent. Tap to replace it',
     missing: 'Please add this.',

@@ -125,6 +125,9 @@ const useStyles = themedStyles((palette) => ({
   card: {
     padding: space.md,
     borderRadius: corners.card,
+    // At night no shadow sets it off from the map.
+    borderWidth: 1,
+    borderColor: palette.border,
     backgroundColor: palette.card,
     boxShadow: shadows.floating,
   },
