@@ -112,6 +112,18 @@ it('a ride that the parent cancels says so, and no longer shows the child', asyn
   expect(screen.queryByText(/Ari/)).toBeNull();
 });
 
+it('a ride that is cancelled with the child aboard tells the driver to stay with them', async () => {
+  const { remote } = await openDriverRide('arrived');
+  await tap('Child picked up');
+  await tap('This is Ari');
+  remote.ride = { ...remote.ride, status: 'cancelled', cancelReason: 'support' };
+
+  refreshRides();
+  await wait();
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Stay with the child/);
+});
+
 it('a completed ride shows what it earned', async () => {
   const { remote, server } = await openDriverRide('onboard', { at: SCHOOL });
   server.reply({ 'GET /driver/earnings': aWeek([anEarning({ rideId: remote.ride.id })]) });

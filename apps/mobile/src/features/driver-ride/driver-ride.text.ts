@@ -85,7 +85,7 @@ export const driverRide = {
     },
     earned: 'You earned',
     strayTitle: 'Is the child in your car?',
-    stray: 'Your pickup reached us too late to count. Stay with the child and call support now.',
+    stray: 'The ride ended without a drop-off. Stay with the child and call support now.',
     back: 'Back to Today',
   },
 } as const;

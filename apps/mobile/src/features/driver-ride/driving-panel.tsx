@@ -68,8 +68,11 @@ function NextStop({ ride, next: { stop } }: DrivingProps) {
         <Text variant="heading" announced numberOfLines={1}>
           {t(`driverRide.stops.${stop.kind}`, { ...names, order: stop.order })}
         </Text>
+        <Text variant="caption" ink="quiet" numberOfLines={1}>
+          {stop.label}
+        </Text>
         <Text variant="caption" ink="quiet" numberOfLines={2}>
-          {stop.label} · {stop.addressText}
+          {stop.addressText}
         </Text>
       </Column>
       <MinutesLeft ride={ride} />

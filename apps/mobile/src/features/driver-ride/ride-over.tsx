@@ -13,23 +13,32 @@ export function RideOver({ rideId, ride }: { rideId: string; ride?: Ride }) {
   const { t } = useTranslation('translation', { keyPrefix: 'driverRide.over' });
   const openTab = useOpenTab();
   const ending = ride ? endingOf(ride) : 'handedBack';
-  const pickups = useStepsOf(rideId).filter(({ step }) => step.kind === 'pickUp');
-  const isPickupStray = ending !== 'completed' && pickups.at(-1)?.state === 'refused';
+  const wasPickedUp = useStepsOf(rideId).some(({ step }) => step.kind === 'pickUp');
+  const mayHaveChild = wasPickedUp && ending !== 'completed';
 
   return (
-    <Screen footer={<Button large label={t('back')} onPress={() => openTab('Today')} />}>
+    <Screen
+      footer={
+        <Button
+          large
+          kind={mayHaveChild ? 'tinted' : 'filled'}
+          label={t('back')}
+          onPress={() => openTab('Today')}
+        />
+      }
+    >
       <StateMessage
         {...ENDING_LOOKS[ending]}
         title={t(`${ending}.title`)}
-        message={isPickupStray ? undefined : t(`${ending}.message`)}
+        message={mayHaveChild ? undefined : t(`${ending}.message`)}
       >
-        {isPickupStray && (
+        {mayHaveChild && (
           <Banner tone="danger" title={t('strayTitle')} message={t('stray')}>
             <CallSupport tone="danger" />
           </Banner>
         )}
         <UnsentSteps />
-        {ride && !isPickupStray && <Earned ride={ride} />}
+        {ride && !mayHaveChild && <Earned ride={ride} />}
       </StateMessage>
     </Screen>
   );

@@ -26,11 +26,12 @@ export function PhotoCheck({ ride, ...sheet }: StepSheetProps & { ride: Ride }) 
       cancelLabel={t('photoCheck.cancel')}
     >
       {child && (
-        <Column gap="sm" align="center">
+        <Column gap="xs" align="center">
           <Avatar {...child} size={child.photoUrl ? PHOTO_SIZE : INITIAL_SIZE} />
           <Text variant="strong" align="center">
-            {child.name}, {t('age', { count: child.age })}
+            {child.name}
           </Text>
+          <Text ink="quiet">{t('age', { count: child.age })}</Text>
         </Column>
       )}
       <FamilyNotes ride={ride} />

@@ -97,7 +97,8 @@ describe('at the pickup', () => {
 
     await tap('Child picked up');
 
-    expect(sheet().getByText('Ari, 8 years old')).toBeOnTheScreen();
+    expect(sheet().getByText('Ari')).toBeOnTheScreen();
+    expect(sheet().getByText('8 years old')).toBeOnTheScreen();
   });
 
   it('a pickup with no signal moves the ride on, and says that it is saved', async () => {
