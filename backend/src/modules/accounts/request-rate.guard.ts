@@ -1,6 +1,8 @@
 import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { SignedInRequest } from '../../common/access/caller.decorator.ts';
+import { CountedApart } from '../../common/access/counted-apart.decorator.ts';
 import { networkOf } from '../../common/access/network-of.ts';
 import { tooOften } from '../../common/errors/api.error.ts';
 import { Config } from '../../config/config.ts';
@@ -14,7 +16,7 @@ export class RequestRateGuard implements CanActivate {
   private readonly accounts: RateLimiterMemory;
   private readonly networks: RateLimiterMemory;
 
-  constructor({ requestsPerMinute }: Config) {
+  constructor({ requestsPerMinute }: Config, private readonly reflector: Reflector) {
     const perMinute = (points: number) => new RateLimiterMemory({ points, duration: 60 });
     this.accounts = perMinute(requestsPerMinute);
     this.networks = perMinute(requestsPerMinute * PEOPLE_PER_NETWORK);
@@ -22,8 +24,9 @@ export class RequestRateGuard implements CanActivate {
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
     const { session, ip } = context.switchToHttp().getRequest<Partial<SignedInRequest>>();
+    const count = this.reflector.get(CountedApart, context.getHandler()) ?? 'all';
     const turn = session
-      ? this.accounts.consume(session.phone)
+      ? this.accounts.consume(`${count} ${session.phone}`)
       : this.networks.consume(networkOf(ip));
     await turn.catch(() => {
       throw tooOften('That was too many requests. Try again in a minute.');

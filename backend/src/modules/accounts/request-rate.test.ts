@@ -22,3 +22,16 @@ it("one account's limit doesn't touch another on the same network", async () => 
 
   await neighbour.get('/me').expect(200);
 });
+
+it('an account at its limit can still send an SOS', async () => {
+  const parent = await addParentAtLimit();
+
+  await parent.post('/sos', {}).expect(201);
+});
+
+it('SOS has a limit of its own', async () => {
+  const parent = await addParent(server);
+  await Promise.all(Array.from({ length: 60 }, () => parent.post('/sos', {}).expect(201)));
+
+  await parent.post('/sos', {}).expect(429);
+});
