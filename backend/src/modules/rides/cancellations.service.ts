@@ -103,6 +103,22 @@ export class Cancellations {
     else await this.refunds.giveBack(tx, ride.orderId, { amountMinor, reason: 'cancelled' });
   }
 
+  /** The same for many locked rides. The package rides that no driver has yet share one write. */
+  async cancelAll(
+    tx: EntityManager,
+    rides: RideEntity[],
+    { by, reason }: Pick<Cancellation, 'by' | 'reason'>,
+    feeFor: (ride: RideEntity) => number,
+  ): Promise<void> {
+    const untouched = rides.filter((ride) => ride.status === 'scheduled' && feeFor(ride) === 0);
+    const changes = { cancelledBy: by.role, cancelReason: reason };
+    await this.writer.changeStatuses(tx, untouched, { to: 'cancelled', by, changes });
+
+    for (const ride of rides.filter((each) => !untouched.includes(each))) {
+      await this.cancel(tx, ride, { by, reason, feeMinor: feeFor(ride) });
+    }
+  }
+
   private async stillPaidFor({ orderId }: RideEntity): Promise<number> {
     if (!orderId) return 0;
     const payment = await this.db.manager.findOneByOrFail(PaymentEntity, { id: orderId });

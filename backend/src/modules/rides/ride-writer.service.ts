@@ -11,6 +11,7 @@ import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager } from 'typeorm';
 import { refused } from '../../common/errors/api.error.ts';
 import { Clock } from '../../infra/clock/clock.ts';
+import { updateRows } from '../../infra/database/update-rows.ts';
 import { EventBus } from '../../infra/events/event-bus.ts';
 import { Alerts } from '../alerts/alerts.service.ts';
 import { type Actor, SYSTEM } from './actor.ts';
@@ -99,6 +100,17 @@ export class RideWriter {
   async amend(tx: EntityManager, ride: RideEntity, changes: RideChanges): Promise<RideEntity> {
     await this.write(tx, [ride], changes);
     return { ...ride, ...changes };
+  }
+
+  /** The same for many rides, each with changes of its own. */
+  async amendEach(
+    tx: EntityManager,
+    amendments: { ride: RideEntity; changes: RideChanges }[],
+  ): Promise<void> {
+    const rides = amendments.map(({ ride }) => ride);
+    const patches = amendments.map(({ ride, changes }) => ({ ...changes, id: ride.id }));
+    await updateRows(tx, RideEntity, patches);
+    await this.announce(tx, rides);
   }
 
   private async write(tx: EntityManager, rides: RideEntity[], changes: Partial<RideEntity>) {

@@ -33,17 +33,20 @@ const blend = (tally: Tally | undefined, defaultRate: number, defaultWeight: num
 @Injectable()
 export class TravelTimes {
   private tallies: Tallies = new Map();
+  /** A package asks about one route for each of its rides. */
+  private usualTotals = new WeakMap<RoadRoute, number>();
 
   constructor(private readonly area: Area) {}
 
   goBy(tallies: Tallies): void {
     this.tallies = tallies;
+    this.usualTotals = new WeakMap();
   }
 
   /** About half of all rides take longer than this. */
   typicalSeconds(route: RoadRoute, departAt: Date): number {
     const extraStops = route.turns.filter(({ kind }) => kind === 'arrive').length - 1;
-    const driving = this.timetable(route, departAt).secondsFrom(0);
+    const driving = this.usualTotal(route) * this.factorAt(departAt);
     return Math.round(driving + extraStops * EXTRA_STOP_SECONDS + PULL_UP_SECONDS);
   }
 
@@ -60,6 +63,16 @@ export class TravelTimes {
     const factor = this.factorAt(departAt);
     const seconds = stretchesOf(route, line).map((stretch) => this.usualSeconds(stretch) * factor);
     return new Timetable(line, seconds);
+  }
+
+  private usualTotal(route: RoadRoute): number {
+    let seconds = this.usualTotals.get(route);
+    if (seconds === undefined) {
+      const stretches = stretchesOf(route, new RouteLine(route.polyline));
+      seconds = stretches.reduce((sum, stretch) => sum + this.usualSeconds(stretch), 0);
+      this.usualTotals.set(route, seconds);
+    }
+    return seconds;
   }
 
   private usualSeconds(stretch: RouteStretch): number {

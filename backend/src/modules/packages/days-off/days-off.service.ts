@@ -93,10 +93,10 @@ export class FamilyDaysOff {
     enforce(checkConsent(input, cost.feeMinor));
 
     const cancelling = rides.filter(isCancellable);
-    for (const ride of cancelling) {
-      const feeMinor = cancellationFee(ride, now);
-      await this.cancellations.cancel(tx, ride, { by: parent, reason: 'dayOff', feeMinor });
-    }
+    const dayOff = { by: parent, reason: 'dayOff' } as const;
+    await this.cancellations.cancelAll(tx, cancelling, dayOff, (ride) =>
+      cancellationFee(ride, now),
+    );
     for (const period of periods) {
       const own = cancelling.filter(({ packageId }) => packageId === period.id);
       const dayOffRideIds = [...period.dayOffRideIds, ...own.map(({ id }) => id)];

@@ -101,10 +101,9 @@ export class SeriesEndings {
       const { feeMinor } = await previewCancelling(tx, rides, now, this.area.timeZone);
       enforce(checkConsent(consent, feeMinor));
     }
-    for (const ride of rides.filter(isCancellable)) {
-      const feeMinor = reason === 'accountDeletion' ? 0 : cancellationFee(ride, now);
-      await this.cancellations.cancel(tx, ride, { by, reason, feeMinor });
-    }
+    await this.cancellations.cancelAll(tx, rides.filter(isCancellable), { by, reason }, (ride) =>
+      reason === 'accountDeletion' ? 0 : cancellationFee(ride, now),
+    );
     for (const period of periods) await this.settlements.settle(tx, period, 'cancelled');
   }
 }

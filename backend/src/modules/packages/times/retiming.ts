@@ -8,6 +8,7 @@ import {
   toWallTime,
 } from '@homebell/domain';
 import { isEqual } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { RideEntity } from '../../rides/ride.entity.ts';
 import type { SchoolRide } from '../find-package.ts';
 
@@ -23,6 +24,10 @@ const changesPickup = ({ ride, leg }: Retiming) =>
 
 export const isMoving = (retiming: Retiming) => !retiming.stayReason && changesPickup(retiming);
 
+/** Rides that are further apart can neither clash nor be out of order. */
+const areWithinADay = (one: { scheduledAt: Date }, other: { scheduledAt: Date }) =>
+  Math.abs(one.scheduledAt.getTime() - other.scheduledAt.getTime()) < millisecondsInDay;
+
 /** Checks each ride that moves against the child's other open rides, as they would then be. */
 export function checkRetimings(
   retimings: Retiming[],
@@ -32,7 +37,7 @@ export function checkRetimings(
   const moved = retimings.filter(isMoving).map(({ ride, leg }) => ({ ...ride, ...leg }));
   const afterwards = child.openRides.map((ride) => moved.find(({ id }) => id === ride.id) ?? ride);
   for (const ride of moved) {
-    const others = afterwards.filter(({ id }) => id !== ride.id);
+    const others = afterwards.filter((other) => other.id !== ride.id && areWithinADay(other, ride));
     const inPackage = others.filter(({ packageId }) => packageId === ride.packageId);
     const refusal =
       checkClash(child.name, ride, others, timeZone) ?? checkLegOrder(ride, inPackage, timeZone);

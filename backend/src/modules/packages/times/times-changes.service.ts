@@ -70,10 +70,11 @@ export class TimesChanges {
       enforce(refusal);
 
       await tx.update(SeriesEntity, chosen.seriesId, { timetable });
-      for (const retiming of retimings) {
+      const amendments = retimings.flatMap((retiming) => {
         const changes = changesFor(retiming, this.clock.now());
-        if (changes) await this.writer.amend(tx, retiming.ride, changes);
-      }
+        return changes ? { ride: retiming.ride, changes } : [];
+      });
+      await this.writer.amendEach(tx, amendments);
     });
   }
 

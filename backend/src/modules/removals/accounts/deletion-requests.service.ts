@@ -72,10 +72,14 @@ export class DeletionRequests {
   }
 
   private async cancelBookings(tx: EntityManager, parent: Member): Promise<void> {
-    const free = { by: parent, reason: 'accountDeletion', feeMinor: 0 } as const;
-    for (const ride of await openRidesOf(tx, parent, { lock: true })) {
-      if (!hasChildAboard(ride)) await this.cancellations.cancel(tx, ride, free);
-    }
+    const open = await openRidesOf(tx, parent, { lock: true });
+    const givenUp = open.filter((ride) => !hasChildAboard(ride));
+    await this.cancellations.cancelAll(
+      tx,
+      givenUp,
+      { by: parent, reason: 'accountDeletion' },
+      () => 0,
+    );
     await this.endings.endForAccount(tx, parent);
   }
 
