@@ -9,6 +9,8 @@ import { SnakeNamingStrategy } from './snake-naming.strategy.ts';
 const CONNECT_TIMEOUT_MS = 10_000;
 /** Longer than the gap between sweeps, since a new connection costs as much as dozens of queries. */
 const KEEP_IDLE_CONNECTION_MS = 120_000;
+/** PostgreSQL's default suits a spinning disk, and reads a whole table to join a few rows. */
+const PLAN_FOR_SOLID_STATE = '-c random_page_cost=1.1';
 
 export function databaseOptions(url: string): DataSourceOptions {
   return {
@@ -22,7 +24,7 @@ export function databaseOptions(url: string): DataSourceOptions {
     installExtensions: false,
     parseInt8: true,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
-    extra: { idleTimeoutMillis: KEEP_IDLE_CONNECTION_MS },
+    extra: { idleTimeoutMillis: KEEP_IDLE_CONNECTION_MS, options: PLAN_FOR_SOLID_STATE },
     poolErrorHandler: (error) => logFailure('Database', error),
   };
 }

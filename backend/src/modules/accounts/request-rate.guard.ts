@@ -16,7 +16,10 @@ export class RequestRateGuard implements CanActivate {
   private readonly accounts: RateLimiterMemory;
   private readonly networks: RateLimiterMemory;
 
-  constructor({ requestsPerMinute }: Config, private readonly reflector: Reflector) {
+  constructor(
+    { requestsPerMinute }: Config,
+    private readonly reflector: Reflector,
+  ) {
     const perMinute = (points: number) => new RateLimiterMemory({ points, duration: 60 });
     this.accounts = perMinute(requestsPerMinute);
     this.networks = perMinute(requestsPerMinute * PEOPLE_PER_NETWORK);

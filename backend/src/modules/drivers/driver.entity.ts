@@ -6,9 +6,11 @@ import { FileEntity } from '../files/file.entity.ts';
 
 /** It exists once the driver has submitted their documents. */
 @Entity('drivers')
+@Index(['submittedAt', 'id'])
 @Index(['verificationStatus', 'submittedAt', 'id'])
 @Index(['verificationStatus', 'licenceExpiry'])
 @Index(['id'], { where: 'online' })
+@Index('drivers_by_plate', { synchronize: false })
 export class DriverEntity {
   /** The user's id. */
   @PrimaryColumn('uuid')

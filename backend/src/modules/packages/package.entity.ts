@@ -22,6 +22,7 @@ export interface SkippedLeg extends SchoolLeg {
 @Entity('packages')
 @Unique('one_package_a_period', ['seriesId', 'startDate'])
 @Index(['parentId', 'createdAt', 'id'])
+@Index(['parentId'], { where: "status IN ('pendingPayment', 'active')" })
 @Index(['status', 'endDate'], { where: "status IN ('pendingPayment', 'active')" })
 @Index(['unsettledRides'], { where: 'unsettled_rides > 0' })
 export class PackageEntity {

@@ -38,8 +38,8 @@ const NeverOverlapping = (name: string, column: string) =>
 @Index(['parentId', 'scheduledAt', 'id'])
 @Index(['driverId', 'scheduledAt', 'id'])
 @Index(['childId', 'scheduledAt', 'id'])
-@Index(['parentId'], { where: 'ended_at IS NULL' })
-@Index(['driverId'], { where: 'ended_at IS NULL AND driver_id IS NOT NULL' })
+@Index(['parentId', 'scheduledAt', 'id'], { where: 'ended_at IS NULL' })
+@Index(['driverId', 'scheduledAt', 'id'], { where: 'ended_at IS NULL AND driver_id IS NOT NULL' })
 @Index(['status', 'searchFrom'], { where: 'ended_at IS NULL' })
 export class RideEntity {
   @PrimaryGeneratedColumn('uuid')

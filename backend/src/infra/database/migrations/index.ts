@@ -12,4 +12,7 @@ export * from './1799361461778-drivers.ts';
 export * from './1799361582822-sos-positions.ts';
 export * from './1799361702567-ratings-and-erasure.ts';
 export * from './1799362306676-put-backs-and-overdue.ts';
+export * from './1799362842774-list-indexes.ts';
 export * from './1799400000000-room-for-pings.ts';
+export * from './1799400001000-driver-search.ts';
+export * from './1799400002000-child-implies-parent.ts';

@@ -3,10 +3,15 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, type FindOptionsWhere, LessThan, MoreThan } from 'typeorm';
 import { RunsEvery, type Sweep } from '../../../infra/sweeps/sweep.decorator.ts';
 import { findPackages, ridesOfPackages } from '../find-package.ts';
-import type { PackageEntity } from '../package.entity.ts';
+import { PackageEntity } from '../package.entity.ts';
 import { SchoolCalendars } from '../school-calendars.service.ts';
 import { sweepByAccount } from '../../accounts/sweep-by-account.ts';
 import { Settlements } from './settlements.service.ts';
+
+/** PostgreSQL expects many to be over, and would join whole tables only to find none. */
+async function findOver(tx: EntityManager, where: FindOptionsWhere<PackageEntity>) {
+  return (await tx.countBy(PackageEntity, where)) > 0 ? findPackages(tx, where) : [];
+}
 
 async function findWithNewlyEndedRides(tx: EntityManager, where: FindOptionsWhere<PackageEntity>) {
   const packages = await findPackages(tx, where);
@@ -30,7 +35,7 @@ export class SettlementsSweep implements Sweep {
   async run(): Promise<number> {
     const expired = await sweepByAccount(
       this.db,
-      findPackages,
+      findOver,
       { status: 'active', endDate: LessThan(this.calendars.today()) },
       (tx, over) => this.settlements.settle(tx, over, 'expired'),
     );

@@ -13,15 +13,14 @@ import type { DriverFilterDto } from '../support.dto.ts';
 import { VERDICT_ACTIONS } from './verdicts.service.ts';
 import { versionOf } from './version-of.ts';
 
-/** SQL for a text without its letter case, accents, spaces, hyphens and apostrophes. */
-const folded = (text: string) =>
-  String.raw`regexp_replace(lower(normalize(${text}, NFD)), '[\u0300-\u036f\s''’-]', '', 'g')`;
+/** Each branch has an index of its own. The driver-search migration defines `folded`. */
+const MATCHES_SEARCH = `driver.id = ANY(ARRAY(
+  SELECT id FROM users WHERE phone = :phone
+  UNION SELECT id FROM users WHERE role = 'driver' AND folded(name) LIKE folded(:pattern)
+  UNION SELECT id FROM drivers WHERE folded(vehicle ->> 'plate') LIKE folded(:pattern)
+))`;
 
-const MATCHES_SEARCH = `(
-  user.phone = :phone
-  OR strpos(${folded('user.name')}, ${folded(':q')}) > 0
-  OR strpos(${folded("driver.vehicle ->> 'plate'")}, ${folded(':q')}) > 0
-)`;
+const containing = (text: string) => `%${text.replace(/[%_\\]/g, '\\$&')}%`;
 
 @Injectable()
 export class DriverDesk {
@@ -39,7 +38,10 @@ export class DriverDesk {
       .createQueryBuilder(DriverEntity, 'driver')
       .innerJoinAndSelect('driver.user', 'user');
     if (status) query.andWhere({ verificationStatus: status });
-    if (q) query.andWhere(MATCHES_SEARCH, { q, phone: toE164(q, this.area.country) });
+    if (q) {
+      const phone = toE164(q, this.area.country);
+      query.andWhere(MATCHES_SEARCH, { phone, pattern: containing(q) });
+    }
 
     const direction = status === 'pending' ? 'ASC' : 'DESC';
     const page = await readPage(query, { by: 'submittedAt', direction }, request);

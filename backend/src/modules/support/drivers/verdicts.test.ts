@@ -130,3 +130,7 @@ it.each(['zoe', "O'BRIEN", '07400 987654', 'hb27654'])('"%s" finds the driver', 
     { userId: driver.id },
   ]);
 });
+
+it.each(['%', '_', '\\'])('"%s" is searched for as it is, and not as a pattern', async (q) => {
+  expect(await itemsOf(agent.get('/support/drivers').query({ q }))).toEqual([]);
+});
