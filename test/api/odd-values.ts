@@ -28,8 +28,8 @@ const ODD_SHAPES = [
   ),
 ];
 
-/** The limits on text, and one length that is past them all. */
-const TEXT_LENGTHS = [16, 40, 80, 120, 240, 300, 512, 1000, 3000];
+/** The limits on text, and one length past them all that still fits in a frame. */
+const TEXT_LENGTHS = [16, 40, 80, 120, 240, 300, 512, 1000, 2500];
 
 const oddText = fc.constantFrom(...ODD_TEXTS);
 const oddTime = fc.constantFrom(...ODD_TIMES);
