@@ -1,5 +1,11 @@
 import { expect, it } from 'vitest';
-import { addParent, bodyOf, callerOf, refusalOf } from '../../../../test/harness/people.ts';
+import {
+  addDriver,
+  addParent,
+  bodyOf,
+  callerOf,
+  refusalOf,
+} from '../../../../test/harness/people.ts';
 import { useTestServer } from '../../../../test/harness/use-test-server.ts';
 import { PHONE, signIn } from './sign-in.fixtures.ts';
 
@@ -41,6 +47,14 @@ it("a role can't be changed", async () => {
   const refusal = await refusalOf(parent.post('/me', { role: 'driver', name: 'Maya' }));
 
   expect(refusal).toMatchObject({ status: 409, code: 'roleChosen' });
+});
+
+it("an approved driver can't take another name by signing up again", async () => {
+  const driver = await addDriver(server);
+
+  await bodyOf(driver.post('/me', { role: 'driver', name: 'Someone Else' }));
+
+  expect((await bodyOf(driver.get('/me'))).name).toBe(driver.name);
 });
 
 it('a user can change their name', async () => {
