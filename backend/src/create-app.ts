@@ -9,7 +9,7 @@ import { AppModule } from './app.module.ts';
 import { ErrorFilter } from './common/errors/error.filter.ts';
 import { blankQueryPipe } from './common/input/blank-query.pipe.ts';
 import { inputPipe } from './common/input/input.pipe.ts';
-import { nestingPipe } from './common/input/nesting.pipe.ts';
+import { modestBodyPipe } from './common/input/modest-body.pipe.ts';
 import type { Config } from './config/config.ts';
 import { Clock } from './infra/clock/clock.ts';
 import type { Gateways } from './infra/gateways.ts';
@@ -44,7 +44,7 @@ export async function createApp(
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
   app.disable('etag');
   app.use(helmet(), stampReplies(app.get(Clock)));
-  app.useGlobalPipes(nestingPipe, blankQueryPipe, inputPipe);
+  app.useGlobalPipes(modestBodyPipe, blankQueryPipe, inputPipe);
   app.useGlobalFilters(new ErrorFilter());
   return app;
 }

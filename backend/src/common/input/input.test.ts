@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { addParent, refusalOf } from '../../../../test/harness/people.ts';
 import { useTestServer } from '../../../../test/harness/use-test-server.ts';
+import { rideUnderWay } from '../../modules/tracking/tracking.fixtures.ts';
 
 const server = useTestServer();
 
@@ -37,4 +38,20 @@ it('a path with a malformed id finds nothing', async () => {
   const parent = await addParent(server);
 
   expect(await refusalOf(parent.get('/rides/nonsense'))).toMatchObject({ status: 404 });
+});
+
+it.each([
+  [1000, 204],
+  [1001, 400],
+])('a body of %i values gets %i', async (values, status) => {
+  const body = { phone: '07400 123456', padding: Array(values - 2).fill(0) };
+
+  await sendJson(JSON.stringify(body)).expect(status);
+});
+
+it('a full batch of pings is taken, though it holds more values than other bodies may', async () => {
+  const { car, road } = await rideUnderWay(server);
+  const pings = Array.from({ length: 500 }, () => car.fixAt(road.pointAt(0)));
+
+  await car.post(...pings).expect(204);
 });

@@ -3,13 +3,13 @@ import { Injectable } from '@nestjs/common';
 import type { Member } from '../../common/access/caller.decorator.ts';
 import { wrongRole } from '../../common/errors/api.error.ts';
 import { inputPipe } from '../../common/input/input.pipe.ts';
-import { requireShallow } from '../../common/input/nesting.pipe.ts';
+import { requireModest } from '../../common/input/modest-body.pipe.ts';
 import { ChatWriter } from './chat-writer.service.ts';
 import { ChatInputDto } from './chat.dto.ts';
 import { messageFrame } from './chat.view.ts';
 
 async function readInput(data: unknown): Promise<ChatInputDto> {
-  requireShallow(data);
+  requireModest(data);
   return (await inputPipe.transform(data, {
     type: 'body',
     metatype: ChatInputDto,
