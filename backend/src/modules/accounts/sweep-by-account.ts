@@ -1,5 +1,5 @@
 import type { DataSource, EntityManager, FindOptionsWhere } from 'typeorm';
-import { logFailure } from '../../common/errors/log-failure.ts';
+import { handleEach } from '../../infra/sweeps/handle-each.ts';
 import { lockAccount } from './lock-account.ts';
 
 /**
@@ -12,20 +12,10 @@ export async function sweepByAccount<Row extends { id: string; parentId: string 
   due: FindOptionsWhere<Row>,
   handle: (tx: EntityManager, row: Row) => Promise<void>,
 ): Promise<number> {
-  const handleOne = async (tx: EntityManager, { id, parentId }: Row) => {
+  return handleEach(db, await find(db.manager, due), async (tx, { id, parentId }) => {
     await lockAccount(tx, parentId);
     const [row] = await find(tx, { ...due, id });
     if (row) await handle(tx, row);
     return row !== undefined;
-  };
-
-  let handled = 0;
-  for (const row of await find(db.manager, due)) {
-    try {
-      if (await db.transaction((tx) => handleOne(tx, row))) handled += 1;
-    } catch (error) {
-      logFailure(`${row.constructor.name} ${row.id}`, error);
-    }
-  }
-  return handled;
+  });
 }

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
-import { refused } from '../../common/errors/api.error.ts';
+import { ApiError, refused } from '../../common/errors/api.error.ts';
 import { Clock } from '../../infra/clock/clock.ts';
 import { EventBus } from '../../infra/events/event-bus.ts';
 import { type Charge, PaymentProvider } from '../../infra/payments/payment.provider.ts';
@@ -22,6 +22,12 @@ const ORDER_EXPIRED = {
   code: 'orderExpired',
   message: 'This order had ended before your payment arrived, so we have refunded it in full.',
 };
+
+/** For `catch`: a purchase that came too late has been refunded, which settles it too. */
+export function allowRefunded(error: unknown): void {
+  const wasRefunded = error instanceof ApiError && error.refusal.code === ORDER_EXPIRED.code;
+  if (!wasRefunded) throw error;
+}
 
 /** The one way in which an order becomes paid, whether the phone or a renewal started it. */
 @Injectable()

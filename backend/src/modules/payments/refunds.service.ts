@@ -1,4 +1,4 @@
-import { formatMoney } from '@homebell/domain';
+import { formatMoney, refundableMinor } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../../infra/clock/clock.ts';
@@ -25,7 +25,7 @@ export class Refunds {
   async giveBack(tx: EntityManager, paymentId: string, refund: NewRefund): Promise<void> {
     const payment = await lockPayment(tx, paymentId);
     const { providerRef } = payment;
-    const amountMinor = Math.min(refund.amountMinor, payment.amountMinor - payment.refundedMinor);
+    const amountMinor = Math.min(refund.amountMinor, refundableMinor(payment));
     if (!providerRef || amountMinor <= 0) return;
 
     const refundedMinor = payment.refundedMinor + amountMinor;

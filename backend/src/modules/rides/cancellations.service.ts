@@ -1,11 +1,12 @@
 import {
-  canChangeStatus,
   type CancellationConsent,
   type CancellationCost,
   cancellationFee,
   type CancelReason,
+  canChangeStatus,
   checkConsent,
   formatWallTime,
+  refundableMinor,
   toWallTime,
   wrongStatus,
 } from '@homebell/domain';
@@ -121,8 +122,7 @@ export class Cancellations {
 
   private async stillPaidFor({ orderId }: RideEntity): Promise<number> {
     if (!orderId) return 0;
-    const payment = await this.db.manager.findOneByOrFail(PaymentEntity, { id: orderId });
-    return payment.paidAt ? payment.amountMinor - payment.refundedMinor : 0;
+    return refundableMinor(await this.db.manager.findOneByOrFail(PaymentEntity, { id: orderId }));
   }
 
   /** A driver may have accepted a moment ago, and that must not be the last that the parent hears. */

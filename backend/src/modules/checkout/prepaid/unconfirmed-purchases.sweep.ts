@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, LessThanOrEqual } from 'typeorm';
-import { ApiError } from '../../../common/errors/api.error.ts';
 import { Clock } from '../../../infra/clock/clock.ts';
 import { sweepRows } from '../../../infra/sweeps/sweep-rows.ts';
 import { RunsEvery, type Sweep } from '../../../infra/sweeps/sweep.decorator.ts';
 import { BalanceEntryEntity } from '../../balances/balance-entry.entity.ts';
+import { allowRefunded } from '../../payments/confirmations.service.ts';
 import { Checkout } from '../checkout.service.ts';
 
 /** Money that left a balance always buys something or comes back, even if the phone is lost. */
@@ -19,18 +19,11 @@ export class UnconfirmedPurchasesSweep implements Sweep {
 
   run(): Promise<number> {
     const due = { confirmAt: LessThanOrEqual(this.clock.now()) };
-    return sweepRows(this.db, BalanceEntryEntity, due, async (tx, purchase) => {
-      await this.confirm(purchase);
-      await tx.update(BalanceEntryEntity, purchase.id, { confirmAt: null });
+    return sweepRows(this.db, BalanceEntryEntity, due, async (tx, { id, parentId, orderId }) => {
+      if (orderId) {
+        await this.checkout.confirm(parentId, { orderId, providerRef: id }).catch(allowRefunded);
+      }
+      await tx.update(BalanceEntryEntity, id, { confirmAt: null });
     });
-  }
-
-  private async confirm({ id, parentId, orderId }: BalanceEntryEntity): Promise<void> {
-    try {
-      if (orderId) await this.checkout.confirm(parentId, { orderId, providerRef: id });
-    } catch (error) {
-      const wasRefunded = error instanceof ApiError && error.refusal.code === 'orderExpired';
-      if (!wasRefunded) throw error;
-    }
   }
 }

@@ -1,10 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
-import { ApiError } from '../../../common/errors/api.error.ts';
 import { PaymentProvider } from '../../../infra/payments/payment.provider.ts';
 import { sweepRows } from '../../../infra/sweeps/sweep-rows.ts';
 import { RunsEvery, type Sweep } from '../../../infra/sweeps/sweep.decorator.ts';
-import { Confirmations } from '../../payments/confirmations.service.ts';
+import {
+  allowRefunded,
+  Confirmations,
+  type Delivery,
+} from '../../payments/confirmations.service.ts';
 import { PaymentEntity } from '../../payments/payment.entity.ts';
 import { PackageStarts } from '../purchase/package-starts.service.ts';
 import { RenewalChargeEntity } from './renewal-charge.entity.ts';
@@ -31,17 +34,11 @@ export class RenewalChargesSweep implements Sweep {
     const { parentId, amountMinor, currency } = order;
     const charge = { orderId, parentId, amountMinor, currency, previousProviderRef };
     const purchase = await this.provider.chargeRenewal(charge, id);
-    await this.confirm(order, purchase.providerRef);
+    const startPackage: Delivery = (paying) => this.starts.start(paying, orderId);
+    await this.confirmations
+      .confirm(order, purchase.providerRef, startPackage)
+      .catch(allowRefunded);
     if (purchase.status === 'failed') await this.renewals.recordDecline(tx, order);
     await tx.delete(RenewalChargeEntity, id);
-  }
-
-  private async confirm(order: PaymentEntity, providerRef: string): Promise<void> {
-    try {
-      await this.confirmations.confirm(order, providerRef, (tx) => this.starts.start(tx, order.id));
-    } catch (error) {
-      const wasRefunded = error instanceof ApiError && error.refusal.code === 'orderExpired';
-      if (!wasRefunded) throw error;
-    }
   }
 }
