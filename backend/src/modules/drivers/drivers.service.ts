@@ -9,12 +9,13 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { enforce, notFound, refused } from '../../common/errors/api.error.ts';
 import { Clock } from '../../infra/clock/clock.ts';
-import { ROW_LOCK } from '../../infra/database/locks.ts';
 import { lockActiveAccount } from '../accounts/lock-account.ts';
 import { Area } from '../area/area.ts';
 import { FileLinks } from '../files/file-links.service.ts';
 import { FileEntity } from '../files/file.entity.ts';
 import { DriverEntity } from './driver.entity.ts';
+import { lockDriver } from './lock-driver.ts';
+import { takeOffline } from './take-offline.ts';
 
 const NOT_SUBMITTED = { code: 'notVerified', message: 'Send us your documents first.' };
 
@@ -49,7 +50,7 @@ export class Drivers {
   async goOnline(id: string, position: LatLng): Promise<void> {
     await this.db.transaction(async (tx) => {
       await lockActiveAccount(tx, id);
-      const driver = await tx.findOne(DriverEntity, { where: { id }, lock: ROW_LOCK });
+      const driver = await lockDriver(tx, id);
       if (!driver) throw refused(NOT_SUBMITTED);
       enforce(checkMayDrive(driver, toWallTime(this.clock.now(), this.area.timeZone).date));
 
@@ -59,7 +60,7 @@ export class Drivers {
   }
 
   async goOffline(id: string): Promise<void> {
-    await this.db.manager.update(DriverEntity, id, { online: false, position: null });
+    await takeOffline(this.db.manager, id);
   }
 
   /** A refresh that was on its way when the driver went offline must not bring them back. */

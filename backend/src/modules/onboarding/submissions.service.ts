@@ -10,29 +10,22 @@ import {
   toWallTime,
 } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, IsNull } from 'typeorm';
-import { badInput, refused } from '../../common/errors/api.error.ts';
+import { DataSource, type EntityManager } from 'typeorm';
+import { badInput } from '../../common/errors/api.error.ts';
 import { Clock } from '../../infra/clock/clock.ts';
-import { ROW_LOCK } from '../../infra/database/locks.ts';
 import { EventBus } from '../../infra/events/event-bus.ts';
 import { lockAccount, lockActiveAccount } from '../accounts/lock-account.ts';
 import { UserEntity } from '../accounts/user.entity.ts';
 import { Area } from '../area/area.ts';
 import { StandDowns } from '../dispatch/hand-backs/stand-downs.service.ts';
 import { DriverEntity } from '../drivers/driver.entity.ts';
+import { lockDriver } from '../drivers/lock-driver.ts';
 import { SYSTEM } from '../rides/actor.ts';
-import { RideEntity } from '../rides/ride.entity.ts';
+import { requireNotDriving } from '../rides/require-not-driving.ts';
 import type { NewDocuments } from './prepare-documents.ts';
 import { storeDocuments } from './store-documents.ts';
 
 type Submitted = Partial<DriverEntity> & { id: string };
-
-/** The family would be shown a name, a face or a plate that nobody has checked. */
-async function requireNoChildAboard(tx: EntityManager, driverId: string): Promise<void> {
-  if (await tx.existsBy(RideEntity, { driverId, endedAt: IsNull(), status: 'onboard' })) {
-    throw refused({ code: 'rideUnderWay', message: "Finish the ride that you're on first." });
-  }
-}
 
 /** New documents answer a rejection or an expired licence. Only an agent lifts an agent's suspension. */
 function standingAfterChange(driver: DriverEntity | null): Partial<DriverEntity> {
@@ -56,7 +49,7 @@ export class Submissions {
     this.check(typed);
     await this.db.transaction(async (tx) => {
       await lockActiveAccount(tx, id);
-      const held = await tx.findOne(DriverEntity, { where: { id }, lock: ROW_LOCK });
+      const held = await lockDriver(tx, id);
       const replaced = await storeDocuments(tx, id, held ?? {}, documents);
       const hasNewFiles = Object.keys(replaced).length > 0;
       if (held && !hasNewFiles && areSameDetails(detailsOf(held), typed)) return;
@@ -69,7 +62,7 @@ export class Submissions {
   rename(id: string, name: string): Promise<UserEntity> {
     return this.db.transaction(async (tx) => {
       const user = await lockAccount(tx, id);
-      const held = await tx.findOne(DriverEntity, { where: { id }, lock: ROW_LOCK });
+      const held = await lockDriver(tx, id);
       if (held && !readsTheSame(user.name, name)) await this.sendForReview(tx, held, { id });
       await tx.update(UserEntity, id, { name });
       return { ...user, name };
@@ -77,7 +70,8 @@ export class Submissions {
   }
 
   private async sendForReview(tx: EntityManager, held: DriverEntity | null, changed: Submitted) {
-    await requireNoChildAboard(tx, changed.id);
+    // The family would be shown a name, a face or a plate that nobody has checked.
+    await requireNotDriving(tx, changed.id, ['onboard']);
     const submittedAt = this.clock.now();
     await tx.save(DriverEntity, { ...changed, ...standingAfterChange(held), submittedAt });
     await this.standDowns.standDown(tx, changed.id, SYSTEM);

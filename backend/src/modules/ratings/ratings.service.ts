@@ -3,9 +3,9 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import type { Member } from '../../common/access/caller.decorator.ts';
 import { enforce, refused } from '../../common/errors/api.error.ts';
-import { ROW_LOCK } from '../../infra/database/locks.ts';
 import { EventBus } from '../../infra/events/event-bus.ts';
 import { DriverEntity } from '../drivers/driver.entity.ts';
+import { lockDriver } from '../drivers/lock-driver.ts';
 import { findRide } from '../rides/find-ride.ts';
 import { RatingEntity } from './rating.entity.ts';
 
@@ -29,9 +29,7 @@ export class Ratings {
     return this.db.transaction(async (tx) => {
       const ride = await findRide(tx, parent, rideId);
       enforce(checkRatable(ride));
-      const driver =
-        ride.driverId &&
-        (await tx.findOne(DriverEntity, { where: { id: ride.driverId }, lock: ROW_LOCK }));
+      const driver = ride.driverId && (await lockDriver(tx, ride.driverId));
       if (!driver) throw refused(DRIVER_GONE);
       if (await tx.existsBy(RatingEntity, { rideId })) throw refused(ALREADY_RATED);
 

@@ -4,6 +4,7 @@ import { type EntityManager, In, IsNull } from 'typeorm';
 import { ROW_LOCK } from '../../../infra/database/locks.ts';
 import { EventBus } from '../../../infra/events/event-bus.ts';
 import { DriverEntity } from '../../drivers/driver.entity.ts';
+import { takeOffline } from '../../drivers/take-offline.ts';
 import { Notifier } from '../../notifications/notifier.service.ts';
 import type { Actor } from '../../rides/actor.ts';
 import { RideEntity } from '../../rides/ride.entity.ts';
@@ -20,7 +21,7 @@ export class StandDowns {
 
   /** Takes the driver offline, and hands back every ride but one with a child aboard. */
   async standDown(tx: EntityManager, driverId: string, by: Actor): Promise<void> {
-    await tx.update(DriverEntity, driverId, { online: false, position: null });
+    await takeOffline(tx, driverId);
     const rides = await tx.find(RideEntity, {
       where: { driverId, endedAt: IsNull(), status: In(AWAITING_PICKUP_STATUSES) },
       order: { scheduledAt: 'ASC' },

@@ -9,7 +9,7 @@ import { SYSTEM } from '../../rides/actor.ts';
 import { lockRide } from '../../rides/find-ride.ts';
 import type { RideEntity } from '../../rides/ride.entity.ts';
 import { HandBacks } from '../hand-backs/hand-backs.service.ts';
-import { lockActingDriver } from '../lock-driver.ts';
+import { lockActingDriver } from '../lock-acting-driver.ts';
 import { Assignments, CLASH, findRidesOfDriver } from './assignments.service.ts';
 import { findLatestOffer, findOpenOffers } from './find-offer.ts';
 import { Offers } from './offers.service.ts';

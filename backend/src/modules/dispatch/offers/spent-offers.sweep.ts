@@ -6,6 +6,7 @@ import { EventBus } from '../../../infra/events/event-bus.ts';
 import { sweepRows } from '../../../infra/sweeps/sweep-rows.ts';
 import { RunsEvery, type Sweep } from '../../../infra/sweeps/sweep.decorator.ts';
 import { DriverEntity } from '../../drivers/driver.entity.ts';
+import { takeOffline } from '../../drivers/take-offline.ts';
 import { Notifier } from '../../notifications/notifier.service.ts';
 import { offerCancelled } from '../notices/driver-notices.ts';
 import { RideNotices } from '../notices/ride-notices.service.ts';
@@ -69,7 +70,7 @@ export class SpentOffersSweep implements Sweep {
     await tx.update(DriverEntity, driverId, { lapsesInARow });
     if (lapsesInARow < MAX_LAPSES_IN_A_ROW) return;
 
-    await tx.update(DriverEntity, driverId, { online: false, position: null });
+    await takeOffline(tx, driverId);
     await this.events.refreshUser(tx, driverId, 'driver');
     await this.notifier.notify(tx, {
       userId: driverId,

@@ -8,26 +8,20 @@ import {
 } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { clamp, max } from 'date-fns';
-import { DataSource, type EntityManager, In, IsNull } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import type { Member } from '../../../common/access/caller.decorator.ts';
-import { enforce, refused } from '../../../common/errors/api.error.ts';
+import { enforce } from '../../../common/errors/api.error.ts';
 import { Clock } from '../../../infra/clock/clock.ts';
 import { DriverEntity } from '../../drivers/driver.entity.ts';
 import { lockRide } from '../../rides/find-ride.ts';
+import { requireNotDriving } from '../../rides/require-not-driving.ts';
 import { RideEventEntity } from '../../rides/ride-event.entity.ts';
-import { RideEntity } from '../../rides/ride.entity.ts';
-import { lockActingDriver } from '../lock-driver.ts';
+import type { RideEntity } from '../../rides/ride.entity.ts';
+import { lockActingDriver } from '../lock-acting-driver.ts';
 import { StepRecorder } from './step-recorder.service.ts';
 import { StrayPickups } from './stray-pickups.service.ts';
 
 type SentStep = StepInput & { kind: StepKind };
-
-/** With two rides live at once, each family would watch the car drive to the other's door. */
-async function requireNoLiveRide(tx: EntityManager, driverId: string): Promise<void> {
-  if (await tx.existsBy(RideEntity, { driverId, endedAt: IsNull(), status: In(LIVE_STATUSES) })) {
-    throw refused({ code: 'rideUnderWay', message: "Finish the ride that you're on first." });
-  }
-}
 
 /** Judges the steps that a driver's phone sends, which may come late or more than once. */
 @Injectable()
@@ -55,7 +49,8 @@ export class Steps {
 
     const step = { ...sent, at: await this.timeOfTap(tx, ride, sent.at) };
     enforce(checkStep(ride, step));
-    if (step.kind === 'start') await requireNoLiveRide(tx, driver.id);
+    // With two rides live at once, each family would watch the car drive to the other's door.
+    if (step.kind === 'start') await requireNotDriving(tx, driver.id, LIVE_STATUSES);
     await this.recorder.record(tx, ride, step, caller);
 
     // The search goes by this position as soon as the ride is over.

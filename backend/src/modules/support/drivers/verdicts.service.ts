@@ -17,6 +17,7 @@ import { UserEntity } from '../../accounts/user.entity.ts';
 import { Area } from '../../area/area.ts';
 import { StandDowns } from '../../dispatch/hand-backs/stand-downs.service.ts';
 import { DriverEntity } from '../../drivers/driver.entity.ts';
+import { lockDriver } from '../../drivers/lock-driver.ts';
 import { Notifier } from '../../notifications/notifier.service.ts';
 import { AgentActions } from '../agent-actions.service.ts';
 import { versionOf } from './version-of.ts';
@@ -92,7 +93,7 @@ export class Verdicts {
   ): Promise<void> {
     return this.db.transaction(async (tx) => {
       const user = await tx.findOne(UserEntity, { where: { id }, lock: ROW_LOCK });
-      const driver = await tx.findOne(DriverEntity, { where: { id }, lock: ROW_LOCK });
+      const driver = await lockDriver(tx, id);
       if (!user || !driver) throw notFound('driver');
       if (version && version !== versionOf(driver, user.name)) throw refused(DOCUMENTS_CHANGED);
       enforce(checkVerdict(driver.verificationStatus, verdict));
