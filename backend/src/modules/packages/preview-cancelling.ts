@@ -5,7 +5,7 @@ import {
   type RideToCancel,
 } from '@homebell/domain';
 import type { EntityManager } from 'typeorm';
-import { cancellingStrandsChild } from '../rides/strands-child.ts';
+import { cancellingAllStrandsChild } from '../rides/strands-child.ts';
 import type { SchoolRide } from './find-package.ts';
 
 export const isCancellable = (ride: SchoolRide) =>
@@ -18,24 +18,20 @@ export async function previewCancelling(
   now: Date,
   timeZone: string,
 ): Promise<CancellationPreview> {
-  const rides: RideToCancel[] = [];
-  let strandsChild = false;
-  for (const ride of affected.filter(isCancellable)) {
-    strandsChild ||= await cancellingStrandsChild(tx, ride, now, timeZone);
-    rides.push({
-      rideId: ride.id,
-      childId: ride.childId,
-      type: ride.type,
-      scheduledAt: ride.scheduledAt.toISOString(),
-      feeMinor: cancellationFee(ride, now),
-    });
-  }
+  const cancellable = affected.filter(isCancellable);
+  const rides = cancellable.map((ride): RideToCancel => ({
+    rideId: ride.id,
+    childId: ride.childId,
+    type: ride.type,
+    scheduledAt: ride.scheduledAt.toISOString(),
+    feeMinor: cancellationFee(ride, now),
+  }));
   return {
     rides,
     feeMinor: rides.reduce((sum, { feeMinor }) => sum + feeMinor, 0),
     refundMinor: 0,
     credits: rides.filter(({ feeMinor }) => feeMinor === 0).length,
-    strandsChild,
+    strandsChild: await cancellingAllStrandsChild(tx, cancellable, now, timeZone),
     hasChildAboard: affected.some(({ status }) => status === 'onboard'),
   };
 }

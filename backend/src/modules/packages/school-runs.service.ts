@@ -8,7 +8,6 @@ import {
   stopsThrough,
 } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
-import { addSeconds } from 'date-fns';
 import type { EntityManager } from 'typeorm';
 import { enforce, refused } from '../../common/errors/api.error.ts';
 import { Area } from '../area/area.ts';
@@ -77,8 +76,8 @@ export class SchoolRuns {
 
   plan(run: SchoolRun, leg: SchoolLeg): PlannedLeg {
     const scheduledAt = fromWallTime(leg, this.area.timeZone);
-    const seconds = this.travelTimes.cautiousSeconds(run[leg.type].route, scheduledAt);
-    return { ...leg, scheduledAt, plannedEndAt: addSeconds(scheduledAt, seconds) };
+    const plannedEndAt = this.travelTimes.plannedEnd(run[leg.type].route, scheduledAt);
+    return { ...leg, scheduledAt, plannedEndAt };
   }
 
   private async findWay(from: PlaceEntity, to: PlaceEntity): Promise<Way> {

@@ -3,16 +3,13 @@ import {
   BOOKING_NOTICE_MINUTES,
   checkClash,
   checkPickupTime,
-  checkStops,
   fareFor,
   fromWallTime,
   type QuickRideInput,
   type QuickRideQuote,
   searchWindowFor,
-  stopsThrough,
 } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
-import { addSeconds } from 'date-fns';
 import { DataSource, type EntityManager } from 'typeorm';
 import type { Member } from '../../common/access/caller.decorator.ts';
 import { enforce } from '../../common/errors/api.error.ts';
@@ -25,11 +22,11 @@ import { Roads } from '../area/roads/roads.ts';
 import { TravelTimes } from '../area/travel-times/travel-times.ts';
 import { findOwnChild } from '../children/find-own-child.ts';
 import { Orders } from '../payments/orders.service.ts';
-import { findOwnPlace } from '../places/find-own-place.ts';
 import { SYSTEM } from './actor.ts';
 import { lockRide } from './find-ride.ts';
 import { isReplacedBy } from './is-replaced-by.ts';
 import { openRidesOfChild } from './open-rides.ts';
+import { readStops } from './read-stops.ts';
 import { type NewRide, RideWriter } from './ride-writer.service.ts';
 import { RideEntity } from './ride.entity.ts';
 
@@ -94,10 +91,7 @@ export class QuickRides {
 
   private async plan(tx: EntityManager, parentId: string, input: QuickRideInput) {
     const child = await findOwnChild(tx, parentId, input.childId);
-    const places = [];
-    for (const id of input.placeIds) places.push(await findOwnPlace(tx, parentId, id));
-    const stops = stopsThrough(places);
-    enforce(checkStops(stops));
+    const stops = await readStops(tx, parentId, input.placeIds);
 
     const scheduledAt = this.pickupTimeFor(input.when);
     const route = await this.roads.route(stops);
@@ -110,7 +104,7 @@ export class QuickRides {
       km: route.km,
       fareMinor: fareFor(this.config, route.km, stops.length - 2),
       scheduledAt,
-      plannedEndAt: addSeconds(scheduledAt, this.travelTimes.cautiousSeconds(route, scheduledAt)),
+      plannedEndAt: this.travelTimes.plannedEnd(route, scheduledAt),
       arriveBy: input.arriveBy,
       isUrgent: input.when === 'now',
     };

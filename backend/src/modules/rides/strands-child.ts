@@ -20,3 +20,15 @@ export async function cancellingStrandsChild(
     scheduledAt: Between(startOfLocalDay(today, timeZone), scheduledAt),
   });
 }
+
+export async function cancellingAllStrandsChild(
+  tx: EntityManager,
+  rides: RideEntity[],
+  now: Date,
+  timeZone: string,
+): Promise<boolean> {
+  for (const ride of rides) {
+    if (await cancellingStrandsChild(tx, ride, now, timeZone)) return true;
+  }
+  return false;
+}

@@ -1,5 +1,6 @@
 import { RouteLine } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
+import { addSeconds } from 'date-fns';
 import { Area } from '../area.ts';
 import type { RoadRoute } from '../roads/road-route.ts';
 import { hourKey, hourOf, type HourOfDay, squareKey, type Tallies, type Tally } from './tally.ts';
@@ -56,6 +57,10 @@ export class TravelTimes {
     // A car that is round the corner has little to be held up by.
     const extra = Math.min(CAUTIOUS_EXTRA_SECONDS, typical);
     return Math.round(typical * CAUTIOUS_FACTOR + extra);
+  }
+
+  plannedEnd(route: RoadRoute, departAt: Date): Date {
+    return addSeconds(departAt, this.cautiousSeconds(route, departAt));
   }
 
   timetable(route: RoadRoute, departAt: Date): Timetable {

@@ -6,7 +6,7 @@ import {
   searchWindowFor,
 } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
-import { addSeconds, isEqual } from 'date-fns';
+import { isEqual } from 'date-fns';
 import { DataSource } from 'typeorm';
 import type { Member } from '../../../common/access/caller.decorator.ts';
 import { enforce } from '../../../common/errors/api.error.ts';
@@ -54,7 +54,7 @@ export class RideMoves {
       const scheduledAt = fromWallTime(move, this.area.timeZone);
       await this.writer.amend(tx, ride, {
         scheduledAt,
-        plannedEndAt: addSeconds(scheduledAt, this.travelTimes.cautiousSeconds(route, scheduledAt)),
+        plannedEndAt: this.travelTimes.plannedEnd(route, scheduledAt),
         ...marksAfterMove(ride, scheduledAt, move),
         ...searchWindowFor(ride.type, scheduledAt, now),
       });

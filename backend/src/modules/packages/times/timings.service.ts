@@ -1,6 +1,5 @@
 import {
   checkPickupHours,
-  checkStops,
   fromWallTime,
   type LocalTime,
   proposePickup,
@@ -11,14 +10,13 @@ import {
   type WallTime,
 } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
-import { addSeconds } from 'date-fns';
 import { DataSource } from 'typeorm';
 import { enforce } from '../../../common/errors/api.error.ts';
 import { Area } from '../../area/area.ts';
 import type { RoadRoute } from '../../area/roads/road-route.ts';
 import { Roads } from '../../area/roads/roads.ts';
 import { TravelTimes } from '../../area/travel-times/travel-times.ts';
-import { findOwnPlace } from '../../places/find-own-place.ts';
+import { readStops } from '../../rides/read-stops.ts';
 
 const earlier = (one: LocalTime, other: LocalTime) => (one < other ? one : other);
 const later = (one: LocalTime, other: LocalTime) => (one > other ? one : other);
@@ -35,7 +33,8 @@ export class Timings {
 
   async propose(parentId: string, request: TimingRequest): Promise<RideTiming> {
     const { weekdays, mode, time } = request;
-    const route = await this.routeThrough(parentId, request.placeIds);
+    const stops = await readStops(this.db.manager, parentId, request.placeIds);
+    const route = await this.roads.route(stops);
     const dates = weekdays
       ? schoolDatesFrom(request.date, { weekdays, period: 'weekly' })
       : [request.date];
@@ -49,13 +48,6 @@ export class Timings {
     return { pickupTime, dropOffTime: dropOffs.reduce(later) };
   }
 
-  private async routeThrough(parentId: string, placeIds: string[]): Promise<RoadRoute> {
-    const places = [];
-    for (const id of placeIds) places.push(await findOwnPlace(this.db.manager, parentId, id));
-    enforce(checkStops(places));
-    return this.roads.route(places);
-  }
-
   private pickupFor(route: RoadRoute, arrival: WallTime): LocalTime {
     const arriveBy = fromWallTime(arrival, this.area.timeZone);
     const pickupAt = proposePickup(arriveBy, (at) => this.travelTimes.cautiousSeconds(route, at));
@@ -64,7 +56,6 @@ export class Timings {
 
   private dropOffFor(route: RoadRoute, pickup: WallTime): LocalTime {
     const pickupAt = fromWallTime(pickup, this.area.timeZone);
-    const dropOffAt = addSeconds(pickupAt, this.travelTimes.cautiousSeconds(route, pickupAt));
-    return toWallTime(dropOffAt, this.area.timeZone).time;
+    return toWallTime(this.travelTimes.plannedEnd(route, pickupAt), this.area.timeZone).time;
   }
 }
