@@ -4,11 +4,12 @@ import {
   isLiveStatus,
   type LatLng,
   metresBetween,
-  type NextStep,
   nextStep,
+  type NextStep,
   type Offer,
   type Ride,
   type RouteSummary,
+  STEP_PATHS,
   type Stop,
 } from '@homebell/domain';
 import { addMinutes, addSeconds, max, min, subMinutes, subSeconds } from 'date-fns';
@@ -40,9 +41,6 @@ function timeFor({ kind }: NextStep, ride: Ride, drive: Drive): Date {
   if (kind === 'arrive') return drive.arriveAt;
   return max([addSeconds(drive.arriveAt, BOARDING_SECONDS), ride.scheduledAt]);
 }
-
-/** `pickUp` is posted to `pick-up`. */
-const routeOf = ({ kind }: NextStep) => kind.replace(/[A-Z]/, '-$&').toLowerCase();
 
 /** Does what a driver's phone does, through the public API. It can take up a ride at any point. */
 export class SimulatedDriver {
@@ -90,7 +88,7 @@ export class SimulatedDriver {
 
     if (now < timeFor(step, ride, this.leg.drive)) return 0;
     const stopOrder = stop.kind === 'stop' ? stop.order : undefined;
-    await this.api.post(`/rides/${ride.id}/${routeOf(step)}`, {
+    await this.api.post(`/rides/${ride.id}/${STEP_PATHS[step.kind]}`, {
       ...this.leg.drive.pingAt(now),
       stopOrder,
     });

@@ -72,5 +72,6 @@ export * from './text/text-rules.ts';
 export * from './time/local-time.ts';
 export * from './time/week.ts';
 export * from './tracking/eta-notices.ts';
+export * from './tracking/minutes-until.ts';
 export * from './tracking/stops-ahead.ts';
 export * from './tracking/tracking.types.ts';

@@ -1,5 +1,4 @@
-import type { Instant, RideStatus } from '@homebell/domain';
-import { differenceInMinutes } from 'date-fns';
+import type { RideStatus } from '@homebell/domain';
 
 export function headlineFor(status: RideStatus, childFirstName: string | null): string {
   const child = childFirstName ?? 'the child';
@@ -16,9 +15,4 @@ export function headlineFor(status: RideStatus, childFirstName: string | null): 
     noDriver: `No driver was found for ${child}`,
   }[status];
   return headline.replace(/^the child/, 'The child');
-}
-
-/** Never less than one: a car that hasn't arrived is not "0 min" away. */
-export function minutesUntil(at: Instant, now: Date): number {
-  return Math.max(1, differenceInMinutes(at, now, { roundingMethod: 'round' }));
 }

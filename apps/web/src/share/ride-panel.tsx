@@ -1,10 +1,16 @@
 import { type RideAccess, useLiveRide } from '@homebell/client';
-import { type DriverCard, isOpenStatus, type SharedRide, toWallTime } from '@homebell/domain';
+import {
+  type DriverCard,
+  isOpenStatus,
+  minutesUntil,
+  type SharedRide,
+  toWallTime,
+} from '@homebell/domain';
 import { mdiAccessPointOff, mdiStar, mdiWifiOff } from '@mdi/js';
 import { Avatar, Banner, Icon, Plate } from '../common/parts.tsx';
 import { dayAndTime, timeAgo } from '../common/time-ago.ts';
 import { useNow } from '../common/use-now.ts';
-import { headlineFor, minutesUntil } from './headline.ts';
+import { headlineFor } from './headline.ts';
 import classes from './share.module.css';
 
 interface RideProps {

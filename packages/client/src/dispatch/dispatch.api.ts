@@ -1,14 +1,5 @@
-import type { DriverStep, Offer, RideDetail, StepKind } from '@homebell/domain';
+import { type DriverStep, type Offer, type RideDetail, STEP_PATHS } from '@homebell/domain';
 import { http } from '../connection/http.ts';
-
-const STEP_PATHS: Record<StepKind, string> = {
-  start: 'start',
-  arrive: 'arrive',
-  pickUp: 'pick-up',
-  stopDone: 'stop-done',
-  dropOff: 'drop-off',
-  childAbsent: 'child-absent',
-};
 
 /** Each of these writes is harmless when it is sent again. */
 export const dispatchApi = {

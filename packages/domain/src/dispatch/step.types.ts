@@ -5,6 +5,16 @@ import type { Instant } from '../time/local-time.ts';
 /** What a driver does after accepting. `childAbsent` takes the place of `pickUp`. */
 export type StepKind = 'start' | 'arrive' | 'pickUp' | 'stopDone' | 'dropOff' | 'childAbsent';
 
+/** Each step is posted to `/rides/:id/` and its path. */
+export const STEP_PATHS: Record<StepKind, string> = {
+  start: 'start',
+  arrive: 'arrive',
+  pickUp: 'pick-up',
+  stopDone: 'stop-done',
+  dropOff: 'drop-off',
+  childAbsent: 'child-absent',
+};
+
 /** Where and when the driver tapped. With no time, it is now. */
 export interface StepInput extends LatLng {
   at?: Instant;

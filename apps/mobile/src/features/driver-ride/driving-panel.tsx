@@ -1,5 +1,5 @@
 import { useLiveRide } from '@homebell/client';
-import { AWAITING_PICKUP_STATUSES, type Ride } from '@homebell/domain';
+import { AWAITING_PICKUP_STATUSES, minutesUntil, type Ride } from '@homebell/domain';
 import {
   Avatar,
   Banner,
@@ -12,7 +12,6 @@ import {
   Text,
   themedStyles,
 } from '@homebell/ui';
-import { differenceInMinutes } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -93,7 +92,7 @@ function MinutesLeft({ ride }: { ride: Ride }) {
     ride.status === 'driverArriving' || ride.stops.filter(({ doneAt }) => !doneAt).length === 1;
   if (!etaAt || !isForNextStop) return null;
 
-  const minutes = Math.max(1, differenceInMinutes(etaAt, now, { roundingMethod: 'round' }));
+  const minutes = minutesUntil(etaAt, now);
   return (
     <Column accessible gap="none" align="flex-end">
       <Text variant="heading" role={undefined} ink="live">

@@ -1,7 +1,6 @@
 import { useLiveRide } from '@homebell/client';
-import { isLiveStatus, isOpenStatus, pickupOf, type Ride } from '@homebell/domain';
+import { isLiveStatus, isOpenStatus, minutesUntil, pickupOf, type Ride } from '@homebell/domain';
 import { Column, type Ink, Row, Text } from '@homebell/ui';
-import { differenceInMinutes } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useNow } from '../../common/index.ts';
 
@@ -31,7 +30,7 @@ export function Eta({ ride }: { ride: Ride }) {
   // With no news, a countdown would run on to an arrival that nobody has seen.
   if (isStale) return <Reading ink="quiet" large={time(etaAt)} caption={t('lastEstimate')} />;
 
-  const minutes = Math.max(1, differenceInMinutes(etaAt, now, { roundingMethod: 'round' }));
+  const minutes = minutesUntil(etaAt, now);
   const caption = t(status === 'onboard' ? 'dropOffAt' : 'pickupAt');
   return <Reading large={t('minutes', { minutes })} caption={caption} clock={time(etaAt)} />;
 }
