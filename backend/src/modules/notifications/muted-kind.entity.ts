@@ -1,4 +1,4 @@
-import type { MutableNotificationKind } from '@homebell/domain';
+import type { SilenceableKind } from '@homebell/domain';
 import { Entity, ForeignKey, PrimaryColumn } from 'typeorm';
 import { UserEntity } from '../accounts/user.entity.ts';
 
@@ -10,5 +10,5 @@ export class MutedKindEntity {
   userId!: string;
 
   @PrimaryColumn('text')
-  kind!: MutableNotificationKind;
+  kind!: SilenceableKind;
 }

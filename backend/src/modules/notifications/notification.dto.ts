@@ -1,6 +1,6 @@
 import {
-  MUTABLE_NOTIFICATION_KINDS,
-  type MutableNotificationKind,
+  SILENCEABLE_KINDS,
+  type SilenceableKind,
   type NotificationSettings,
   PUSH_PLATFORMS,
   type PushToken,
@@ -9,10 +9,10 @@ import {
 import { ChoiceField, TextField } from '../../common/input/field.decorators.ts';
 
 export class NotificationSettingsDto implements NotificationSettings {
-  @ChoiceField(MUTABLE_NOTIFICATION_KINDS, {
-    list: { min: 0, max: MUTABLE_NOTIFICATION_KINDS.length },
+  @ChoiceField(SILENCEABLE_KINDS, {
+    list: { min: 0, max: SILENCEABLE_KINDS.length },
   })
-  mutedKinds!: MutableNotificationKind[];
+  mutedKinds!: SilenceableKind[];
 }
 
 export class PushTokenDto implements PushToken {

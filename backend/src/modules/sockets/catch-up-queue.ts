@@ -15,10 +15,6 @@ export class CatchUpQueue {
     if (!this.isRunning) void this.run();
   }
 
-  has(id: string): boolean {
-    return this.waiting.has(id);
-  }
-
   private async run(): Promise<void> {
     this.isRunning = true;
     while (this.waiting.size > 0) {

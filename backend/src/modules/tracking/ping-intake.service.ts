@@ -7,7 +7,7 @@ import { Clock } from '../../infra/clock/clock.ts';
 import { BatchQueue, type Outcome } from './batch-queue.ts';
 import { isFromFuture, secondsBetween } from './eta/fix-filter.ts';
 import { LegRoutes } from './leg-routes.service.ts';
-import { ReportBatches, type Stray } from './report-batches.service.ts';
+import { ReportBatches, type UnroutedCar } from './report-batches.service.ts';
 import type { Report } from './report.ts';
 
 const MAX_UNWRITTEN_PINGS = 20_000;
@@ -73,10 +73,10 @@ export class PingIntake implements OnModuleDestroy {
   }
 
   private async write(reports: Report[]): Promise<Outcome[]> {
-    const { outcomes, strays } = await this.batches.write(reports);
-    for (const stray of strays.slice(0, MAX_REROUTES_UNDER_WAY - this.reroutes.size)) {
+    const { outcomes, unrouted } = await this.batches.write(reports);
+    for (const car of unrouted.slice(0, MAX_REROUTES_UNDER_WAY - this.reroutes.size)) {
       // A route that can't be stored needs no remedy: its ride is over, or will ask again.
-      const reroute = Promise.allSettled([this.reroute(stray)]);
+      const reroute = Promise.allSettled([this.reroute(car)]);
       this.reroutes.add(reroute);
       void reroute.then(() => this.reroutes.delete(reroute));
     }
@@ -84,7 +84,7 @@ export class PingIntake implements OnModuleDestroy {
   }
 
   /** No ping waits for a route. Once found, it joins the queue like one. */
-  private async reroute({ rideId, driverId, ask }: Stray): Promise<void> {
+  private async reroute({ rideId, driverId, ask }: UnroutedCar): Promise<void> {
     const route = await this.routes.find(ask);
     if (route) await this.queue.add({ rideId, driverId, pings: [], route });
   }

@@ -13,8 +13,7 @@ import { TrackWriter } from './track-writer.service.ts';
 import { insertPings, lockTracks } from './track.queries.ts';
 import type { TrackedRide } from './tracked-ride.ts';
 
-/** A car that needs a new route. */
-export interface Stray {
+export interface UnroutedCar {
   rideId: string;
   driverId: string;
   ask: RouteAsk;
@@ -23,10 +22,10 @@ export interface Stray {
 interface BatchResult {
   /** One for each report. */
   outcomes: Outcome[];
-  strays: Stray[];
+  unrouted: UnroutedCar[];
 }
 
-function findStrays(rides: TrackedRide[]): Stray[] {
+function findUnroutedCars(rides: TrackedRide[]): UnroutedCar[] {
   return rides.flatMap(({ eta, before: { id, driverId } }) => {
     const ask = eta.askForRoute();
     return ask && driverId ? [{ rideId: id, driverId, ask }] : [];
@@ -51,7 +50,7 @@ export class ReportBatches {
       if (reports.length > 1 && (await this.isDatabaseUp())) return this.writeInHalves(reports);
       logFailure(ReportBatches.name, error);
       const failure = unavailable("We couldn't store that just now. Please send it again.");
-      return { outcomes: reports.map(() => failure), strays: [] };
+      return { outcomes: reports.map(() => failure), unrouted: [] };
     }
   }
 
@@ -61,7 +60,7 @@ export class ReportBatches {
     const second = await this.write(reports.slice(middle));
     return {
       outcomes: [...first.outcomes, ...second.outcomes],
-      strays: [...first.strays, ...second.strays],
+      unrouted: [...first.unrouted, ...second.unrouted],
     };
   }
 
@@ -83,10 +82,10 @@ export class ReportBatches {
     const ridesById = new Map(rides.map((ride) => [ride.before.id, ride]));
     const now = this.clock.now();
     for (const report of taken) ridesById.get(report.rideId)?.take(report, now);
-    const strays = findStrays(rides);
+    const unrouted = findUnroutedCars(rides);
 
     await insertPings(tx, taken);
     await this.writer.save(tx, rides);
-    return { outcomes, strays };
+    return { outcomes, unrouted };
   }
 }

@@ -9,8 +9,8 @@ import { PingIntake } from './ping-intake.service.ts';
 import { PositionsController } from './positions.controller.ts';
 import { ReportBatches } from './report-batches.service.ts';
 import { FinishedTracksSweep } from './sweeps/finished-tracks.sweep.ts';
+import { LateNoticesSweep } from './sweeps/late-notices.sweep.ts';
 import { OldPingsSweep } from './sweeps/old-pings.sweep.ts';
-import { OverduePickupsSweep } from './sweeps/overdue-pickups.sweep.ts';
 import { SilentCarsSweep } from './sweeps/silent-cars.sweep.ts';
 import { TrackWriter } from './track-writer.service.ts';
 
@@ -25,7 +25,7 @@ import { TrackWriter } from './track-writer.service.ts';
     TrackWriter,
     EtaNotices,
     SilentCarsSweep,
-    OverduePickupsSweep,
+    LateNoticesSweep,
     FinishedTracksSweep,
     OldPingsSweep,
   ],

@@ -13,7 +13,7 @@ export const ACCESS_ENDED_CODE = 4401;
 export type SupportQueue = 'sos' | 'alerts' | 'drivers' | 'tickets' | 'payments';
 
 /** A user's records that can change without the user doing anything. */
-export type OwnRecords = 'offers' | 'packages' | 'payments' | 'driver' | 'earnings' | 'chat';
+export type OwnRecords = 'offers' | 'packages' | 'payments' | 'driver';
 
 /** A client that hears nothing sends one, and the server sends one back. */
 export interface HeartbeatFrame {

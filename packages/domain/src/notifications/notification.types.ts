@@ -1,7 +1,7 @@
 import type { Instant } from '../time/local-time.ts';
 
 /** The kinds whose pushes a user may turn off. They stay in the in-app list. */
-export const MUTABLE_NOTIFICATION_KINDS = [
+export const SILENCEABLE_KINDS = [
   'assigned',
   'arriving',
   'arrived',
@@ -11,10 +11,10 @@ export const MUTABLE_NOTIFICATION_KINDS = [
   'renewed',
   'chat',
 ] as const;
-export type MutableNotificationKind = (typeof MUTABLE_NOTIFICATION_KINDS)[number];
+export type SilenceableKind = (typeof SILENCEABLE_KINDS)[number];
 
 export type NotificationKind =
-  | MutableNotificationKind
+  | SilenceableKind
   | 'sos'
   | 'cancelled'
   | 'noDriver'
@@ -48,7 +48,7 @@ export interface Notification extends NoticeText {
 }
 
 export interface NotificationSettings {
-  mutedKinds: MutableNotificationKind[];
+  mutedKinds: SilenceableKind[];
 }
 
 export const PUSH_PLATFORMS = ['ios', 'android'] as const;

@@ -1,11 +1,11 @@
 import { useNoticeSettings, useSaveNoticeSettings } from '@homebell/client';
-import { MUTABLE_NOTIFICATION_KINDS, type MutableNotificationKind } from '@homebell/domain';
+import { SILENCEABLE_KINDS, type SilenceableKind } from '@homebell/domain';
 import { Banner, Button, Icon, ListRow, RowGroup, Screen, Section, SwitchRow } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { Problem, QueryView, useUser } from '../../common/index.ts';
 import { usePushPermission } from './use-push-permission.ts';
 
-const OPTIONAL = { parent: MUTABLE_NOTIFICATION_KINDS, driver: ['chat'] } as const;
+const OPTIONAL = { parent: SILENCEABLE_KINDS, driver: ['chat'] } as const;
 const ALWAYS_ON = {
   parent: ['sos', 'noDriver', 'changes'],
   driver: ['offers', 'changes'],
@@ -19,7 +19,7 @@ export function NotificationSettingsScreen() {
   // A switch moves at once, and moves back if the save fails.
   const muted = (save.isPending ? save.variables : settings.data)?.mutedKinds ?? [];
 
-  function turn(kind: MutableNotificationKind, on: boolean) {
+  function turn(kind: SilenceableKind, on: boolean) {
     save.mutate({ mutedKinds: on ? muted.filter((other) => other !== kind) : [...muted, kind] });
   }
 

@@ -37,7 +37,7 @@ export class TravelHistory implements Sweep, OnModuleInit {
   /** Reads what all servers have learnt. The area's size bounds the table, whatever the rides. */
   async run(): Promise<number> {
     const rows = this.db.createQueryBuilder().from(TravelTallyEntity, 'tally');
-    this.travelTimes.goBy(byKey(await rows.getRawMany<Tally>()));
+    this.travelTimes.setTallies(byKey(await rows.getRawMany<Tally>()));
     return 0;
   }
 }

@@ -14,7 +14,7 @@ function timesAfter(...rides) {
     for (const tally of talliesAfter(lessonOf(ride, AREA), tallies)) tallies.set(tally.key, tally);
   }
   const times = new TravelTimes(AREA);
-  times.goBy(tallies);
+  times.setTallies(tallies);
   return times;
 }
 

@@ -39,7 +39,7 @@ export class TravelTimes {
 
   constructor(private readonly area: Area) {}
 
-  goBy(tallies: Tallies): void {
+  setTallies(tallies: Tallies): void {
     this.tallies = tallies;
     this.usualTotals = new WeakMap();
   }

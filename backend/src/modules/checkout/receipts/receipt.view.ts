@@ -12,7 +12,7 @@ import type { PaymentEntity } from '../../payments/payment.entity.ts';
 import type { RefundEntity } from '../../payments/refund.entity.ts';
 import type { RideEntity } from '../../rides/ride.entity.ts';
 
-interface Purchase {
+interface ReceiptRecords {
   payment: PaymentEntity & { receiptNo: string; paidAt: Date };
   payer: UserEntity;
   /** Earliest first. */
@@ -62,7 +62,13 @@ function lateFeeOf(ride: RideEntity, timeZone: string): ReceiptLine {
   };
 }
 
-export function presentReceipt({ payment, payer, rides, refunds, timeZone }: Purchase): Receipt {
+export function presentReceipt({
+  payment,
+  payer,
+  rides,
+  refunds,
+  timeZone,
+}: ReceiptRecords): Receipt {
   const { receiptNo, currency, description, amountMinor } = payment;
   const lines = [
     { label: description, detail: describeTime(payment.paidAt, timeZone), amountMinor },

@@ -11,12 +11,12 @@ const MAX_MEAN_KPH = 110;
 
 /** What a completed ride teaches: where its car drove and how fast. Nothing, if it is absurd. */
 export function drivenStretches(pings: Ping[], stops: LatLng[]): DrivenStretch[] {
-  const stretches = followCar(pings).filter((stretch) => !isAtStop(stretch, stops));
+  const stretches = followCar(pings).filter((stretch) => !isNearAnyStop(stretch, stops));
   return isOrdinaryDrive(stretches) ? stretches : [];
 }
 
 /** Waiting for a child isn't traffic, and leaving it out keeps front doors out of the tallies. */
-const isAtStop = (point: LatLng, stops: LatLng[]) =>
+const isNearAnyStop = (point: LatLng, stops: LatLng[]) =>
   stops.some((stop) => metresBetween(point, stop) <= AT_STOP_METRES);
 
 function isOrdinaryDrive(stretches: DrivenStretch[]): boolean {

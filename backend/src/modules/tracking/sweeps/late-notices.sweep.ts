@@ -15,7 +15,7 @@ const notYetTold = (rideId: string) =>
 /** Sends the "late" notice where no ping has come to send it. */
 @Injectable()
 @RunsEvery({ seconds: 5 })
-export class OverduePickupsSweep implements Sweep {
+export class LateNoticesSweep implements Sweep {
   constructor(
     private readonly db: DataSource,
     private readonly clock: Clock,
@@ -23,13 +23,13 @@ export class OverduePickupsSweep implements Sweep {
   ) {}
 
   run(): Promise<number> {
-    const overdue = {
+    const late = {
       id: Raw(notYetTold),
       status: In(['assigned', 'driverArriving']),
       endedAt: IsNull(),
       promisedAt: LessThan(subMinutes(this.clock.now(), LATE_NOTICE_MINUTES)),
     };
-    return sweepRows(this.db, RideEntity, overdue, async (tx, { id }) => {
+    return sweepRows(this.db, RideEntity, late, async (tx, { id }) => {
       await tx.query('INSERT INTO tracks (id) VALUES ($1) ON CONFLICT DO NOTHING', [id]);
       await this.notices.sendDue(tx, await lockTracks(tx, [id]));
     });
