@@ -1,4 +1,11 @@
-import { applyStep, checkStep, hasTakenStep, isLiveStatus, isOpenStatus } from '@homebell/domain';
+import {
+  applyStep,
+  checkStep,
+  hasTakenStep,
+  isLiveStatus,
+  isOpenStatus,
+  STEP_PATHS,
+} from '@homebell/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
@@ -36,15 +43,6 @@ export const aDriver = (changes?) => ({
   online: false,
   ...changes,
 });
-
-const STEP_PATHS = {
-  start: 'start',
-  arrive: 'arrive',
-  pickUp: 'pick-up',
-  stopDone: 'stop-done',
-  dropOff: 'drop-off',
-  childAbsent: 'child-absent',
-};
 
 let ridesMade = 0;
 
