@@ -12,3 +12,12 @@ export async function createScratchDatabase(url: string, { copy = false } = {}):
 export async function dropDatabase(url: string): Promise<void> {
   await administer(url, `DROP DATABASE ${quotedName(url)} WITH (FORCE)`);
 }
+
+/** Lends out an empty database, and drops it however `use` ends. */
+export async function withScratchDatabase<Result>(
+  url: string,
+  use: (scratchUrl: string) => Promise<Result>,
+): Promise<Result> {
+  const scratchUrl = await createScratchDatabase(url);
+  return use(scratchUrl).finally(() => dropDatabase(scratchUrl));
+}

@@ -5,18 +5,18 @@ import { OperatorError } from '@homebell/backend/common/errors/operator.error';
 import { openDatabase } from '@homebell/backend/infra/database/open-database';
 import { format, resolveConfig } from 'prettier';
 import { loadDevConfig } from '../server/dev-config.ts';
-import { createScratchDatabase, dropDatabase } from './databases.ts';
+import { withScratchDatabase } from './databases.ts';
 
 const FOLDER = 'backend/src/infra/database/migrations';
 
 /** What the entities have that the migrations so far don't make. */
-async function findSchemaChanges() {
-  const url = await createScratchDatabase(loadDevConfig().databaseUrl);
-  const db = await openDatabase(url);
-  const changes = await db.driver.createSchemaBuilder().log();
-  await db.destroy();
-  await dropDatabase(url);
-  return changes;
+function findSchemaChanges() {
+  return withScratchDatabase(loadDevConfig().databaseUrl, async (url) => {
+    const db = await openDatabase(url);
+    const changes = await db.driver.createSchemaBuilder().log();
+    await db.destroy();
+    return changes;
+  });
 }
 
 function method(name: string, queries: { query: string }[]): string {

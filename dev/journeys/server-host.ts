@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { runCommand } from '@homebell/backend/cli/run-command';
 import { Sweeper } from '@homebell/backend/infra/sweeps/sweeper';
-import { createScratchDatabase, dropDatabase } from '../database/databases.ts';
+import { withScratchDatabase } from '../database/databases.ts';
 import { createDevApp } from '../server/create-dev-app.ts';
 import { loadDevConfig } from '../server/dev-config.ts';
 
@@ -39,8 +39,7 @@ async function serveUntilStopped(DATABASE_URL: string) {
 await runCommand(async () => {
   reply('ready');
   while (await nextMessage()) {
-    const databaseUrl = await createScratchDatabase(loadDevConfig().databaseUrl);
-    await serveUntilStopped(databaseUrl).finally(() => dropDatabase(databaseUrl));
+    await withScratchDatabase(loadDevConfig().databaseUrl, serveUntilStopped);
     reply('stopped');
   }
 });

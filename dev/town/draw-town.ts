@@ -1,3 +1,4 @@
+import { seededRandom } from '../seeded-random.ts';
 import { blobOutline, isNear, move, rectangle, ribbon } from './drawing/geometry.ts';
 import { buildHouses } from './drawing/houses.ts';
 import { OsmFile } from './drawing/osm-file.ts';
@@ -12,7 +13,6 @@ import {
   TOWN_NAME,
   WOODS,
 } from './drawing/plan.ts';
-import { seededRandom } from './drawing/random.ts';
 import { type Site, SITES } from './drawing/sites.ts';
 import { growStreets } from './drawing/streets.ts';
 import { SAMPLE_TOWN } from './sample-town.ts';

@@ -1,3 +1,4 @@
+import type { Random } from '../../seeded-random.ts';
 import {
   distance,
   isNear,
@@ -8,7 +9,6 @@ import {
   withHeadings,
 } from './geometry.ts';
 import { type Street, TOWN_CENTRE } from './plan.ts';
-import type { Random } from './random.ts';
 import { isBuildingLand } from './streets.ts';
 
 interface House {

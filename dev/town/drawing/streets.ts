@@ -1,3 +1,4 @@
+import type { Random } from '../../seeded-random.ts';
 import {
   curveThrough,
   distance,
@@ -20,7 +21,6 @@ import {
   TOWN_CENTRE,
   WOODS,
 } from './plan.ts';
-import type { Random } from './random.ts';
 import { SITES } from './sites.ts';
 import { streetName } from './street-names.ts';
 
