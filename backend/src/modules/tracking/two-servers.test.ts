@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest';
 import { LANDMARKS } from '../../../../dev/town/landmarks.ts';
-import { northOf, sendStep } from '../../../../test/harness/driving.ts';
+import { northOf } from '../../../../test/harness/driving.ts';
 import { readRide } from '../../../../test/harness/orders.ts';
 import { bodyOf, callerOf, noticesOf } from '../../../../test/harness/people.ts';
 import { openRideSocket } from '../../../../test/harness/sockets.ts';
@@ -52,8 +52,8 @@ it('pings that alternate between servers announce the car once', async () => {
 });
 
 it('true fixes outvote a wrong one, though they reach different servers', async () => {
-  const { parent, driver, ride, road, cars } = await rideOnTwoServers('assigned');
-  await bodyOf(sendStep(driver, ride, 'start', northOf(road.pointAt(0), 5000)));
+  const { parent, ride, road, cars } = await rideOnTwoServers();
+  await cars[1].moveTo(northOf(road.pointAt(0), 5000));
   await cars[0].moveTo(road.pointAt(50));
   await cars[1].moveTo(road.pointAt(100));
 
