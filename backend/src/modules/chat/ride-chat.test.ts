@@ -86,13 +86,21 @@ it("a new driver doesn't read what was said to the one before", async () => {
   expect(await textsOf(next.get(history))).toEqual(['For the second driver']);
 });
 
-it('once the ride has ended, the parent keeps the chat and the driver does not', async () => {
+it('the parent keeps the chat once the ride has ended', async () => {
   const { ride, parent, driver, socket, history } = await rideWithChat();
   await say(socket, 'Side gate');
 
   await driveOn(driver, ride, 'completed');
 
   expect(await textsOf(parent.get(history))).toEqual(['Side gate']);
+});
+
+it('the driver loses the chat once the ride has ended', async () => {
+  const { ride, driver, socket, history } = await rideWithChat();
+  await say(socket, 'Side gate');
+
+  await driveOn(driver, ride, 'completed');
+
   expect(await textsOf(driver.get(history))).toEqual([]);
 });
 

@@ -1,5 +1,6 @@
 import { ACCESS_ENDED_CODE, SOCKET_PROTOCOL } from '@homebell/domain';
 import { describe, expect, it, vi } from 'vitest';
+import { giveVerdict } from '../../../../test/harness/onboarding.ts';
 import { addAgent, addDriver, addParent, bodyOf } from '../../../../test/harness/people.ts';
 import {
   handshakeStatus,
@@ -8,18 +9,13 @@ import {
 } from '../../../../test/harness/sockets.ts';
 import { useTestServer } from '../../../../test/harness/use-test-server.ts';
 import { Sessions } from '../accounts/sessions.service.ts';
-import { StandDowns } from '../dispatch/hand-backs/stand-downs.service.ts';
-import { SYSTEM } from '../rides/actor.ts';
 import { rideUnderWay, share } from '../tracking/tracking.fixtures.ts';
 
 const server = useTestServer();
 
 const signOut = (user) => bodyOf(user.post('/auth/sign-out'));
 
-const suspend = (driver) =>
-  server.db.transaction((tx) =>
-    server.app.get(StandDowns).suspend(tx, driver.id, { by: SYSTEM, reason: 'A complaint' }),
-  );
+const suspend = async (driver) => giveVerdict(await addAgent(server), driver, 'suspend');
 
 describe('the handshake', () => {
   it.each([

@@ -51,15 +51,21 @@ describe('at noon, three days ahead', () => {
   });
 });
 
-it('a leg that clashes with another ride becomes a credit, and the parent is told', async () => {
-  await bookQuickRide(family, { when: { date: '2027-03-17', time: '15:02' } });
+describe('a leg that clashes with another ride', () => {
+  beforeEach(async () => {
+    await bookQuickRide(family, { when: { date: '2027-03-17', time: '15:02' } });
+    await server.moveClockTo(FRIDAY_NOON);
+  });
 
-  await server.moveClockTo(FRIDAY_NOON);
+  it('becomes a credit', async () => {
+    expect((await packagesOf(parent))[1]).toMatchObject({ ridesBooked: 3, credits: 1 });
+  });
 
-  expect((await packagesOf(parent))[1]).toMatchObject({ ridesBooked: 3, credits: 1 });
-  expect(await noticesOf(parent, 'rideClash')).toMatchObject([
-    { body: 'Ari already has a ride on Wed 17 Mar at 15:00. You get 1 credit instead.' },
-  ]);
+  it('is named in a notice', async () => {
+    expect(await noticesOf(parent, 'rideClash')).toMatchObject([
+      { body: 'Ari already has a ride on Wed 17 Mar at 15:00. You get 1 credit instead.' },
+    ]);
+  });
 });
 
 it('a lower tariff lowers the price with no tap', async () => {
@@ -78,13 +84,19 @@ it('a longer way by road leaves the price as it was', async () => {
   expect((await packagesOf(parent))[1].fareMinor).toBe(bought.fareMinor);
 });
 
-it('a run that the roads no longer reach is not charged for, and the parent is told', async () => {
-  await server.db.manager.update(PlaceEntity, family.school.id, { lat: 53 });
+describe('a run that the roads no longer reach', () => {
+  beforeEach(async () => {
+    await server.db.manager.update(PlaceEntity, family.school.id, { lat: 53 });
+    await server.moveClockTo(FRIDAY_NOON);
+  });
 
-  await server.moveClockTo(FRIDAY_NOON);
+  it('is not charged for', async () => {
+    expect(await netPaid(server)).toBe(bought.priceMinor);
+  });
 
-  expect(await netPaid(server)).toBe(bought.priceMinor);
-  expect(await noticesOf(parent, 'renewalNeeded')).toHaveLength(1);
+  it('is reported to the parent', async () => {
+    expect(await noticesOf(parent, 'renewalNeeded')).toHaveLength(1);
+  });
 });
 
 describe('when the clock jumps weeks', () => {

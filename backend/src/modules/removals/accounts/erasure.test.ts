@@ -63,14 +63,21 @@ it('an account is still there exactly 14 days after the request', async () => {
   expect((await bodyOf(parent.get('/me'))).name).toBe('Maya Evans');
 });
 
-it('erasure ends every sign-in and closes its sockets', async () => {
+it('erasure ends every sign-in', async () => {
+  const parent = await addParent(server);
+
+  await erase(server, parent);
+
+  expect((await parent.get('/me')).status).toBe(401);
+});
+
+it("erasure closes the account's sockets", async () => {
   const parent = await addParent(server);
   const socket = await openAccountSocket(server, parent);
 
   await erase(server, parent);
 
   expect(await socket.closed).toBe(ACCESS_ENDED_CODE);
-  expect((await parent.get('/me')).status).toBe(401);
 });
 
 it('the phone number of an erased account starts afresh', async () => {

@@ -39,6 +39,7 @@ it("deleting a child ends the child's package and refunds its credits", async ()
   await bodyOf(remove(family));
 
   expect(await readPackage(family.parent, bought)).toMatchObject({
+    childId: null,
     status: 'cancelled',
     renews: false,
     refundedMinor: bought.priceMinor,
