@@ -46,6 +46,8 @@ launch({
   call,
   openNavigation,
   openSettings,
+  // The preview shows no notices and keeps no files.
+  eraseTraces: () => Promise.resolve(),
   map: createBrowserMap(serverUrl),
   Overlay,
 });

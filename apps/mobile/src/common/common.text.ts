@@ -23,7 +23,6 @@ export const common = {
     tooLong: 'Keep this to {{maxLength}} characters or fewer.',
     unreadable: "This has a character that we can't store. Please type it again.",
     chooseDate: 'Choose a date',
-    chooseTime: 'Choose a time',
     draftKept: 'We kept what you had entered.',
     startAgain: 'Start again',
     leaveTitle: 'Discard your changes?',

@@ -38,6 +38,7 @@ export function fakeDevice() {
     call: resolving(),
     openNavigation: resolving(),
     openSettings: resolving(),
+    eraseTraces: resolving(),
     map: {
       /** Move it with `fireEvent(screen.getByTestId('map'), 'moved', point)`. */
       Canvas: (props) => <View testID="map" {...props} />,

@@ -121,6 +121,8 @@ export interface Device {
   call: (phone: string) => Promise<void>;
   openNavigation: (to: LatLng) => Promise<void>;
   openSettings: () => Promise<void>;
+  /** Clears the notices that are showing, and the app's copies of picked and shared files. */
+  eraseTraces: () => Promise<void>;
   /** Screens use `AreaMap`, which draws with this. */
   map: MapKit;
   /** What the device draws over the app, such as its date picker. */

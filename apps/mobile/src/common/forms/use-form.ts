@@ -29,8 +29,6 @@ export interface Binding<Value> {
   error?: string;
 }
 
-export type Form<Values extends object> = ReturnType<typeof useForm<Values>>;
-
 export function useForm<Values extends object>(options: FormOptions<Values>) {
   const { draftKey } = options;
   const findErrors = useRules(options);

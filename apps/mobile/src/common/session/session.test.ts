@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { wait } from '../../../../../test/phone/actions.ts';
-import { restoreSession, useSessionStatus } from './session.ts';
+import { fakeDevice } from '../../device/device.fixtures.tsx';
+import { endSession, restoreSession, useSessionStatus } from './session.ts';
 import { createUserStore } from './user-store.ts';
 
 describe('an app that was started before the phone was first unlocked', () => {
@@ -29,4 +30,12 @@ describe('an app that was started before the phone was first unlocked', () => {
 
     expect(outbox.getState()).toEqual({ unsent: 1 });
   });
+});
+
+it("the end of a session erases the user's notices and files from the phone", async () => {
+  const device = fakeDevice();
+
+  await endSession(device);
+
+  expect(device.eraseTraces).toHaveBeenCalledTimes(1);
 });

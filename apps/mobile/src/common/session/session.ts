@@ -3,7 +3,7 @@ import type { SignIn } from '@homebell/domain';
 import { forgetPhotos } from '@homebell/ui';
 import { focusManager } from '@tanstack/react-query';
 import { create } from 'zustand';
-import type { TokenStore } from '../../device/device.types.ts';
+import type { Device, TokenStore } from '../../device/device.types.ts';
 import { resetUserStores, userStoresRestored } from './user-store.ts';
 
 type SessionStatus = 'restoring' | 'signedOut' | 'signedIn';
@@ -45,8 +45,9 @@ export async function startSession(tokenStore: TokenStore, { token, user }: Sign
   useSessionStatus.setState('signedIn');
 }
 
-export async function endSession(tokenStore: TokenStore): Promise<void> {
-  await tokenStore.clear();
+export async function endSession(device: Device): Promise<void> {
+  await device.tokenStore.clear();
   useSessionStatus.setState('signedOut');
   forgetUser();
+  await device.eraseTraces();
 }

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import type { Device } from '../device.types.ts';
 import { limitedPickers } from '../pickers.ts';
 import { showAndroidPicker } from './android-picker.ts';
+import { eraseTraces } from './erase-traces.ts';
 import { files } from './files.ts';
 import { IosPicker, showIosPicker } from './ios-picker.tsx';
 import { locationStream } from './location-stream.ts';
@@ -35,6 +36,7 @@ export function createNativeDevice(given: Pick<Device, 'serverUrl' | 'billing'>)
     call: (phone) => open(`tel:${phone}`),
     openNavigation: (to) => open(directionsUrl(to)),
     openSettings: Linking.openSettings,
+    eraseTraces,
     map: nativeMap,
     Overlay: IosPicker,
   };

@@ -5,6 +5,8 @@ import { Share } from 'react-native';
 import type { Sharing } from '../device.types.ts';
 import { signedInDownload } from '../download.ts';
 
+export const RECEIPTS_FOLDER = 'receipts';
+
 export const sharing: Sharing = {
   // expo-sharing takes only files, and on Android this takes only a message.
   async link({ message, url }) {
@@ -13,7 +15,8 @@ export const sharing: Sharing = {
 
   async pdf({ path, fileName }) {
     const { url, headers } = await signedInDownload(path);
-    const file = new File(Paths.cache, fileName);
+    const file = new File(Paths.cache, RECEIPTS_FOLDER, fileName);
+    file.parentDirectory.create({ idempotent: true });
     await File.downloadFileAsync(url, file, { headers, idempotent: true }).catch(() => {
       throw new RequestError();
     });

@@ -213,7 +213,7 @@ describe('the stream', () => {
   it('stops when the driver is signed out', async () => {
     const { phone } = await startDriving();
 
-    await endSession(phone.tokenStore);
+    await endSession(phone);
     await wait(1000);
 
     expect(phone.isStreaming()).toBe(false);
