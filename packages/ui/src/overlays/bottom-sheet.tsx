@@ -50,6 +50,7 @@ export function BottomSheet({
   return (
     <Modal
       isVisible={visible}
+      aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={isIos ? undefined : onHidden}
