@@ -53,6 +53,28 @@ export const DRIVER = driver('Sam Okafor', '002', 'Toyota, Corolla, HB24 SAM', {
 
 export const AGENT: Person = { role: 'agent', name: 'Jo Price', phone: phone('003') };
 
+/** Waits in the console for approval. */
+export const APPLICANT = driver('Nadia Rahman', '004', 'Honda, Jazz, HB72 NRA', {
+  hairstyle: 'bun',
+  hair: HAIR.brown,
+  skin: SKIN.brown,
+  glasses: true,
+  ...OUTFITS.plum,
+});
+
+/** The parent's, to support. With its fixed id, a restart doesn't ask it again. */
+export const QUESTION = {
+  id: '5d1c0b52-7a3e-4f68-9b24-c81e6f0a3d97',
+  text: 'Nia has taken up the cello. Will there be room for it in the car on Wednesdays?',
+};
+
+/** The parent's, of the first day's rides. The last ride is left for a person to rate. */
+export const RATINGS = [
+  { stars: 5, comment: 'Waited until Ari was through the gate. Thank you!' },
+  { stars: 4 },
+  { stars: 5, comment: 'Ari came home full of stories.' },
+];
+
 export const LOGINS = [
   { person: PARENT, about: 'Has two children, each with a school package' },
   { person: DRIVER, about: 'Go online, and offers come to you first' },

@@ -12,7 +12,7 @@ import {
 import { differenceInMinutes, differenceInSeconds } from 'date-fns';
 import { daysInYear } from 'date-fns/constants';
 import type { ApiCaller } from '../simulator/api-caller.ts';
-import { CHILDREN } from './cast.ts';
+import { CHILDREN, RATINGS } from './cast.ts';
 import type { FamilyPlaces } from './choose-places.ts';
 import { drawPortrait } from './portrait.ts';
 
@@ -31,7 +31,8 @@ export class DemoFamily {
   async nextSchoolRun(): Promise<Ride | undefined> {
     const rides = await this.api.list<Ride>('/rides', { phase: 'open' });
     return rides.find(
-      (ride) => ride.type === 'schoolAm' && this.isInArea(ride) && this.isWorthWatching(ride),
+      (ride) =>
+        ride.type === 'schoolAm' && ride.stops.some(this.isInArea) && this.isWorthWatching(ride),
     );
   }
 
@@ -42,9 +43,25 @@ export class DemoFamily {
   /** A database that is kept after a new import still has the old town's packages. */
   async cancelPackagesElsewhere(): Promise<void> {
     const rides = await this.api.list<Ride>('/rides', { phase: 'open' });
-    const left = rides.filter((ride) => ride.status === 'scheduled' && !this.isInArea(ride));
+    const left = rides.filter(
+      (ride) => ride.status === 'scheduled' && !ride.stops.some(this.isInArea),
+    );
     const packageOfChild = new Map(left.map(({ childId, packageId }) => [childId, packageId]));
     for (const id of packageOfChild.values()) await this.api.post(`/packages/${id}/cancel`);
+  }
+
+  /** Possible only once the old town's last ride has ended. */
+  async deletePlacesElsewhere(): Promise<void> {
+    const places = await this.api.list<Place>('/places');
+    const left = places.filter((place) => !this.isInArea(place));
+    for (const { id } of left) await this.api.call('DELETE', `/places/${id}`);
+  }
+
+  async rateRidesFrom(from: LocalDate): Promise<void> {
+    const rides = await this.api.list<Ride>('/rides', { from });
+    const driven = rides.filter(({ status }) => status === 'completed');
+    for (const [index, { id }] of driven.slice(0, RATINGS.length).entries())
+      await this.api.post(`/rides/${id}/rating`, RATINGS[index]);
   }
 
   async buyPackages(startDate: LocalDate): Promise<void> {
@@ -69,12 +86,10 @@ export class DemoFamily {
     await this.savePlace(this.places.club);
   }
 
-  private isInArea({ stops }: Ride): boolean {
+  private readonly isInArea = ({ lat, lng }: LatLng): boolean => {
     const [west, south, east, north] = this.area.bounds;
-    return stops.some(
-      ({ lat, lng }: LatLng) => lat >= south && lat <= north && lng >= west && lng <= east,
-    );
-  }
+    return lat >= south && lat <= north && lng >= west && lng <= east;
+  };
 
   /** It is neither nearly over, nor left over from when the server was last running. */
   private isWorthWatching({ status, scheduledAt, etaAt }: Ride): boolean {

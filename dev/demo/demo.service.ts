@@ -17,6 +17,7 @@ import { DemoFamily } from './demo-family.ts';
 import { FastForward } from './fast-forward.service.ts';
 import { Fleet } from './fleet.sweep.ts';
 import { drawPortrait } from './portrait.ts';
+import { SupportQueues } from './support-queues.service.ts';
 
 /** Long enough to see the car draw up. */
 const PICKUP_LEAD_SECONDS = 40;
@@ -35,6 +36,7 @@ export class Demo implements OnModuleDestroy {
     private readonly testUsers: TestUsers,
     private readonly fleet: Fleet,
     private readonly fastForward: FastForward,
+    private readonly queues: SupportQueues,
   ) {}
 
   /** Call it once the server listens, since the demo's people use its API. */
@@ -69,10 +71,13 @@ export class Demo implements OnModuleDestroy {
   /** The first day passes at once, so that the family has a history. */
   private async startTerm(family: DemoFamily): Promise<void> {
     const today = toWallTime(this.clock.now(), this.area.timeZone).date;
+    const firstDay = addLocalDays(today, 1);
     await family.cancelPackagesElsewhere();
-    await family.buyPackages(addLocalDays(today, 1));
+    await family.buyPackages(firstDay);
     const first = await family.nextSchoolRun();
     if (first) await this.fastForward.to(addHours(first.scheduledAt, SCHOOL_DAY_HOURS));
+    await family.rateRidesFrom(firstDay);
+    await family.deletePlacesElsewhere();
     await family.readNotices();
   }
 
@@ -82,6 +87,8 @@ export class Demo implements OnModuleDestroy {
     const { family, bases } = await choosePlaces(parent, this.area, addresses);
 
     await this.testUsers.signIn(AGENT);
+    await this.queues.addApplicant(serverUrl);
+    await this.queues.addTicket(parent);
     await this.signInDriver(DRIVER);
     for (const [index, driver] of SIMULATED_DRIVERS.entries()) {
       const { id, token } = await this.signInDriver(driver);

@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { addOnlineDriver, offersOf } from '../../test/harness/driving.ts';
 import { bookQuickRide, readRide } from '../../test/harness/orders.ts';
 import {
+  addAgent,
   addFamily,
   addParent,
   addPlace,
@@ -12,7 +13,7 @@ import {
   refusalOf,
 } from '../../test/harness/people.ts';
 import { LANDMARKS } from '../town/landmarks.ts';
-import { PARENT } from './cast.ts';
+import { AGENT, PARENT } from './cast.ts';
 import { useDemo } from './demo.fixtures.ts';
 
 const demo = useDemo();
@@ -36,6 +37,26 @@ it("the demo family's first day is already driven", async () => {
   const statuses = (await demoRides('ended')).map(({ status }) => status);
 
   expect(statuses).toEqual(['completed', 'completed', 'completed', 'completed']);
+});
+
+it("all but the last of the first day's rides are rated", async () => {
+  const stars = await demo.db.query('SELECT stars FROM ratings ORDER BY stars');
+
+  expect(stars).toEqual([{ stars: 4 }, { stars: 5 }, { stars: 5 }]);
+});
+
+it('one driver waits for approval', async () => {
+  const agent = await addAgent(demo, AGENT);
+
+  const waiting = await itemsOf(agent.get('/support/drivers?status=pending'));
+
+  expect(waiting).toMatchObject([{ name: 'Nadia Rahman' }]);
+});
+
+it("a restart doesn't repeat the demo parent's question to support", async () => {
+  const parent = await addParent(demo, PARENT);
+
+  expect(await itemsOf(parent.get('/messages'))).toHaveLength(1);
 });
 
 it('the skipped time raises no alert for support', async () => {
