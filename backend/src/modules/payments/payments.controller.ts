@@ -1,10 +1,8 @@
-import type { Page, Payment } from '@homebell/domain';
-import { Controller, Get, Query } from '@nestjs/common';
+import type { Payment } from '@homebell/domain';
+import { Controller, Get } from '@nestjs/common';
 import { Allow } from '../../common/access/allow.decorator.ts';
 import { Caller, type Member } from '../../common/access/caller.decorator.ts';
 import { IdParam } from '../../common/input/id-param.decorator.ts';
-import { PageDto } from '../../common/paging/page.dto.ts';
-import { mapPage } from '../../common/paging/read-page.ts';
 import { Orders } from './orders.service.ts';
 import { presentPayment } from './payment.view.ts';
 
@@ -12,11 +10,6 @@ import { presentPayment } from './payment.view.ts';
 @Allow('parent')
 export class PaymentsController {
   constructor(private readonly orders: Orders) {}
-
-  @Get()
-  async list(@Caller() parent: Member, @Query() page: PageDto): Promise<Page<Payment>> {
-    return mapPage(await this.orders.list(parent.id, page), presentPayment);
-  }
 
   @Get(':id')
   async read(@Caller() parent: Member, @IdParam('order') id: string): Promise<Payment> {

@@ -25,6 +25,11 @@ export interface Payment {
   expiresAt: Instant;
 }
 
+export interface ListedPayment extends Payment {
+  /** Whose ride or package it bought. Null once that child is deleted. */
+  childId: string | null;
+}
+
 export type RefundReason =
   'cancelled' | 'noDriver' | 'unusedRides' | 'orderExpired' | 'paidTwice' | 'support';
 

@@ -1,12 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { aPayment, listOf, renderScreen, tap } from '../../../../../test/phone/index.ts';
+import { aChild, aPayment, listOf, renderScreen, tap } from '../../../../../test/phone/index.ts';
 import { PaymentsScreen } from './payments.screen.tsx';
 
 const PAID = aPayment({ status: 'paid', receiptNo: 'HB-0000001' });
 
 const open = (payments, balanceMinor = null) =>
   renderScreen(PaymentsScreen, {
-    api: { 'GET /payments': listOf(...payments), 'GET /balance': { balanceMinor } },
+    api: {
+      'GET /children': listOf(aChild()),
+      'GET /payments': listOf(...payments),
+      'GET /balance': { balanceMinor },
+    },
   });
 
 it('a payment opens its receipt', async () => {
@@ -15,6 +19,12 @@ it('a payment opens its receipt', async () => {
   await tap(/Weekly school package/);
 
   expect(currentRoute()).toEqual({ name: 'Receipt', params: { paymentId: 'order-1' } });
+});
+
+it('a payment says which child it was for', async () => {
+  await open([{ ...PAID, childId: aChild().id }]);
+
+  expect(await screen.findByText(/^Ari · /)).toBeVisible();
 });
 
 it('an unpaid order opens Payment', async () => {

@@ -1,5 +1,5 @@
-import { useOwnBalance, usePaymentHistory } from '@homebell/client';
-import type { Payment } from '@homebell/domain';
+import { useChildren, useOwnBalance, usePaymentHistory } from '@homebell/client';
+import { firstName, type ListedPayment } from '@homebell/domain';
 import {
   Button,
   Card,
@@ -66,11 +66,12 @@ function BalanceCard({ balanceMinor }: { balanceMinor: number }) {
   );
 }
 
-function PaymentCard({ payment }: { payment: Payment }) {
+function PaymentCard({ payment }: { payment: ListedPayment }) {
   const { t } = useTranslation();
   const { money, dayAndTime } = useFormat();
   const navigation = useAppNavigation();
   const { id, receiptNo, refundedMinor } = payment;
+  const child = useChildren().data?.find((each) => each.id === payment.childId);
   const status = payment.status === 'paid' && refundedMinor > 0 ? 'partlyRefunded' : payment.status;
 
   const open = () =>
@@ -89,6 +90,7 @@ function PaymentCard({ payment }: { payment: Payment }) {
         </Row>
         <Row wrap gap="xs" justify="space-between">
           <Text variant="caption" ink="quiet">
+            {child && `${firstName(child.name)} · `}
             {dayAndTime(payment.at)}
           </Text>
           <Pill

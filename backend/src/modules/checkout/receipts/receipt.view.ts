@@ -3,7 +3,6 @@ import {
   type Receipt,
   type ReceiptLine,
   type RefundReason,
-  type RideType,
   type Stop,
   toWallTime,
 } from '@homebell/domain';
@@ -30,11 +29,7 @@ const REFUND_LABELS: Record<RefundReason, string> = {
   support: 'Refund from support',
 };
 
-const STOP_LABELS: Record<RideType, Record<Stop['kind'], string>> = {
-  quick: { pickup: 'From', stop: 'Via', dropoff: 'To' },
-  schoolAm: { pickup: 'Home', stop: 'Via', dropoff: 'School' },
-  schoolPm: { pickup: 'School', stop: 'Via', dropoff: 'Home' },
-};
+const STOP_LABELS: Record<Stop['kind'], string> = { pickup: 'From', stop: 'Via', dropoff: 'To' };
 
 /** "8 Mar 2027 at 07:30" */
 function describeTime(at: Date, timeZone: string): string {
@@ -43,7 +38,10 @@ function describeTime(at: Date, timeZone: string): string {
 }
 
 function factsOf({ type, child, stops }: RideEntity): Receipt['facts'] {
-  const places = stops.map(({ kind, label }) => ({ label: STOP_LABELS[type][kind], value: label }));
+  const places =
+    type === 'quick'
+      ? stops.map(({ kind, label }) => ({ label: STOP_LABELS[kind], value: label }))
+      : [{ label: 'Between', value: stops.map(({ label }) => label).join(' and ') }];
   return child ? [{ label: 'Child', value: child.name }, ...places] : places;
 }
 

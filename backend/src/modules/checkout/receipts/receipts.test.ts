@@ -28,6 +28,15 @@ it("a quick ride's receipt says who paid, for whom and where to", async () => {
   ]);
 });
 
+it("a package's receipt names both ends of the school run", async () => {
+  const { facts } = await receiptOf(await buyPackage(family));
+
+  expect(facts.at(-1)).toEqual({
+    label: 'Between',
+    value: '14 Willow Crescent and Bellford Primary School',
+  });
+});
+
 it('payments made at once get different numbers', async () => {
   const times = ['09:00', '10:00', '11:00'];
   const book = (time) => bookQuickRide(family, { when: { date: '2027-03-08', time } });
