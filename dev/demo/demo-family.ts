@@ -23,7 +23,7 @@ const SCHOOL_DAYS = [1, 2, 3, 4, 5];
 /** Does what the demo parent would do in the app. What they already have is used again. */
 export class DemoFamily {
   constructor(
-    private readonly api: ApiCaller,
+    readonly api: ApiCaller,
     private readonly area: AreaManifest,
     private readonly places: FamilyPlaces,
   ) {}

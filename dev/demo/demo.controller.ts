@@ -2,8 +2,9 @@ import { Allow } from '@homebell/backend/common/access/allow.decorator';
 import { onlyPage } from '@homebell/backend/common/paging/read-page';
 import { Clock } from '@homebell/backend/infra/clock/clock';
 import type { Instant } from '@homebell/domain';
-import { Controller, Get, HttpCode, HttpStatus, Post } from '@nestjs/common';
+import { Body, Controller, Get, HttpCode, HttpStatus, Post } from '@nestjs/common';
 import { LOGINS } from './cast.ts';
+import { NextRideDto } from './demo.dto.ts';
 import { Demo } from './demo.service.ts';
 import { FastForward } from './fast-forward.service.ts';
 
@@ -30,8 +31,8 @@ export class DemoController {
 
   @Post('next-ride')
   @HttpCode(HttpStatus.OK)
-  async skipToNextRide(): Promise<{ now: Instant }> {
-    await this.fastForward.toNextRide();
+  async skipToNextRide(@Body() { userId }: NextRideDto): Promise<{ now: Instant }> {
+    await this.fastForward.toNextRide(userId);
     return { now: this.clock.now().toISOString() };
   }
 }

@@ -63,6 +63,7 @@ export class Demo implements OnModuleDestroy {
       if (!(await family.nextSchoolRun())) await this.startTerm(family);
       const ride = await family.nextSchoolRun();
       if (ride) await this.fastForward.to(subSeconds(ride.scheduledAt, PICKUP_LEAD_SECONDS));
+      await this.queues.fill(family.api);
     } finally {
       this.fleet.givesWayToPeople = true;
     }
@@ -87,8 +88,6 @@ export class Demo implements OnModuleDestroy {
     const { family, bases } = await choosePlaces(parent, this.area, addresses);
 
     await this.testUsers.signIn(AGENT);
-    await this.queues.addApplicant(serverUrl);
-    await this.queues.addTicket(parent);
     await this.signInDriver(DRIVER);
     for (const [index, driver] of SIMULATED_DRIVERS.entries()) {
       const { id, token } = await this.signInDriver(driver);

@@ -19,7 +19,7 @@ import { useDemo } from './demo.fixtures.ts';
 const demo = useDemo();
 
 const wallTime = () => toWallTime(demo.now(), 'Europe/London');
-const skipToNextRide = () => callerOf(demo).post('/dev/next-ride');
+const skipToNextRide = (userId) => callerOf(demo).post('/dev/next-ride', { userId });
 const demoRides = async (phase) =>
   itemsOf((await addParent(demo, PARENT)).get(`/rides?phase=${phase}`));
 
@@ -55,6 +55,8 @@ it('one driver waits for approval', async () => {
 
 it("a restart doesn't repeat the demo parent's question to support", async () => {
   const parent = await addParent(demo, PARENT);
+
+  await bodyOf(callerOf(demo).post('/dev/school-run'));
 
   expect(await itemsOf(parent.get('/messages'))).toHaveLength(1);
 });
@@ -101,6 +103,15 @@ it('skipping ends a minute before the next pickup', async () => {
   await bodyOf(skipToNextRide());
 
   expect(wallTime().time).toBe('08:09');
+});
+
+it("a parent's skip passes over other families' rides", async () => {
+  const family = await addFamily(demo);
+  await bookQuickRide(family, { when: { date: wallTime().date, time: '09:00' } });
+
+  await bodyOf(skipToNextRide(family.parent.id));
+
+  expect(wallTime().time).toBe('08:59');
 });
 
 it('a person who is online as a driver gets the next offer', async () => {

@@ -45,19 +45,22 @@ export class FastForward {
     }
   }
 
-  /** To just before the next pickup or, for a person online as a driver, to the next offer. */
-  async toNextRide(): Promise<void> {
+  /**
+   * To just before the next pickup or, for a person online as a driver, to the next offer.
+   * A parent with a ride ahead passes over other families' rides.
+   */
+  async toNextRide(userId?: string): Promise<void> {
     const rides = await this.bookedRides();
     if (rides.some((ride) => this.needsPersonNow(ride))) throw refused(PERSON_IS_DRIVING);
     const wantsOffer = await this.fleet.isPersonOnline();
-    const moments = rides
+    const momentOf = (ride: RideEntity) =>
+      wantsOffer ? busyFrom(ride) : subSeconds(ride.scheduledAt, NEXT_RIDE_LEAD_SECONDS);
+    const later = rides
       .filter((ride) => !wantsOffer || !this.isSimulated(ride))
-      .map((ride) =>
-        wantsOffer ? busyFrom(ride) : subSeconds(ride.scheduledAt, NEXT_RIDE_LEAD_SECONDS),
-      )
-      .filter((at) => at > this.clock.now());
-    if (moments.length === 0) throw refused(NO_NEXT_RIDE);
-    await this.to(min(moments));
+      .filter((ride) => momentOf(ride) > this.clock.now());
+    if (later.length === 0) throw refused(NO_NEXT_RIDE);
+    const own = later.filter(({ parentId }) => parentId === userId);
+    await this.to(min((own.length > 0 ? own : later).map(momentOf)));
   }
 
   private bookedRides(): Promise<RideEntity[]> {

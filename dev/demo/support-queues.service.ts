@@ -18,7 +18,12 @@ export class SupportQueues {
     private readonly chat: ChatWriter,
   ) {}
 
-  async addApplicant(serverUrl: string): Promise<void> {
+  async fill(parentApi: ApiCaller): Promise<void> {
+    await this.addApplicant(parentApi.serverUrl);
+    await this.addTicket(parentApi);
+  }
+
+  private async addApplicant(serverUrl: string): Promise<void> {
     const { role, name, phone } = APPLICANT;
     const signIn = await this.testUsers.signIn({
       role,
@@ -32,7 +37,7 @@ export class SupportQueues {
     await api.put('/driver/documents', await fillInApplication(APPLICANT, today));
   }
 
-  async addTicket(parentApi: ApiCaller): Promise<void> {
+  private async addTicket(parentApi: ApiCaller): Promise<void> {
     const { id, role } = await parentApi.call<User>('GET', '/me');
     await this.chat.sendOnTicket({ id, role }, id, QUESTION);
   }

@@ -6,7 +6,7 @@ export class ApiCaller {
   now = new Date(0);
 
   constructor(
-    private readonly serverUrl: string,
+    readonly serverUrl: string,
     private readonly token: string,
   ) {}
 

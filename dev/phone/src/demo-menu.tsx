@@ -11,20 +11,17 @@ import {
   themedStyles,
 } from '@homebell/ui';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { type PropsWithChildren, useEffect, useState } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { Pressable } from 'react-native';
 import { devApi, type TestLogin } from './dev.api.ts';
+import { useTestLogins } from './use-test-logins.ts';
 
 /** A tab at the screen's edge with the demo's logins and controls. With no demo there is no tab. */
 export function DemoMenu({ isSignedIn, children }: PropsWithChildren<{ isSignedIn: boolean }>) {
   const styles = useStyles();
-  const [logins, setLogins] = useState<TestLogin[] | null>(null);
+  const logins = useTestLogins();
   const [isOpen, setOpen] = useState(false);
   const close = () => setOpen(false);
-
-  useEffect(() => {
-    devApi.logins().then(setLogins, () => setLogins(null));
-  }, []);
 
   if (!logins) return null;
   const title = isSignedIn ? 'Demo controls' : 'Test logins';
@@ -37,7 +34,12 @@ export function DemoMenu({ isSignedIn, children }: PropsWithChildren<{ isSignedI
     );
   }
   return (
-    <Pressable role="button" aria-label={title} onPress={() => setOpen(true)} style={styles.tab}>
+    <Pressable
+      role="button"
+      aria-label={title}
+      onPress={() => setOpen(true)}
+      style={[styles.tab, isSignedIn && styles.belowHeader]}
+    >
       <Icon name="flask-outline" size={16} ink="onStrong" />
       {!isSignedIn && (
         <Text variant="small" ink="onStrong">
@@ -86,8 +88,8 @@ function SkipAhead({ onDone }: { onDone: () => void }) {
         <ListRow
           icon="fast-forward-outline"
           title="Skip to the next ride"
-          subtitle="Moves the server's clock forward."
-          onPress={() => skip.mutate()}
+          subtitle={skip.isPending ? 'Skipping…' : "Moves the server's clock forward."}
+          onPress={skip.isPending ? undefined : () => skip.mutate()}
         />
       </SheetRows>
       {skip.error && <Banner message={skip.error.message} />}
@@ -98,7 +100,7 @@ function SkipAhead({ onDone }: { onDone: () => void }) {
 const useStyles = themedStyles((palette) => ({
   tab: {
     position: 'absolute',
-    top: '13%',
+    top: '7%',
     right: 0,
     flexDirection: 'row',
     alignItems: 'center',
@@ -110,4 +112,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.neutral.strong,
     opacity: 0.85,
   },
+  belowHeader: { top: '13%' },
 }));

@@ -11,7 +11,8 @@ export interface TestLogin {
 export const devApi = {
   logins: async () => (await http.get<Page<TestLogin>>('/dev/logins')).items,
 
-  skipToNextRide: () => http.post('/dev/next-ride'),
+  skipToNextRide: async () =>
+    http.post('/dev/next-ride', { userId: (await accountApi.profile())?.id }),
 
   purchase: (orderId: string, approve: boolean) =>
     http.post<Purchase>('/dev/purchases', { orderId, approve }),

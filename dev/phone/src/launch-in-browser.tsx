@@ -5,7 +5,7 @@ import { files } from './browser/files.ts';
 import { createLocationStream, locator } from './browser/location.ts';
 import { openNavigation, openSettings, OtherAppSheet } from './browser/other-app-sheet.tsx';
 import { pickers, PickerSheet } from './browser/picker-sheet.tsx';
-import { PositionControl } from './browser/position-control.tsx';
+import { PositionControl, StartInTown } from './browser/position-control.tsx';
 import { ShareSheet, sharing } from './browser/share-sheet.tsx';
 import { SERVER_URL_KEY, tokenStore } from './browser/storage.ts';
 import { DevOverlay } from './dev-overlay.tsx';
@@ -20,6 +20,7 @@ function Overlay() {
       <DevOverlay>
         <PositionControl />
       </DevOverlay>
+      <StartInTown />
       <PickerSheet />
       <ShareSheet />
       <OtherAppSheet />

@@ -17,6 +17,8 @@ export function pretendToBeAt({ lat, lng }: LatLng): void {
   pretended = { lat, lng };
 }
 
+export const pretendedPosition = () => pretended;
+
 async function permission(): Promise<Permission> {
   if (pretended) return 'granted';
   const { state } = await navigator.permissions.query({ name: 'geolocation' });

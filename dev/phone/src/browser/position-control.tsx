@@ -1,15 +1,28 @@
 import { useRides, useServiceInfo } from '@homebell/client';
 import { Chip, Row, Section } from '@homebell/ui';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
-import { pretendToBeAt } from './location.ts';
+import { useEffect, useState } from 'react';
+import { useTestLogins } from '../use-test-logins.ts';
+import { pretendedPosition, pretendToBeAt } from './location.ts';
+
+/** In the demo a browser starts in the town centre, where a driver is within reach of offers. */
+export function StartInTown() {
+  const queryClient = useQueryClient();
+  const isDemo = useTestLogins() !== null;
+  const centre = useServiceInfo().data?.center;
+  useEffect(() => {
+    if (!isDemo || !centre || pretendedPosition()) return;
+    pretendToBeAt(centre);
+    void queryClient.invalidateQueries({ queryKey: ['locationPermission'] });
+  }, [isDemo, centre, queryClient]);
+  return null;
+}
 
 /** Puts this browser in the town centre or at a stop of the next ride, so a driver can be tried. */
 export function PositionControl() {
-  const queryClient = useQueryClient();
   const area = useServiceInfo().data;
   const stops = useRides({ phase: 'open' }).data?.[0]?.stops ?? [];
-  const [chosen, setChosen] = useState<number>();
+  const [here, setHere] = useState(pretendedPosition);
   if (!area) return null;
   return (
     <Section title="Pretend that this phone is at">
@@ -19,11 +32,10 @@ export function PositionControl() {
             key={index}
             role="radio"
             label={spot.label}
-            selected={index === chosen}
+            selected={spot.lat === here?.lat && spot.lng === here.lng}
             onPress={() => {
               pretendToBeAt(spot);
-              setChosen(index);
-              void queryClient.invalidateQueries({ queryKey: ['locationPermission'] });
+              setHere(spot);
             }}
           />
         ))}
