@@ -9,6 +9,9 @@
   position: absolute;
   bottom: calc(var(--map-covered, 0px) + 4px);
   left: 12px;
+  padding: 0 4px;
+  border-radius: 4px;
+  background: color-mix(in srgb, var(--card) 85%, transparent);
   color: var(--quiet);
   font-size: 0.6875rem;
 }
@@ -42,16 +45,16 @@
 .label {
   position: absolute;
   left: 50%;
-  max-width: 8.5rem;
+  width: max-content;
+  max-width: 8rem;
   padding: 3px 9px;
-  overflow: hidden;
   border: 1.5px solid var(--strong);
   border-radius: var(--control-corner);
   background: var(--card);
   box-shadow: var(--card-shadow);
   font: 700 0.75rem/1rem var(--font);
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  text-align: center;
+  overflow-wrap: anywhere;
   translate: -50%;
 
   &[data-filled='true'] {
@@ -69,7 +72,7 @@
 
   &[data-side='right'] {
     top: 50%;
-    left: 24px;
+    left: 32px;
     translate: 0 -50%;
   }
 }

@@ -81,7 +81,7 @@
 
   svg {
     margin-right: 2px;
-    color: var(--bell);
+    color: var(--action);
     vertical-align: -3px;
   }
 }

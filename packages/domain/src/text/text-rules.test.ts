@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { findTextProblem, firstName, TEXT_RULES } from './text-rules.ts';
+import { findTextProblem, firstName, listNames, TEXT_RULES } from './text-rules.ts';
 
 it.each(["Zoë O'Brien-Łukasz", '李明', '<b>Ari</b>'])('%s is a valid name', (name) => {
   expect(findTextProblem(name, TEXT_RULES.personName)).toBeNull();
@@ -23,4 +23,12 @@ it.each(['A\u0000ri', 'A\ud800ri'])('%j is unreadable', (name) => {
 
 it('a first name ends at the first space', () => {
   expect(firstName('Mary-Jane van Dijk')).toBe('Mary-Jane');
+});
+
+it.each([
+  [['Ari'], 'Ari'],
+  [['Ari', 'Nia'], 'Ari and Nia'],
+  [['Ari', 'Nia', 'Noa'], 'Ari, Nia and Noa'],
+])('%j is listed as "%s"', (names, listed) => {
+  expect(listNames(names)).toBe(listed);
 });

@@ -30,3 +30,8 @@ export function findTextProblem(typed: string, rule: TextRule): TextProblem | nu
 export function firstName(fullName: string): string {
   return fullName.replace(/\s.*/s, '');
 }
+
+/** "Ari, Nia and Noa". Phones have no `Intl.ListFormat`. */
+export function listNames(names: string[]): string {
+  return [...names.slice(0, -2), names.slice(-2).join(' and ')].join(', ');
+}

@@ -1,5 +1,5 @@
 import { useChildren } from '@homebell/client';
-import { MAX_CHILDREN } from '@homebell/domain';
+import { firstName, MAX_CHILDREN } from '@homebell/domain';
 import { Avatar, Bone, Chip, Field, Row, TARGET_SIZE } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/use-app-navigation.ts';
@@ -32,7 +32,8 @@ export function ChildPicker({ label, value, onChange, error }: ChildPickerProps)
             <Chip
               key={child.id}
               role="radio"
-              label={child.name}
+              label={firstName(child.name)}
+              aria-label={child.name}
               leading={<Avatar {...child} size={28} />}
               selected={child.id === value}
               onPress={() => onChange(child.id)}

@@ -39,7 +39,7 @@ function Rating({ driver: { ratingAvg, ratingCount: count } }: { driver: DriverC
   const average = ratingAvg?.toFixed(1);
   return (
     <Row gap="xs">
-      {!!average && <Icon name="star" size={16} ink="attention" />}
+      {!!average && <Icon name="star" size={16} ink="action" />}
       <Text
         variant="caption"
         ink="quiet"

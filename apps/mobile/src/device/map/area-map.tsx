@@ -87,5 +87,12 @@ const useStyles = themedStyles((palette) => ({
     paddingBottom: space.xs,
     pointerEvents: 'box-none',
   },
-  credit: { fontSize: 10, lineHeight: 14 },
+  credit: {
+    paddingHorizontal: space.xs,
+    borderRadius: space.xs,
+    overflow: 'hidden',
+    backgroundColor: `${palette.card}D9`,
+    fontSize: 10,
+    lineHeight: 14,
+  },
 }));

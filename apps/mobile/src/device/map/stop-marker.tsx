@@ -19,7 +19,8 @@ export function StopMarker({ stop, number }: { stop: MapStop; number: number }) 
           <Text
             variant="small"
             ink={isEnd ? 'onStrong' : 'plain'}
-            numberOfLines={1}
+            align="center"
+            numberOfLines={2}
             maxFontSizeMultiplier={1.3}
           >
             {stop.kind === 'stop' ? number : stop.label}

@@ -10,7 +10,7 @@ export interface MapInsets {
 }
 
 /** Room for a stop's label, which sits above its point. */
-const MARGIN = { top: 60, side: 68, bottom: 32 };
+const MARGIN = { top: 76, side: 68, bottom: 32 };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const SAME_SPOT_METRES = 2;
 

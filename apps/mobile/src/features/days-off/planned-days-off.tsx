@@ -1,5 +1,11 @@
 import { useDaysOff, useRemoveDaysOff } from '@homebell/client';
-import { type Child, type DaysOff, type DaysOffRemoval, firstName } from '@homebell/domain';
+import {
+  type Child,
+  type DaysOff,
+  type DaysOffRemoval,
+  firstName,
+  listNames,
+} from '@homebell/domain';
 import {
   Banner,
   Confirmation,
@@ -18,7 +24,7 @@ import { RenewalProblems } from '../home/renewal-problems.tsx';
 
 function wordsFor({ fromDate, toDate, childIds }: DaysOff, family: Child[]) {
   const names = family.filter(({ id }) => childIds.includes(id)).map(({ name }) => firstName(name));
-  return { dates: describeDates(fromDate, toDate), names: names.join(', ') };
+  return { dates: describeDates(fromDate, toDate), names: listNames(names) };
 }
 
 /** The days off that are still ahead, each of which can be removed. */

@@ -41,7 +41,7 @@ export function HomeScreen() {
 
   const noRides = (
     <>
-      {reminders}
+      <RenewalProblems />
       <NoRides />
     </>
   );

@@ -21,6 +21,7 @@ import { Eta } from '../live-ride/eta.tsx';
 import { RunningLate } from '../live-ride/running-late.tsx';
 import { SignalBanner } from '../live-ride/signal-banner.tsx';
 import { SosBanner } from '../live-ride/sos-banner.tsx';
+import { useIsStale } from '../live-ride/use-is-stale.ts';
 
 interface LiveCardProps {
   ride: Ride;
@@ -33,6 +34,7 @@ export function LiveCard({ ride, isFirst, children }: LiveCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isStale = useIsStale(ride);
   const names = namesIn(ride);
   const watch = () => navigation.navigate('LiveRide', { rideId: ride.id });
 
@@ -48,7 +50,7 @@ export function LiveCard({ ride, isFirst, children }: LiveCardProps) {
           <Text variant="strong" grow>
             {describeRide(ride, useNow()).sentence}
           </Text>
-          <Pill tone="live" label={t('home.live')} />
+          {!isStale && <Pill tone="live" label={t('home.live')} />}
         </Row>
         <Eta ride={ride} />
       </Pressable>

@@ -3,6 +3,7 @@ import { isLiveStatus, isOpenStatus, minutesUntil, pickupOf, type Ride } from '@
 import { Column, type Ink, Row, Text } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useNow } from '../../common/index.ts';
+import { useIsStale } from './use-is-stale.ts';
 
 const COUNTDOWN_TICK_MS = 5000;
 
@@ -11,11 +12,11 @@ export function Eta({ ride }: { ride: Ride }) {
   const { t } = useTranslation('translation', { keyPrefix: 'liveRide.eta' });
   const { time } = useFormat();
   const now = useNow(COUNTDOWN_TICK_MS);
-  const { status, etaAt, isStale } = useLiveRide(ride, (live) => ({
+  const { status, etaAt } = useLiveRide(ride, (live) => ({
     status: live.status,
     etaAt: live.etaAt,
-    isStale: live.signalLost || live.connection === 'reconnecting',
   }));
+  const isStale = useIsStale(ride);
 
   if (!isOpenStatus(status)) return null;
   if (!isLiveStatus(status)) {

@@ -34,7 +34,6 @@ export const packageSetup = {
     renews:
       "On {{date}} we'll charge {{price}} for {{dates}}. You can turn this off at any time, and unused rides are refunded.",
     siblings: '{{names}} will be riding at the same time. Each child gets a car of their own.',
-    and: ' and ',
     dates: 'Every date',
     arrives: 'arrives {{time}}',
     dayOff: 'Day off',

@@ -1,6 +1,8 @@
 import { RequestError } from '@homebell/client';
 import {
+  firstName,
   formatLocalDate,
+  listNames,
   type PackageInput,
   type PackageQuote,
   stopsThrough,
@@ -79,7 +81,7 @@ function Review({ chosen, quote }: { chosen: Chosen; quote: PackageQuote }) {
           />
           <ListRow
             leading={<Avatar {...child} />}
-            title={child.name}
+            title={firstName(child.name)}
             subtitle={t('route', { home: home.label, school: school.label })}
           />
         </View>
@@ -89,7 +91,7 @@ function Review({ chosen, quote }: { chosen: Chosen; quote: PackageQuote }) {
         <Banner
           tone="neutral"
           icon="car-multiple"
-          message={t('siblings', { names: quote.siblings.join(t('and')) })}
+          message={t('siblings', { names: listNames(quote.siblings) })}
         />
       )}
       <Section title={t('dates')}>

@@ -4,6 +4,7 @@ import {
   firstName,
   formatLocalDate,
   isDayOff,
+  listNames,
   type LocalDate,
   type Ride,
 } from '@homebell/domain';
@@ -16,7 +17,7 @@ import { useWeekRides } from './use-week-rides.ts';
 
 const NOON = '12:00';
 
-const namesOf = (children: Child[]) => children.map(({ name }) => firstName(name)).join(', ');
+const namesOf = (children: Child[]) => listNames(children.map(({ name }) => firstName(name)));
 
 interface DayRidesProps {
   date: LocalDate;

@@ -25,6 +25,10 @@
     font-size: 0.875rem;
   }
 
+  dd::first-letter {
+    text-transform: uppercase;
+  }
+
   dd {
     margin: 0;
     font-weight: 700;
