@@ -1,3 +1,5 @@
+import { type IncomingMessage, request } from 'node:http';
+import { text } from 'node:stream/consumers';
 import type { Sample } from './sample.ts';
 
 /** A request as it travels. */
@@ -5,7 +7,7 @@ export interface EncodedRequest {
   method: string;
   path: string;
   headers: Record<string, string>;
-  body?: Buffer<ArrayBuffer>;
+  body?: Buffer;
 }
 
 const asText = (value: unknown) => (typeof value === 'string' ? value : JSON.stringify(value));
@@ -48,7 +50,10 @@ export async function encode(route: string, sample: Sample): Promise<EncodedRequ
   };
 }
 
-export async function send(serverUrl: string, { path, ...request }: EncodedRequest) {
-  const response = await fetch(serverUrl + path, request);
-  return { status: response.status, text: await response.text() };
+/** It costs less than `fetch`, which counts in a benchmark and over thousands of tests. */
+export async function send(serverUrl: string, { body, ...options }: EncodedRequest) {
+  const response = await new Promise<IncomingMessage>((resolve, reject) => {
+    request(serverUrl, options, resolve).on('error', reject).end(body);
+  });
+  return { status: response.statusCode ?? 0, text: await text(response) };
 }

@@ -1,7 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
 import { PrepaidProvider } from '@homebell/backend/modules/balances/prepaid.provider';
 import { PrepaidCheckoutModule } from '@homebell/backend/modules/checkout/prepaid/prepaid-checkout.module';
 import { PingIntake } from '@homebell/backend/modules/tracking/ping-intake.service';
@@ -17,7 +16,7 @@ import { useLastingServer } from '../harness/use-test-server.ts';
 
 async function writePages(webDir) {
   await mkdir(join(webDir, 'assets'), { recursive: true });
-  await writeFile(join(webDir, 'assets/page.js.gz'), gzipSync(''));
+  await writeFile(join(webDir, 'assets/page.js'), '');
   for (const page of ['console.html', 'share.html']) {
     await writeFile(join(webDir, page), '<script src="/assets/page.js"></script>');
   }
