@@ -1,5 +1,4 @@
-import { ValidationPipe } from '@nestjs/common';
-import type { ValidationError } from 'class-validator';
+import { type ValidationError, ValidationPipe } from '@nestjs/common';
 import { badInput } from '../errors/api.error.ts';
 
 function describeProblems(errors: ValidationError[]): string[] {
