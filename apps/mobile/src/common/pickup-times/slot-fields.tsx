@@ -2,7 +2,7 @@ import { FIRST_PICKUP, formatWallTime, LAST_PICKUP, type WallTime } from '@homeb
 import { Banner, Button, Card, Column, Text } from '@homebell/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateField } from '../forms/date-time-fields.tsx';
+import { DateField } from '../forms/date-field.tsx';
 import { describeDates } from '../time/day-words.ts';
 import { TimingField } from './timing-field.tsx';
 import type { Slot, SlotChoice } from './use-slot.ts';
