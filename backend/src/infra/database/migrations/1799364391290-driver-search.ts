@@ -1,7 +1,7 @@
 import type { MigrationInterface, QueryRunner } from 'typeorm';
 
 /** `folded` is a text without its letter case, accents, spaces, hyphens and apostrophes. */
-export class DriverSearch1799400001000 implements MigrationInterface {
+export class DriverSearch1799364391290 implements MigrationInterface {
   async up(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(String.raw`
       CREATE EXTENSION IF NOT EXISTS pg_trgm;
