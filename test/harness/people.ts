@@ -11,10 +11,8 @@ export function newPhone() {
 /** Calls `server.url` as the token's holder. Each call gives a supertest request. */
 export function callerOf(server, token) {
   const call = (method) => (path, body) => {
-    const request = supertest(server.url)
-      [method](path)
-      .set({ ...server.headers })
-      .send(body);
+    const request = supertest(server.url)[method](path).send(body);
+    request.set({ ...server.headers });
     return token ? request.auth(token, { type: 'bearer' }) : request;
   };
   const methods = ['get', 'post', 'put', 'patch', 'delete'];

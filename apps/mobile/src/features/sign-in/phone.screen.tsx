@@ -1,6 +1,6 @@
 import { useSendCode, useServiceInfo } from '@homebell/client';
 import { TEXT_RULES, toE164 } from '@homebell/domain';
-import { BellMark, Column, Screen, space, Text, TextField } from '@homebell/ui';
+import { BellMark, Column, Screen, Text, TextField } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SubmitButton, useForm } from '../../common/index.ts';
