@@ -19,9 +19,11 @@ interface RideCardProps {
   children?: ReactNode;
 }
 
-function screenFor({ status, driverId }: Ride) {
+function screenFor({ type, status, driverId, scheduledAt }: Ride, now: Date) {
   if (!isOpenStatus(status)) return 'PastRide';
-  return driverId ? 'LiveRide' : 'Ride';
+  if (driverId) return 'LiveRide';
+  const isWantedNow = type === 'quick' && new Date(scheduledAt) <= now;
+  return isWantedNow && status === 'searching' ? 'Searching' : 'Ride';
 }
 
 /** A ride in any of a parent's lists. */
@@ -29,9 +31,10 @@ export function RideCard({ ride, showDay, onPress, children }: RideCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const { label, tone } = describeRide(ride, useNow());
+  const now = useNow();
+  const { label, tone } = describeRide(ride, now);
   const name = namesIn(ride).child;
-  const open = () => navigation.navigate(screenFor(ride), { rideId: ride.id });
+  const open = () => navigation.navigate(screenFor(ride, now), { rideId: ride.id });
 
   return (
     <Card>
