@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './test/journeys/harness/chromium.ts';
+import { launchOptions } from './test/journeys/harness/chromium.ts';
 
 export default defineConfig({
   testDir: 'test/journeys',
@@ -15,11 +15,7 @@ export default defineConfig({
     timezoneId: 'Asia/Tokyo',
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
-    // The map needs WebGL, which a machine with no graphics card draws in software.
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
-    },
+    launchOptions,
   },
   projects: [
     { name: 'build', testMatch: 'build.setup.ts', timeout: 600_000 },
