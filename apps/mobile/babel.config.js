@@ -17,4 +17,5 @@ const FOR_JEST = {
   plugins: ['react-native-paper/babel'],
 };
 
-module.exports = (api) => (api.caller((caller) => caller?.bundler) === 'jest' ? FOR_JEST : FOR_PHONES);
+module.exports = (api) =>
+  api.caller((caller) => caller?.bundler) === 'jest' ? FOR_JEST : FOR_PHONES;

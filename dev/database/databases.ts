@@ -1,12 +1,22 @@
 import { randomBytes } from 'node:crypto';
 import { administer, quotedName, withName } from '@homebell/backend/infra/database/ensure-database';
 
-/** Makes a database for a test or benchmark beside the given one, empty or as a copy of it. */
-export async function createScratchDatabase(url: string, { copy = false } = {}): Promise<string> {
-  const scratchUrl = withName(url, `homebell_scratch_${randomBytes(6).toString('hex')}`);
-  const template = copy ? `TEMPLATE ${quotedName(url)}` : '';
-  await administer(url, `CREATE DATABASE ${quotedName(scratchUrl)} ${template}`);
+const scratchUrlBeside = (url: string) =>
+  withName(url, `homebell_scratch_${randomBytes(6).toString('hex')}`);
+
+/** Makes an empty database for a test or benchmark, beside the given one. */
+export async function createScratchDatabase(url: string): Promise<string> {
+  const scratchUrl = scratchUrlBeside(url);
+  await administer(url, `CREATE DATABASE ${quotedName(scratchUrl)}`);
   return scratchUrl;
+}
+
+/** Makes a copy for a test, whose commits don't wait for the disk. */
+export async function copyDatabase(url: string): Promise<string> {
+  const copyUrl = scratchUrlBeside(url);
+  await administer(url, `CREATE DATABASE ${quotedName(copyUrl)} TEMPLATE ${quotedName(url)}`);
+  await administer(url, `ALTER DATABASE ${quotedName(copyUrl)} SET synchronous_commit = off`);
+  return copyUrl;
 }
 
 export async function dropDatabase(url: string): Promise<void> {

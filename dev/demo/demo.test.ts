@@ -73,7 +73,7 @@ it('the demo parent who signs in after one school run gets the next one', async 
 
   await callerOf(demo).post('/auth/verify', { phone, code: text.match(/\d{6}/)[0] });
 
-  await expect.poll(() => wallTime().time, { timeout: 25_000 }).toBe('08:09');
+  await expect.poll(() => wallTime().time).toBe('08:09');
 });
 
 it('a demo that was stopped in the middle of a ride opens on a school morning again', async () => {

@@ -4,9 +4,12 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { runCommand } from '@homebell/backend/cli/run-command';
 import { Sweeper } from '@homebell/backend/infra/sweeps/sweeper';
-import { withScratchDatabase } from '../database/databases.ts';
+import { copyDatabase, dropDatabase, withScratchDatabase } from '../database/databases.ts';
+import { prepareTemplate } from '../database/town-template.ts';
 import { createDevApp } from '../server/create-dev-app.ts';
 import { loadDevConfig } from '../server/dev-config.ts';
+
+const { databaseUrl, areaDir } = loadDevConfig();
 
 const dismissed = Promise.race([once(process, 'disconnect'), once(process, 'SIGINT')]);
 
@@ -27,7 +30,7 @@ async function freePort(): Promise<number> {
 
 async function serveUntilStopped(DATABASE_URL: string) {
   const PORT = String(await freePort());
-  const config = loadDevConfig({ DATABASE_URL, PORT, AREA_DIR: process.env.AREA_DIR });
+  const config = loadDevConfig({ DATABASE_URL, PORT, AREA_DIR: areaDir });
   const app = await createDevApp(config);
   await app.listen(config.port, 'localhost');
   app.get(Sweeper).start();
@@ -36,11 +39,15 @@ async function serveUntilStopped(DATABASE_URL: string) {
   await app.close();
 }
 
-await runCommand(async () => {
+async function serveJourneys(templateUrl: string) {
+  await prepareTemplate(templateUrl, areaDir);
   reply('ready');
   while (await nextMessage()) {
-    await withScratchDatabase(loadDevConfig().databaseUrl, serveUntilStopped);
+    const copyUrl = await copyDatabase(templateUrl);
+    await serveUntilStopped(copyUrl).finally(() => dropDatabase(copyUrl));
     reply('stopped');
   }
-});
+}
+
+await runCommand(() => withScratchDatabase(databaseUrl, serveJourneys));
 process.exit();

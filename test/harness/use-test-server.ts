@@ -1,6 +1,6 @@
 import { TravelHistory } from '@homebell/backend/modules/area/travel-times/travel-history';
 import { afterAll, afterEach, beforeAll, inject, onTestFinished, vi } from 'vitest';
-import { createScratchDatabase, dropDatabase } from '../../dev/database/databases.ts';
+import { copyDatabase, dropDatabase } from '../../dev/database/databases.ts';
 import { loadDevConfig } from '../../dev/server/dev-config.ts';
 import { FrozenClock } from '../../dev/server/stand-ins/frozen-clock.ts';
 import { PushRecorder } from '../../dev/server/stand-ins/push-recorder.ts';
@@ -31,7 +31,7 @@ export function useLastingServer({ now = SCHOOL_MORNING, timeZone, settings, ...
   });
 
   beforeAll(async () => {
-    const DATABASE_URL = await createScratchDatabase(inject('templateUrl'), { copy: true });
+    const DATABASE_URL = await copyDatabase(inject('templateUrl'));
     const AREA_DIR = timeZone ? await sampleTownIn(timeZone) : inject('areaDir');
     await server.start(loadDevConfig({ DATABASE_URL, AREA_DIR, ...settings }), parts);
   });

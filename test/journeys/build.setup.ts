@@ -14,7 +14,6 @@ test('build the server and import the sample town', async () => {
   await run('npx tsc -b dev');
   await rm(AREA_DIR, { recursive: true, force: true });
   const host = await startServerHost();
-  await host.startServer();
   await host.exit();
 });
 

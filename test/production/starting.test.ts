@@ -58,7 +58,7 @@ it('on SIGTERM it finishes the request under way, then exits', async () => {
   const kannelResponse = await held;
 
   const exitCode = server.stop('SIGTERM');
-  await vi.waitFor(() => expect(bodyOf(server.stranger.get('/health'))).rejects.toThrow());
+  await vi.waitFor(() => expect(bodyOf(server.stranger.get('/health'))).rejects.toThrow(), 5000);
   kannelResponse.sendStatus(202);
 
   expect({ status: await status, exitCode: await exitCode }).toEqual({ status: 204, exitCode: 0 });

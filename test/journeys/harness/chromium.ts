@@ -4,7 +4,11 @@ import { delimiter, join } from 'node:path';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Each new window would load its address bar's pop-ups and a spare page, which nobody sees. */
-const UNSEEN_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess'];
+const UNSEEN_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+];
 
 /** Chromium reads one list only, so ours repeats those that Playwright turns off. */
 const UNSTEADY_FEATURES = `

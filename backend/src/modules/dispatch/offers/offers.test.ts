@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { LANDMARKS } from '../../../../../dev/town/landmarks.ts';
 import {
   addOnlineDriver,
@@ -60,11 +60,9 @@ it("a driver can't read a ride that they have only been offered", async () => {
 it('an offer is pushed', async () => {
   const { ride, driver } = await offerRide(server);
 
-  await vi.waitFor(() =>
-    expect(server.push.pushes).toMatchObject([
-      { userId: driver.id, kind: 'offer', rideId: ride.id },
-    ]),
-  );
+  await expect
+    .poll(() => server.push.pushes)
+    .toMatchObject([{ userId: driver.id, kind: 'offer', rideId: ride.id }]);
 });
 
 it("a school offer lasts 3 minutes for the child's previous driver", async () => {
