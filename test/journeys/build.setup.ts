@@ -19,4 +19,6 @@ test('build the server and import the sample town', async () => {
 
 test('build the web pages', () => run('npm run build -w @homebell/web'));
 
-test("export the phone's preview", () => run('npm run export -w @homebell/dev-phone'));
+// On two cores, Metro would use only one.
+test("export the phone's preview", () =>
+  run('npm run export -w @homebell/dev-phone -- --max-workers=2'));
