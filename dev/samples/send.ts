@@ -1,5 +1,5 @@
 import { type IncomingMessage, request } from 'node:http';
-import { text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 import type { Sample } from './sample.ts';
 
 /** A request as it travels. */
@@ -55,5 +55,5 @@ export async function send(serverUrl: string, { body, ...options }: EncodedReque
   const response = await new Promise<IncomingMessage>((resolve, reject) => {
     request(serverUrl, options, resolve).on('error', reject).end(body);
   });
-  return { status: response.statusCode ?? 0, text: await text(response) };
+  return { status: response.statusCode ?? 0, body: await buffer(response) };
 }
