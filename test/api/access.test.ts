@@ -48,9 +48,9 @@ describe('who may call a route', () => {
     const { parent, child, rides } = world.scene;
     const ids = [parent, child, ...Object.values(rides)].map(({ id }) => id);
 
-    const { body } = await callAs(caller, route);
+    const { text } = await callAs(caller, route);
 
-    expect(ids.filter((id) => body.includes(id))).toEqual([]);
+    expect(ids.filter((id) => text.includes(id))).toEqual([]);
   });
 });
 

@@ -38,7 +38,10 @@ export function useScene({ withNeighbours = false } = {}) {
   });
   const world = {
     server,
-    call: async (route, sample) => send(server.url, await encode(route, sample)),
+    async call(route, sample) {
+      const { status, body } = await send(server.url, await encode(route, sample));
+      return { status, text: body.toString() };
+    },
   };
 
   beforeAll(async () => {
