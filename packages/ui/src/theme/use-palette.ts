@@ -1,7 +1,9 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { use } from 'react';
+import { StyleSheet } from 'react-native';
+import { SchemeContext } from './internal/scheme-context.ts';
 import { type ColorScheme, type Palette, palettes, type Tone } from './tokens.ts';
 
-export const useScheme = (): ColorScheme => (useColorScheme() === 'dark' ? 'dark' : 'light');
+export const useScheme = (): ColorScheme => use(SchemeContext);
 
 export const usePalette = (): Palette => palettes[useScheme()];
 
