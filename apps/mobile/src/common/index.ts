@@ -8,6 +8,7 @@ export { LeaveGuard } from './forms/leave-guard.tsx';
 export { newId } from './forms/new-id.ts';
 export { SubmitButton } from './forms/submit-button.tsx';
 export { type Binding, useForm } from './forms/use-form.ts';
+export { SettingsBanner } from './permissions/settings-banner.tsx';
 export { ChildPicker } from './pickers/child-picker.tsx';
 export { PhotoSheet } from './pickers/photo-sheet.tsx';
 export { PlacePicker } from './pickers/place-picker.tsx';

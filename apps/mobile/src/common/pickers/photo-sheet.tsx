@@ -1,10 +1,10 @@
-import { Banner, BottomSheet, Button, ListRow, SheetRows } from '@homebell/ui';
+import { BottomSheet, ListRow, SheetRows } from '@homebell/ui';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device.context.tsx';
 import type { PhotoRequest, PickedFile } from '../../device/device.types.ts';
+import { SettingsBanner } from '../permissions/settings-banner.tsx';
 import { Problem } from '../queries/problem.tsx';
 
 type Source = PhotoRequest['source'] | 'file';
@@ -24,8 +24,7 @@ interface PhotoSheetProps {
 /** Camera or library. The sheet goes first: iOS can't take it down under a picker that is closing. */
 export function PhotoSheet({ square, allowsFile, onPick, children, ...sheet }: PhotoSheetProps) {
   const { t } = useTranslation();
-  const { files, openSettings } = useDevice();
-
+  const { files } = useDevice();
   const [chosen, setChosen] = useState<Source | null>(null);
 
   const choosing = useMutation({
@@ -71,14 +70,7 @@ export function PhotoSheet({ square, allowsFile, onPick, children, ...sheet }: P
           {children}
         </SheetRows>
         {choosing.data === 'refused' && (
-          <Banner message={t('common.photo.cameraRefused')}>
-            <Button
-              kind="tinted"
-              tone="attention"
-              label={t('common.openSettings')}
-              onPress={() => void openSettings()}
-            />
-          </Banner>
+          <SettingsBanner message={t('common.photo.cameraRefused')} />
         )}
       </BottomSheet>
       <Problem error={choosing.error ?? picking.error} />

@@ -1,8 +1,8 @@
 import type { AreaManifest, LatLng } from '@homebell/domain';
-import { Banner, Button } from '@homebell/ui';
+import { Banner } from '@homebell/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useArea } from '../../common/index.ts';
+import { SettingsBanner, useArea } from '../../common/index.ts';
 import { useDevice } from '../../device/device.context.tsx';
 import type { Locator } from '../../device/device.types.ts';
 
@@ -18,7 +18,7 @@ async function findMe(locator: Locator, [west, south, east, north]: AreaManifest
 /** Location is optional for a parent, so each setback points back to typing the address. */
 export function useMyLocation(onFound: (point: LatLng) => void) {
   const { t } = useTranslation();
-  const { location, openSettings } = useDevice();
+  const { location } = useDevice();
   const { bounds } = useArea();
   const { mutate, data, isPending } = useMutation({ mutationFn: () => findMe(location, bounds) });
 
@@ -30,17 +30,7 @@ export function useMyLocation(onFound: (point: LatLng) => void) {
     });
   }
 
-  const setback = typeof data === 'string' && (
-    <Banner message={t(`places.search.${data}`)}>
-      {data === 'locationRefused' && (
-        <Button
-          kind="tinted"
-          tone="attention"
-          label={t('common.openSettings')}
-          onPress={() => void openSettings()}
-        />
-      )}
-    </Banner>
-  );
+  const Setback = data === 'locationRefused' ? SettingsBanner : Banner;
+  const setback = typeof data === 'string' && <Setback message={t(`places.search.${data}`)} />;
   return { locate, isLocating: isPending, setback };
 }
