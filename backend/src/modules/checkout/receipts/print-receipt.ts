@@ -14,9 +14,9 @@ const style =
 const wordmark = style(26, 'bold', BRAND);
 const heading = style(16, 'bold', INK);
 const strong = style(11, 'bold', INK);
-const body = style(11, 'regular', INK);
-const quiet = style(11, 'regular', QUIET);
-const caption = style(9.5, 'regular', QUIET);
+const body = style(11, 'normal', INK);
+const quiet = style(11, 'normal', QUIET);
+const caption = style(9.5, 'normal', QUIET);
 
 function printLines(paper: Paper, lines: ReceiptLine[], currency: string): void {
   for (const { label, detail, amountMinor } of lines) {
@@ -49,7 +49,7 @@ function printLateFees(paper: Paper, { lateFees, currency }: Receipt): void {
   printLines(paper, lateFees, currency);
 }
 
-export function printReceipt(receipt: Receipt, supportPhone: string): Promise<Buffer> {
+export function printReceipt(receipt: Receipt, supportPhone: string): Buffer {
   const { receiptNo, currency, lines, totalMinor, lateFees } = receipt;
   const paper = new Paper(`Homebell receipt ${receiptNo}`);
 

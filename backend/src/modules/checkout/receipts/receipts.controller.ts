@@ -4,7 +4,6 @@ import { Allow } from '../../../common/access/allow.decorator.ts';
 import { Caller, type Member } from '../../../common/access/caller.decorator.ts';
 import { IdParam } from '../../../common/input/id-param.decorator.ts';
 import { Config } from '../../../config/config.ts';
-import { printReceipt } from './print-receipt.ts';
 import { Receipts } from './receipts.service.ts';
 
 @Controller('payments/:id')
@@ -26,7 +25,9 @@ export class ReceiptsController {
     @IdParam('receipt') paymentId: string,
   ): Promise<StreamableFile> {
     const receipt = await this.receipts.read(parent.id, paymentId);
-    return new StreamableFile(await printReceipt(receipt, this.config.supportPhone), {
+    // On first use, since the drawing library takes 40 MB.
+    const { printReceipt } = await import('./print-receipt.ts');
+    return new StreamableFile(printReceipt(receipt, this.config.supportPhone), {
       type: 'application/pdf',
       disposition: `attachment; filename="${receipt.receiptNo}.pdf"`,
     });

@@ -1,76 +1,50 @@
-import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create, type Font } from 'fontkit';
+import { GlobalFonts } from '@napi-rs/canvas';
 
-export type Weight = 'regular' | 'bold';
+export type Weight = 'normal' | 'bold';
 
-/** A stretch of text, and the font file that can draw all of it. */
-interface Run {
-  text: string;
-  file: Buffer;
+/** Each character is drawn in the first of these that has it. */
+const FAMILIES = [
+  'Nunito',
+  'Noto Sans',
+  'Noto Sans Arabic',
+  'Noto Sans Armenian',
+  'Noto Sans Bengali',
+  'Noto Sans Ethiopic',
+  'Noto Sans Georgian',
+  'Noto Sans Gujarati',
+  'Noto Sans Gurmukhi',
+  'Noto Sans Hebrew',
+  'Noto Sans Kannada',
+  'Noto Sans Khmer',
+  'Noto Sans Lao',
+  'Noto Sans Malayalam',
+  'Noto Sans Myanmar',
+  'Noto Sans Oriya',
+  'Noto Sans Sinhala',
+  'Noto Sans Tamil',
+  'Noto Sans Telugu',
+  'Noto Sans Thaana',
+  'Noto Sans Thai',
+  'Noto Serif Tibetan',
+  'Noto Sans SC',
+  'Noto Sans KR',
+  'Noto Emoji',
+];
+
+function register(family: string, weight: Weight): void {
+  const folder = family.toLowerCase().replaceAll(' ', '-');
+  const face = weight === 'bold' ? '700Bold' : '400Regular';
+  const file = `@expo-google-fonts/${folder}/${face}/${family.replaceAll(' ', '')}_${face}.ttf`;
+  GlobalFonts.registerFromPath(createRequire(import.meta.url).resolve(file), family, { weight });
 }
 
-const NOTO_SANS_SC = 'noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf';
+for (const family of FAMILIES) register(family, 'normal');
+register('Nunito', 'bold');
 
-/** In order of preference. */
-const FONT_STACKS: Record<Weight, string[]> = {
-  regular: [
-    'nunito/400Regular/Nunito_400Regular.ttf',
-    'noto-sans/400Regular/NotoSans_400Regular.ttf',
-    NOTO_SANS_SC,
-  ],
-  bold: [
-    'nunito/700Bold/Nunito_700Bold.ttf',
-    'noto-sans/700Bold/NotoSans_700Bold.ttf',
-    NOTO_SANS_SC,
-  ],
-};
-
-/** Stands for a character that no font has. */
-const BOX = { text: '□', path: NOTO_SANS_SC };
-
-const words = new Intl.Segmenter('en', { granularity: 'word' });
-const characters = new Intl.Segmenter('en', { granularity: 'grapheme' });
-const opened = new Map<string, { file: Buffer; font: Font }>();
-
-/** On first use, since the Chinese font is 10 MB and few receipts need it. */
-function open(path: string) {
-  let typeface = opened.get(path);
-  if (!typeface) {
-    const file = readFileSync(createRequire(import.meta.url).resolve(`@expo-google-fonts/${path}`));
-    typeface = { file, font: create(file) as Font };
-    opened.set(path, typeface);
-  }
-  return typeface;
-}
-
-const canDraw = (path: string, text: string) =>
-  [...text].every((part) => open(path).font.hasGlyphForCodePoint(part.codePointAt(0) ?? 0));
-
-/** One line of visible characters, with accents joined to their letters as fonts expect. */
-const tidy = (text: string) =>
-  text
-    .normalize('NFC')
-    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
-    .replace(/\s+/g, ' ');
-
-/** A word keeps to one font if it can, and is otherwise taken a character at a time. */
-function piecesOf(word: string, weight: Weight): { text: string; path: string }[] {
-  const path = FONT_STACKS[weight].find((each) => canDraw(each, word));
-  if (path) return [{ text: word, path }];
-  const parts = [...characters.segment(word)];
-  return parts.length > 1 ? parts.flatMap(({ segment }) => piecesOf(segment, weight)) : [BOX];
-}
-
-/** A PDF has no font fallback of its own. */
-export function splitByFont(text: string, weight: Weight): Run[] {
-  const pieces = [...words.segment(tidy(text))].flatMap(({ segment }) => piecesOf(segment, weight));
-  const runs: Run[] = [];
-  for (const piece of pieces) {
-    const { file } = open(piece.path);
-    const last = runs.at(-1);
-    if (last?.file === file) last.text += piece.text;
-    else runs.push({ text: piece.text, file });
-  }
-  return runs;
+/** A CSS font. Nunito's few Greek letters are mathematical signs, so Greek goes without it. */
+export function fontFor(text: string, size: number, weight: Weight): string {
+  const isGreek = /\p{Script=Greek}/u.test(text);
+  const families = isGreek ? FAMILIES.filter((family) => family !== 'Nunito') : FAMILIES;
+  return `${weight} ${size}px ${families.join(', ')}`;
 }
