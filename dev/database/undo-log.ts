@@ -1,7 +1,9 @@
 import type { DataSource, EntityMetadata } from 'typeorm';
 
+/** Its statements aren't compressed, since logging them counts in a benchmark's times. */
 const CREATE_LOG = `
   CREATE UNLOGGED TABLE undo_log (step serial PRIMARY KEY, statement text);
+  ALTER TABLE undo_log ALTER statement SET STORAGE EXTERNAL;
   CREATE FUNCTION log_undo() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
     INSERT INTO undo_log (statement) VALUES (format(TG_ARGV[0], OLD, NEW));
     RETURN NULL;
