@@ -26,5 +26,6 @@ export * from './rows/fact-row.tsx';
 export * from './rows/list-row.tsx';
 export * from './rows/switch-row.tsx';
 export * from './theme/kit-provider.tsx';
+export * from './theme/text-scale.tsx';
 export * from './theme/tokens.ts';
 export * from './theme/use-palette.ts';

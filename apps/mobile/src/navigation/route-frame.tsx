@@ -1,4 +1,4 @@
-import { Icon, Row, space, Text, themedStyles } from '@homebell/ui';
+import { Icon, PINNED_TEXT_LIMIT, Row, space, Text, themedStyles } from '@homebell/ui';
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { type ReactNode, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,13 @@ export function RouteFrame({ children }: { children: ReactNode }) {
       {!isOnline && (
         <Row gap="sm" style={[styles.offline, { paddingTop: statusBarHeight + space.sm }]}>
           <Icon name="cloud-off-outline" size={18} ink="attention" />
-          <Text announced variant="label" ink="attention" grow>
+          <Text
+            announced
+            variant="label"
+            ink="attention"
+            maxFontSizeMultiplier={PINNED_TEXT_LIMIT}
+            grow
+          >
             {t('common.offline')}
           </Text>
         </Row>

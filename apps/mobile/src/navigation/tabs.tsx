@@ -1,15 +1,15 @@
-import { Icon, textStyles, usePalette } from '@homebell/ui';
+import { Icon, PINNED_TEXT_LIMIT, textStyles, usePalette } from '@homebell/ui';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { Platform, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '../common/session/signed-in.context.ts';
 import { Covered } from './route-frame.tsx';
 import type { AnyTabRoute, TabParams } from './route.types.ts';
 import { routesFor } from './routes-for.ts';
 
-const TAB_BAR_HEIGHT = 60;
+const HEIGHT_WITHOUT_LABEL = 44;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -30,17 +30,18 @@ function tabScreen<Name extends keyof TabParams>(
   );
 }
 
-/** Android's labels grow with the phone's text size. iOS enlarges one while it is held. */
-function useTabBarHeight(): number {
-  const { fontScale } = useWindowDimensions();
-  const growth = Platform.OS === 'android' ? textStyles.small.lineHeight * (fontScale - 1) : 0;
-  return TAB_BAR_HEIGHT + growth + useSafeAreaInsets().bottom;
+/** The library's labels either grow without limit or not at all, so we size them ourselves. */
+function useLabelStyle() {
+  const { fontFamily, fontSize, lineHeight } = textStyles.small;
+  const scale = Math.min(useWindowDimensions().fontScale, PINNED_TEXT_LIMIT);
+  return { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }
 
 export function Tabs() {
   const { t } = useTranslation();
   const palette = usePalette();
-  const height = useTabBarHeight();
+  const labelStyle = useLabelStyle();
+  const height = HEIGHT_WITHOUT_LABEL + labelStyle.lineHeight + useSafeAreaInsets().bottom;
   const { tabs } = routesFor(useUser().role);
 
   return (
@@ -49,7 +50,8 @@ export function Tabs() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: palette.quietText,
-        tabBarLabelStyle: textStyles.small,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: labelStyle,
         tabBarStyle: {
           height,
           paddingTop: 2,

@@ -3,6 +3,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName, IconTile } from '../content/icon.tsx';
 import { Text } from '../content/text.tsx';
 import { Column } from '../layout/flow.tsx';
+import { PINNED_TEXT_LIMIT } from '../theme/text-scale.tsx';
 import { corners, shadows, space, TARGET_SIZE, type Tone } from '../theme/tokens.ts';
 import { type Ink, themedStyles } from '../theme/use-palette.ts';
 
@@ -62,7 +63,12 @@ export function ActionTile({ icon, label, onPress, disabled, tone }: IconAction 
     >
       <Column gap="xs" align="center">
         <IconTile icon={icon} tone={disabled ? 'neutral' : tone} size={TARGET_SIZE} />
-        <Text variant="small" ink={disabled ? 'quiet' : 'plain'} align="center">
+        <Text
+          variant="small"
+          ink={disabled ? 'quiet' : 'plain'}
+          align="center"
+          maxFontSizeMultiplier={PINNED_TEXT_LIMIT}
+        >
           {label}
         </Text>
       </Column>

@@ -4,6 +4,7 @@ import { Icon, type IconName } from '../content/icon.tsx';
 import { Text } from '../content/text.tsx';
 import { Button, type ButtonProps } from '../controls/button.tsx';
 import { Column, Row } from '../layout/flow.tsx';
+import { useHasLargeText } from '../theme/text-scale.tsx';
 import { corners, space, type Tone } from '../theme/tokens.ts';
 import { usePalette } from '../theme/use-palette.ts';
 import { useAnnouncement } from './use-announcement.ts';
@@ -40,6 +41,8 @@ export function Banner({
   const backgroundColor = usePalette()[tone].tint;
   const isError = tone === 'danger';
   useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : null);
+  const hasLargeText = useHasLargeText();
+  const button = action && <Button kind="text" tone={tone} {...action} />;
 
   return (
     <Column style={[styles.banner, { backgroundColor }]}>
@@ -57,12 +60,9 @@ export function Banner({
             </Text>
           </Column>
         </Row>
-        {action && (
-          <View style={styles.action}>
-            <Button kind="text" tone={tone} {...action} />
-          </View>
-        )}
+        {button && !hasLargeText && <View style={styles.beside}>{button}</View>}
       </Row>
+      {button && hasLargeText && <View style={styles.below}>{button}</View>}
       {children}
     </Column>
   );
@@ -70,5 +70,6 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { padding: space.md, borderRadius: corners.control },
-  action: { maxWidth: '45%', marginVertical: -space.md, marginRight: -space.sm },
+  beside: { maxWidth: '45%', marginVertical: -space.md, marginRight: -space.sm },
+  below: { alignSelf: 'flex-end', margin: -space.sm, marginTop: -space.md },
 });

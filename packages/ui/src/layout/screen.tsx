@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { FlatList, type FlatListProps, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../content/text.tsx';
+import { Pinned } from '../theme/text-scale.tsx';
 import { space, TARGET_SIZE } from '../theme/tokens.ts';
 import { themedStyles, usePalette } from '../theme/use-palette.ts';
 import { Column, Row } from './flow.tsx';
@@ -38,15 +39,17 @@ export function Screen({
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       {!!title && (
-        <Row style={styles.header}>
-          <Column gap="none" justify="center" grow style={styles.titles}>
-            <Text variant="title" numberOfLines={2}>
-              {title}
-            </Text>
-            {!!subtitle && <Text ink="quiet">{subtitle}</Text>}
-          </Column>
-          {action}
-        </Row>
+        <Pinned>
+          <Row style={styles.header}>
+            <Column gap="none" justify="center" grow style={styles.titles}>
+              <Text variant="title" numberOfLines={2}>
+                {title}
+              </Text>
+              {!!subtitle && <Text ink="quiet">{subtitle}</Text>}
+            </Column>
+            {action}
+          </Row>
+        </Pinned>
       )}
       {scroll ? (
         <ScrollView
@@ -61,7 +64,11 @@ export function Screen({
           {children}
         </Column>
       )}
-      {!!footer && <View style={styles.footer}>{footer}</View>}
+      {!!footer && (
+        <Pinned>
+          <View style={styles.footer}>{footer}</View>
+        </Pinned>
+      )}
     </View>
   );
 }

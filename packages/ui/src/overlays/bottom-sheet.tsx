@@ -7,6 +7,7 @@ import { Text } from '../content/text.tsx';
 import { IconButton } from '../controls/icon-button.tsx';
 import { Row } from '../layout/flow.tsx';
 import { useKit } from '../theme/internal/kit-context.ts';
+import { Pinned, Unpinned, useHasLargeText } from '../theme/text-scale.tsx';
 import { corners, MOTION_MS, space } from '../theme/tokens.ts';
 import { themedStyles, usePalette } from '../theme/use-palette.ts';
 
@@ -27,17 +28,11 @@ const NO_MOTION_MS = 1;
 /** There the library calls a sheet hidden before the system has taken it down. */
 const isIos = Platform.OS === 'ios';
 
-export function BottomSheet({
-  visible,
-  title,
-  onClose,
-  onHidden,
-  footer,
-  children,
-}: BottomSheetProps) {
+export function BottomSheet({ visible, onHidden, ...content }: BottomSheetProps) {
+  const { title, onClose } = content;
   const styles = useStyles();
   const { scrim } = usePalette();
-  const { closeLabel, windowInsets } = useKit();
+  const { windowInsets } = useKit();
   const { height, width } = useSafeAreaFrame();
   const motionMs = useReducedMotion() ? NO_MOTION_MS : MOTION_MS;
   const clearance = { marginTop: windowInsets.top + space.xl, paddingBottom: windowInsets.bottom };
@@ -73,23 +68,41 @@ export function BottomSheet({
         style={styles.window}
       >
         <View onAccessibilityEscape={onClose} style={[styles.sheet, clearance]}>
-          <Row style={styles.header}>
-            <Text variant="heading" numberOfLines={3} grow>
-              {title}
-            </Text>
-            <IconButton icon="close" ink="quiet" label={closeLabel} onPress={onClose} />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-          {!!footer && <View style={styles.footer}>{footer}</View>}
+          <Unpinned>
+            <SheetContent {...content} />
+          </Unpinned>
         </View>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+/** A title in large text scrolls too, or it would leave no room for a field above the keyboard. */
+function SheetContent({ title, onClose, footer, children }: Omit<BottomSheetProps, 'visible'>) {
+  const styles = useStyles();
+  const { closeLabel } = useKit();
+  const titleScrolls = useHasLargeText();
+  const header = (
+    <Row style={styles.header}>
+      <Text variant="heading" numberOfLines={3} grow>
+        {title}
+      </Text>
+      <IconButton icon="close" ink="quiet" label={closeLabel} onPress={onClose} />
+    </Row>
+  );
+  return (
+    <>
+      {!titleScrolls && header}
+      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+        {titleScrolls && header}
+        <View style={[styles.content, !!footer && styles.aboveFooter]}>{children}</View>
+      </ScrollView>
+      {!!footer && (
+        <Pinned>
+          <View style={styles.footer}>{footer}</View>
+        </Pinned>
+      )}
+    </>
   );
 }
 
@@ -109,6 +122,7 @@ const useStyles = themedStyles((palette) => ({
   },
   header: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.md },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
-  footer: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
+  aboveFooter: { paddingBottom: space.sm },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.md },
   rows: { marginHorizontal: -space.lg },
 }));

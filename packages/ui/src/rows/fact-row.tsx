@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Text } from '../content/text.tsx';
 import { Row } from '../layout/flow.tsx';
+import { useHasLargeText } from '../theme/text-scale.tsx';
 
 interface FactRowProps {
   label: string;
@@ -9,19 +10,15 @@ interface FactRowProps {
   total?: boolean;
 }
 
-/** A label and its value on one line of a card. */
+/** A label and its value on one line of a card. In large text a long value goes underneath. */
 export function FactRow({ label, value, total }: FactRowProps) {
+  const wraps = useHasLargeText();
   return (
-    <Row accessible align="baseline" justify="space-between">
-      <Text variant={total ? 'strong' : 'body'} ink={total ? 'plain' : 'quiet'} grow>
+    <Row accessible align="baseline" justify="space-between" wrap={wraps} style={styles.row}>
+      <Text variant={total ? 'strong' : 'body'} ink={total ? 'plain' : 'quiet'} grow={!wraps}>
         {label}
       </Text>
-      <Text
-        variant={total ? 'heading' : 'strong'}
-        role={undefined}
-        align="right"
-        style={styles.value}
-      >
+      <Text variant={total ? 'heading' : 'strong'} role={undefined} style={!wraps && styles.beside}>
         {value}
       </Text>
     </Row>
@@ -29,5 +26,6 @@ export function FactRow({ label, value, total }: FactRowProps) {
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '62%' },
+  row: { rowGap: 0 },
+  beside: { maxWidth: '62%', textAlign: 'right' },
 });

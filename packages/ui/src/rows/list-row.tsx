@@ -4,6 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName, IconTile } from '../content/icon.tsx';
 import { Text } from '../content/text.tsx';
 import { Column, Row } from '../layout/flow.tsx';
+import { useHasLargeText } from '../theme/text-scale.tsx';
 import { space, type Tone } from '../theme/tokens.ts';
 
 export interface RowContent {
@@ -23,9 +24,11 @@ interface ListRowProps extends RowContent {
 }
 
 export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress }: ListRowProps) {
+  // An icon is only decoration, so it gives way before words have to break.
+  const isCrowded = useHasLargeText() && !!trailing;
   const row = (
     <Row style={styles.row}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon && !isCrowded ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column gap="none" grow>
         <Text variant="strong">{title}</Text>
         {!!subtitle && (

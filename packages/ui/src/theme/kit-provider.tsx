@@ -6,6 +6,7 @@ import { Toast } from '../feedback/internal/toast.tsx';
 import { KitContext, useKit } from './internal/kit-context.ts';
 import { paperThemes } from './internal/paper-theme.ts';
 import { SchemeContext } from './internal/scheme-context.ts';
+import { Unpinned } from './text-scale.tsx';
 
 interface KitProviderProps {
   /** The kit has no words of its own. This one names every sheet's close button. */
@@ -21,7 +22,9 @@ export function KitProvider({ closeLabel, children }: KitProviderProps) {
   return (
     <SchemeContext value={scheme}>
       <PaperProvider theme={paperThemes[scheme]}>
-        <KitContext value={kit}>{children}</KitContext>
+        <KitContext value={kit}>
+          <Unpinned>{children}</Unpinned>
+        </KitContext>
         {toast !== null && <Toast key={toast} message={toast} onDone={() => showToast(null)} />}
       </PaperProvider>
     </SchemeContext>

@@ -53,7 +53,12 @@ export function TimingField({
             <Text variant="small" ink="quiet">
               {t(arriveBy ? 'modes.arriveBy' : 'orArriveBy')}
             </Text>
-            <Text variant={arriveBy ? 'heading' : 'strong'} role={undefined} ink="action">
+            <Text
+              variant={arriveBy ? 'heading' : 'strong'}
+              role={undefined}
+              ink="action"
+              align="center"
+            >
               {arriveBy ?? t('unset')}
             </Text>
           </TimeTile>

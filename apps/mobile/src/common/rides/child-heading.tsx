@@ -1,5 +1,6 @@
-import { Avatar, Column, Row, Text } from '@homebell/ui';
+import { Avatar, Column, Row, Text, useHasLargeText } from '@homebell/ui';
 import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 interface ChildHeadingProps {
   child: ComponentProps<typeof Avatar>;
@@ -10,10 +11,11 @@ interface ChildHeadingProps {
 
 /** Says whose ride or package a card or a screen is about. */
 export function ChildHeading({ child, title, subtitle, trailing }: ChildHeadingProps) {
+  const wraps = useHasLargeText();
   return (
-    <Row>
+    <Row wrap={wraps}>
       <Avatar {...child} />
-      <Column gap="none" grow>
+      <Column gap="none" grow style={wraps && styles.wide}>
         <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
@@ -25,3 +27,8 @@ export function ChildHeading({ child, title, subtitle, trailing }: ChildHeadingP
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves room for an icon beside it, and sends anything wider to the next line.
+  wide: { minWidth: '65%' },
+});

@@ -1,36 +1,54 @@
 import type { DriverCard } from '@homebell/domain';
-import { Avatar, Column, Icon, palettes, Row, space, Text } from '@homebell/ui';
+import { Avatar, Column, Icon, palettes, Row, space, Text, useHasLargeText } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 /** Who is driving, and the car to look out for. */
 export function DriverRow({ driver }: { driver: DriverCard }) {
+  const hasLargeText = useHasLargeText();
+  return (
+    <Column gap="sm">
+      <Row>
+        <Avatar name={driver.name} photoUrl={driver.photoUrl} />
+        <Column gap="none" grow>
+          <Text variant="strong" numberOfLines={2}>
+            {driver.name}
+          </Text>
+          <Rating driver={driver} />
+        </Column>
+        {!hasLargeText && (
+          <Column gap="none" align="flex-end" style={styles.car}>
+            <Car driver={driver} align="right" />
+          </Column>
+        )}
+      </Row>
+      {hasLargeText && (
+        <Column gap="none" align="flex-start">
+          <Car driver={driver} />
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+function Car({ driver, align }: { driver: DriverCard; align?: 'right' }) {
   const { t } = useTranslation();
   const { make, model, plate } = driver.vehicle;
   return (
-    <Row>
-      <Avatar name={driver.name} photoUrl={driver.photoUrl} />
-      <Column gap="none" grow>
-        <Text variant="strong" numberOfLines={2}>
-          {driver.name}
+    <>
+      <View style={styles.plate}>
+        <Text
+          variant="label"
+          aria-label={t('rideParts.driver.plate', { plate })}
+          style={styles.plateText}
+        >
+          {plate}
         </Text>
-        <Rating driver={driver} />
-      </Column>
-      <Column gap="none" align="flex-end" style={styles.car}>
-        <View style={styles.plate}>
-          <Text
-            variant="label"
-            aria-label={t('rideParts.driver.plate', { plate })}
-            style={styles.plateText}
-          >
-            {plate}
-          </Text>
-        </View>
-        <Text variant="caption" ink="quiet" align="right" numberOfLines={2}>
-          {make} {model}
-        </Text>
-      </Column>
-    </Row>
+      </View>
+      <Text variant="caption" ink="quiet" align={align} numberOfLines={2}>
+        {make} {model}
+      </Text>
+    </>
   );
 }
 

@@ -1,5 +1,15 @@
 import { isOpenStatus, type Ride } from '@homebell/domain';
-import { Avatar, Card, Column, corners, Pill, Row, space, Text } from '@homebell/ui';
+import {
+  Avatar,
+  Card,
+  Column,
+  corners,
+  Pill,
+  Row,
+  space,
+  Text,
+  useHasLargeText,
+} from '@homebell/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -32,6 +42,7 @@ export function RideCard({ ride, showDay, onPress, children }: RideCardProps) {
   const format = useFormat();
   const navigation = useAppNavigation();
   const now = useNow();
+  const wraps = useHasLargeText();
   const { label, tone } = describeRide(ride, now);
   const name = namesIn(ride).child;
   const open = () => navigation.navigate(screenFor(ride, now), { rideId: ride.id });
@@ -42,8 +53,8 @@ export function RideCard({ ride, showDay, onPress, children }: RideCardProps) {
         <Row align="flex-start">
           <Avatar {...ride.child} name={name} />
           <Column gap="none" grow>
-            <Row gap="sm">
-              <Text variant="strong" numberOfLines={1} grow>
+            <Row gap="sm" justify="space-between" wrap={wraps} style={styles.heading}>
+              <Text variant="strong" numberOfLines={1} grow={!wraps}>
                 {name}
               </Text>
               {showDay && (
@@ -71,5 +82,6 @@ export function RideCard({ ride, showDay, onPress, children }: RideCardProps) {
 
 const styles = StyleSheet.create({
   target: { margin: -space.lg, padding: space.lg, borderRadius: corners.card },
+  heading: { rowGap: 0 },
   pills: { marginTop: space.sm },
 });

@@ -1,20 +1,32 @@
 import type { RideDetail } from '@homebell/domain';
-import { Column, corners, Row, space, Text, themedStyles } from '@homebell/ui';
+import {
+  Column,
+  corners,
+  Row,
+  space,
+  Text,
+  textStyles,
+  themedStyles,
+  useTextScale,
+} from '@homebell/ui';
 import { View } from 'react-native';
 import { useFormat } from '../time/use-format.ts';
 import { timelineSteps } from './timeline-steps.ts';
+
+const DOT_SIZE = 12;
 
 export function RideTimeline({ ride }: { ride: RideDetail }) {
   const styles = useStyles();
   const format = useFormat();
   const steps = timelineSteps(ride);
+  const lineHeight = textStyles.body.lineHeight * useTextScale().scale;
   return (
     <View role="list">
       {steps.map(({ label, at, note }, index) => {
         const next = steps[index + 1];
         return (
           <Row key={index} role="listitem" accessible align="stretch">
-            <View style={styles.rail}>
+            <View style={[styles.rail, { top: (lineHeight - DOT_SIZE) / 2 }]}>
               <View style={[styles.dot, !!at && styles.reached]} />
               {next && <View style={[styles.link, !!next.at && styles.reached]} />}
             </View>
@@ -34,11 +46,8 @@ export function RideTimeline({ ride }: { ride: RideDetail }) {
   );
 }
 
-const DOT_SIZE = 12;
-const DOT_OFFSET = 5;
-
 const useStyles = themedStyles((palette) => ({
-  rail: { top: DOT_OFFSET, alignItems: 'center' },
+  rail: { alignItems: 'center' },
   dot: {
     width: DOT_SIZE,
     height: DOT_SIZE,
