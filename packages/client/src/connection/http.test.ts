@@ -10,7 +10,7 @@ function connect(adapter, readToken = async () => 'token') {
   return onSignedOut;
 }
 
-const answering = (status, data?) => vi.fn(async () => ({ status, data, headers: {} }));
+const answering = (status, data?, headers = {}) => vi.fn(async () => ({ status, data, headers }));
 const SIGNED_OUT = { error: { code: 'signedOut', message: 'Sign in.' } };
 
 it('a 401 signs the user out', async () => {
@@ -41,6 +41,13 @@ it.each([
     refusal: { code: 'unreachable' },
     isPassing: true,
   });
+});
+
+it("a write that a portal answers with a 200 page hasn't been sent", async () => {
+  const headers = { 'content-type': 'text/html; charset=utf-8' };
+  connect(answering(200, '<html>Accept our terms</html>', headers));
+
+  await expect(http.post('/sos')).rejects.toMatchObject({ refusal: { code: 'unreachable' } });
 });
 
 it("a proxy's 401 signs nobody out", async () => {

@@ -7,6 +7,10 @@ import { learnServerTime } from './server-clock.ts';
 const REQUEST_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
+/** The API sends none, so it comes from a proxy or a Wi-Fi portal, which may well call it a 200. */
+const isWebPage = ({ headers }: AxiosResponse) =>
+  String(headers['content-type']).startsWith('text/html');
+
 async function request<Reply>(config: AxiosRequestConfig): Promise<Reply> {
   const connection = currentConnection();
   const token = await connection.readToken();
@@ -26,7 +30,7 @@ async function request<Reply>(config: AxiosRequestConfig): Promise<Reply> {
   const serverTime: unknown = response.headers[SERVER_TIME_HEADER];
   const newOffsetMs = typeof serverTime === 'string' ? learnServerTime(serverTime, sentAtMs) : null;
   if (newOffsetMs !== null) connection.onClockSet?.(newOffsetMs);
-  if (response.status < 400) return response.data as Reply;
+  if (response.status < 400 && !isWebPage(response)) return response.data as Reply;
 
   const error = new RequestError(response);
   // A late 401 for an earlier sign-in must not end the present one.
