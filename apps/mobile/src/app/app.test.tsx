@@ -108,6 +108,17 @@ it('the banner goes by itself once the server answers again', async () => {
   expect(screen.queryByText(OFFLINE)).toBeNull();
 });
 
+it('a reply that crashed a screen is read afresh after Retry', async () => {
+  const reactsReport = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const server = await launch({ ...MAYA, 'GET /me': aUser({ name: null }) });
+  reactsReport.mockRestore();
+  server.reply(MAYA);
+
+  await tap('Retry');
+
+  expect(await screen.findByText(aUser().name)).toBeOnTheScreen();
+});
+
 it('an app that is reopened in a process that never ended counts as in front', async () => {
   focusManager.setFocused(false);
 
