@@ -20,16 +20,16 @@ test('a cold start offline shows saved screens under a banner', async ({ server,
   const { phone } = await restartOffline(server, openApp);
 
   await expect(phone.getByRole('button', { name: 'Ari' })).toBeVisible();
-  await expect(phone.getByText("You're offline").last()).toBeVisible();
+  await expect(phone.getByText('No connection').last()).toBeVisible();
 });
 
 test('the app catches up by itself when the server is back', async ({ server, openApp }) => {
   const { parent, phone } = await restartOffline(server, openApp);
-  await expect(phone.getByText("You're offline").last()).toBeVisible();
+  await expect(phone.getByText('No connection').last()).toBeVisible();
   await addChild(parent, { name: 'Bea' });
 
   await phone.unrouteAll();
 
   await expect(phone.getByRole('button', { name: 'Bea' })).toBeVisible();
-  await expect(phone.getByText("You're offline")).toHaveCount(0);
+  await expect(phone.getByText('No connection')).toHaveCount(0);
 });

@@ -37,7 +37,7 @@ const MAYA = {
   'GET /places': listOf(),
 };
 const DOWN = Object.fromEntries(Object.keys(MAYA).map((route) => [route, UNREACHABLE]));
-const OFFLINE = /You're offline/;
+const OFFLINE = /No connection/;
 const STORING_MS = 2000;
 
 async function launch(replies, token = 'token') {

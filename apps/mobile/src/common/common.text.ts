@@ -10,7 +10,8 @@ export const common = {
   openSettings: 'Open Settings',
   retry: 'Retry',
   save: 'Save',
-  offline: "You're offline. Details may be out of date.",
+  offline: 'No connection. Details may be out of date.',
+  offlineAtStart: 'No connection. Retrying…',
   loadFailed: "That didn't load",
   unexpected: 'Something went wrong. Please try again.',
   crash: {

@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../common/queries/use-is-online.ts';
+import { SignedInContext } from '../common/session/signed-in.context.ts';
 
 /** Goes around every screen. It keeps the screen above the keyboard and says when we are offline. */
 export function RouteFrame({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const showsDetails = use(SignedInContext) !== null;
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext) ?? 0;
   const statusBarHeight = headerHeight > 0 ? 0 : insets.top;
@@ -32,7 +34,7 @@ export function RouteFrame({ children }: { children: ReactNode }) {
             maxFontSizeMultiplier={PINNED_TEXT_LIMIT}
             grow
           >
-            {t('common.offline')}
+            {t(showsDetails ? 'common.offline' : 'common.offlineAtStart')}
           </Text>
         </Row>
       )}
