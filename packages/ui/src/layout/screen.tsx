@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { FlatList, type FlatListProps, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../content/text.tsx';
@@ -6,6 +6,9 @@ import { Pinned } from '../theme/text-scale.tsx';
 import { space, TARGET_SIZE } from '../theme/tokens.ts';
 import { themedStyles, usePalette } from '../theme/use-palette.ts';
 import { Column, Row } from './flow.tsx';
+
+/** The most characters of a large title that fit across a small phone. */
+const LONG_TITLE = 17;
 
 type Refresh = () => Promise<unknown>;
 
@@ -20,6 +23,7 @@ interface ScreenProps {
   onRefresh?: Refresh;
   /** Turn this off around a `ScreenList`, which scrolls and pads itself. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -30,6 +34,7 @@ export function Screen({
   footer,
   onRefresh,
   scroll = true,
+  scrollRef,
   children,
 }: ScreenProps) {
   const styles = useStyles();
@@ -42,7 +47,7 @@ export function Screen({
         <Pinned>
           <Row style={styles.header}>
             <Column gap="none" justify="center" grow style={styles.titles}>
-              <Text variant="title" numberOfLines={2}>
+              <Text variant={title.length > LONG_TITLE ? 'heading' : 'title'} numberOfLines={1}>
                 {title}
               </Text>
               {!!subtitle && <Text ink="quiet">{subtitle}</Text>}
@@ -53,6 +58,7 @@ export function Screen({
       )}
       {scroll ? (
         <ScrollView
+          ref={scrollRef}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
@@ -113,7 +119,7 @@ function usePullToRefresh(onRefresh?: Refresh) {
 
 const useStyles = themedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.ground },
-  header: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  header: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
   titles: { minHeight: TARGET_SIZE },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.sm },
   list: { gap: space.md },

@@ -15,6 +15,8 @@ export interface RowContent {
   tone?: Tone;
   /** In place of an icon, such as an avatar. */
   leading?: ReactNode;
+  /** Holds the title and the subtitle to two lines each. For names and addresses that users type. */
+  brief?: boolean;
 }
 
 interface ListRowProps extends RowContent {
@@ -23,16 +25,20 @@ interface ListRowProps extends RowContent {
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress }: ListRowProps) {
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, icon, tone, leading, trailing, onPress } = props;
+  const lines = props.brief ? 2 : undefined;
   // An icon is only decoration, so it gives way before words have to break.
   const isCrowded = useHasLargeText() && !!trailing;
   const row = (
     <Row style={styles.row}>
       {icon && !isCrowded ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column gap="none" grow>
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" numberOfLines={lines}>
+          {title}
+        </Text>
         {!!subtitle && (
-          <Text variant="caption" ink="quiet">
+          <Text variant="caption" ink="quiet" numberOfLines={lines}>
             {subtitle}
           </Text>
         )}

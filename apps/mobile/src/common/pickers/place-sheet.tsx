@@ -52,6 +52,7 @@ export function usePlaceSheet({ label, value, onChange, onClear, newLabel }: Pla
             {saved.map((place) => (
               <ChoiceRow
                 key={place.id}
+                brief
                 icon="map-marker-outline"
                 title={place.label}
                 subtitle={place.addressText}
