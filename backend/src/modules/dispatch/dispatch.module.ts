@@ -11,6 +11,7 @@ import { LateDriversSweep } from './lateness/late-drivers.sweep.ts';
 import { OverdueRidesSweep } from './lateness/overdue-rides.sweep.ts';
 import { RunningLateController } from './lateness/running-late.controller.ts';
 import { RunningLate } from './lateness/running-late.service.ts';
+import { StartTimesSweep } from './lateness/start-times.sweep.ts';
 import { RideNotices } from './notices/ride-notices.service.ts';
 import { Answers } from './offers/answers.service.ts';
 import { Assignments } from './offers/assignments.service.ts';
@@ -43,6 +44,7 @@ import { StrayPickups } from './steps/stray-pickups.service.ts';
     StandDowns,
     ExpiredLicencesSweep,
     RunningLate,
+    StartTimesSweep,
     LateDriversSweep,
     OverdueRidesSweep,
     DriverChooser,

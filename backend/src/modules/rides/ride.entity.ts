@@ -128,6 +128,10 @@ export class RideEntity {
   @InstantColumn({ nullable: true })
   startBy!: Date | null;
 
+  /** The driver's ride from whose end `startBy` was worked out, if it was. */
+  @Column('uuid', { nullable: true })
+  followsRideId!: string | null;
+
   /** When a driver who has been reminded to start, and still hasn't, loses the ride. */
   @InstantColumn({ nullable: true })
   handBackAt!: Date | null;

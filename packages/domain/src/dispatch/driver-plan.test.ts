@@ -23,6 +23,7 @@ it('a ride between two others starts from the end of the first', () => {
   expect(findGap(planOf(last, first), rideAt('07:20'), at('07:00'))).toEqual({
     from: first.stops[1],
     freeAt: at('07:15'),
+    previous: first,
     next: last,
   });
 });

@@ -25,6 +25,7 @@ export interface DriverPlan<Ride = TimedRide> {
 export interface PlanGap<Ride = TimedRide> {
   from: LatLng;
   freeAt: Date;
+  previous?: Ride;
   next?: Ride;
 }
 
@@ -72,5 +73,5 @@ export function findGap<Ride extends TimedRide>(
   if (next && endIfReadyAt(wanted, freeAt) > promisedPickup(next)) return null;
 
   const previous = before.at(-1);
-  return { from: previous ? destinationOf(previous) : plan.position, freeAt, next };
+  return { from: previous ? destinationOf(previous) : plan.position, freeAt, previous, next };
 }

@@ -14,6 +14,7 @@ import { OfferEntity } from '../offers/offer.entity.ts';
 const WITHOUT_A_DRIVER: RideChanges = {
   driverId: null,
   startBy: null,
+  followsRideId: null,
   handBackAt: null,
   isReportedLate: false,
   runningLateAt: null,

@@ -48,7 +48,7 @@ export class Assignments {
     if (gap.next) {
       const startBy = await this.reach.onwardStart(ride, approach, gap.next);
       if (!startBy) return CLASH;
-      await this.writer.amend(tx, gap.next, { startBy, handBackAt: null });
+      await this.writer.amend(tx, gap.next, { startBy, followsRideId: ride.id, handBackAt: null });
     }
     const assigned = await this.writer.changeStatus(tx, ride.id, {
       to: 'assigned',
@@ -58,6 +58,7 @@ export class Assignments {
         promisedAt: approach.pickupAt,
         etaAt: approach.pickupAt,
         startBy: approach.startBy,
+        followsRideId: gap.previous?.id ?? null,
         driverSharePercent: this.config.driverSharePercent,
       },
     });
