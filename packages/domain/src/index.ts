@@ -32,6 +32,7 @@ export * from './money/balance.ts';
 export * from './money/fare.ts';
 export * from './money/format-money.ts';
 export * from './money/payment.types.ts';
+export * from './money/read-amount.ts';
 export * from './money/receipt.types.ts';
 export * from './notifications/notification.types.ts';
 export * from './packages/booking-legs.ts';

@@ -8,7 +8,7 @@ export interface ReceiptLine {
 export interface Receipt {
   receiptNo: string;
   currency: string;
-  /** Who paid, when, and for whom. */
+  /** Who paid, for whom, and between which places. */
   facts: { label: string; value: string }[];
   /** What was paid, then each refund as a negative amount. */
   lines: ReceiptLine[];

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { formatMoney } from '../money/format-money.ts';
-import { readAmount } from './refund-rules.ts';
+import { formatMoney } from './format-money.ts';
+import { readAmount } from './read-amount.ts';
 
 it.each([
   ['7', 700],
