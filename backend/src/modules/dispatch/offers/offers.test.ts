@@ -65,6 +65,14 @@ it('an offer is pushed', async () => {
     .toMatchObject([{ userId: driver.id, kind: 'offer', rideId: ride.id }]);
 });
 
+it("an offer's notice gives the pickup's time, and a distance of at least 0.1 km", async () => {
+  const { driver } = await offerRide(server);
+
+  expect(await noticesOf(driver, 'offer')).toMatchObject([
+    { body: 'Pickup at 07:30, 0.1 km away.' },
+  ]);
+});
+
 it("a school offer lasts 3 minutes for the child's previous driver", async () => {
   const { family, driver } = await addFamilyWithDriver(server);
   await scheduleRide(server, { family });

@@ -65,7 +65,7 @@ export class OfferSender {
       kind: 'offer',
       rideId: ride.id,
       title: ride.type === 'quick' ? 'A quick ride for you' : 'A school ride for you',
-      body: `Pickup at ${time}, ${approach.km.toFixed(1)} km away. Open Homebell to answer.`,
+      body: `Pickup at ${time}, ${Math.max(0.1, approach.km).toFixed(1)} km away.`,
     };
   }
 }
