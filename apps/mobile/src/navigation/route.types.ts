@@ -1,4 +1,4 @@
-import type { LocalDate } from '@homebell/domain';
+import type { LocalDate, SchoolRideType } from '@homebell/domain';
 import type { IconName } from '@homebell/ui';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
@@ -33,7 +33,7 @@ export type StackParams = {
   PackageSetup: { childId?: string } | undefined;
   Package: { packageId: string };
   ChangeTimes: { packageId: string };
-  MakeUpRide: { packageId: string };
+  MakeUpRide: { packageId: string; type?: SchoolRideType };
   DaysOff: { childId?: string; date?: LocalDate } | undefined;
   QuickRide: { childId?: string; placeIds?: string[]; date?: LocalDate } | undefined;
   Payment: { orderId: string };

@@ -5,17 +5,17 @@ import { aPackage, familyApi, pick, rideOn } from './package.fixtures.ts';
 
 const BOOK = 'POST /packages/package-1/make-up-rides';
 
-async function openOnThursday(api?) {
+async function openOnThursday(api?, type?) {
   const opened = await renderScreen(MakeUpRideScreen, {
-    params: { packageId: 'package-1' },
+    params: { packageId: 'package-1', type },
     api: { ...familyApi(aPackage({ ridesBooked: 5, credits: 1 })), [BOOK]: aRide(), ...api },
   });
   await pick(opened.device, /^Date:/, '2027-03-18');
   return opened;
 }
 
-it('a credit books a ride in either direction, which Schedule then shows', async () => {
-  const { server, currentRoute } = await openOnThursday();
+it('a credit books a ride in either direction', async () => {
+  const { server } = await openOnThursday();
 
   await tap('Back home', 'radio');
   await tap('Book with 1 credit');
@@ -23,7 +23,30 @@ it('a credit books a ride in either direction, which Schedule then shows', async
   expect(server.sent(BOOK)).toEqual([
     { id: expect.any(String), type: 'schoolPm', date: '2027-03-18', time: '15:00' },
   ]);
+});
+
+it("Schedule opens on the make-up ride's day", async () => {
+  const { currentRoute } = await openOnThursday();
+
+  await tap('Book with 1 credit');
+
   expect(currentRoute()).toEqual({ name: 'Schedule', params: { date: '2027-03-18' } });
+});
+
+it('making up for a ride home starts as a ride home', async () => {
+  await openOnThursday({}, 'schoolPm');
+
+  expect(screen.getByRole('radio', { name: 'Back home' })).toBeChecked();
+});
+
+it('it starts from the times in force, and not from a change that is still to come', async () => {
+  const planned = { fromDate: '2027-04-12', amTime: '08:15', pmTime: '15:00' };
+  const timetable = [planned, ...aPackage().timetable];
+  const bought = aPackage({ credits: 1, amTime: '08:15', timetable });
+
+  await openOnThursday({ 'GET /packages/package-1': bought });
+
+  expect(screen.getByRole('button', { name: 'Time: pick up at 07:30' })).toBeOnTheScreen();
 });
 
 it('a retried booking is the same booking', async () => {

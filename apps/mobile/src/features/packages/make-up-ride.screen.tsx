@@ -1,71 +1,28 @@
-import { useBookMakeUpRide } from '@homebell/client';
-import { BOOKING_NOTICE_MINUTES, formatLocalDate, SCHOOL_RIDE_TYPES } from '@homebell/domain';
-import { Button, haptics, Screen, Segments, useToast } from '@homebell/ui';
-import { useState } from 'react';
+import { formatLocalDate, SCHOOL_RIDE_TYPES } from '@homebell/domain';
+import { Button, Screen, Segments } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
-import { newId, Problem, type ScreenProps, useOpenTab } from '../../common/index.ts';
-import { ChildHeading } from '../../common/rides/child-heading.tsx';
+import { Problem, type ScreenProps } from '../../common/index.ts';
 import { SlotFields, SlotFooter } from '../../common/pickup-times/slot-fields.tsx';
-import { type SlotChoice, useSlot } from '../../common/pickup-times/use-slot.ts';
-import { itineraryOf, planFrom } from '../../common/pickup-times/week-plan.ts';
-import { type RunningPackage, SchoolRunScreen } from './school-run.tsx';
+import { ChildHeading } from '../../common/rides/child-heading.tsx';
+import { SchoolRunScreen } from './school-run.tsx';
 import { useMayBookMakeUp } from './series.ts';
+import { type MakeUpSubject, useMakeUp } from './use-make-up.ts';
 import { useRider } from './use-rider.ts';
 
-interface MakeUpChoice extends SlotChoice {
-  /** The ride's id. It changes with the rest, so only a true retry repeats it. */
-  id: string;
-  type: (typeof SCHOOL_RIDE_TYPES)[number];
-}
-
 export function MakeUpRideScreen({ route }: ScreenProps<'MakeUpRide'>) {
+  const { packageId, type = 'schoolAm' } = route.params;
   return (
-    <SchoolRunScreen packageId={route.params.packageId}>
-      {(running) => <MakeUpForm {...running} />}
+    <SchoolRunScreen packageId={packageId}>
+      {(running) => <MakeUpForm {...running} firstType={type} />}
     </SchoolRunScreen>
   );
 }
 
-function useMakeUp({ bought, run }: RunningPackage, childName: string) {
-  const { t } = useTranslation();
-  const openTab = useOpenTab();
-  const toast = useToast();
-  const booking = useBookMakeUpRide();
-  const [choice, setChoice] = useState<MakeUpChoice>(() => ({
-    id: newId(),
-    type: 'schoolAm',
-    date: null,
-    wanted: planFrom(bought).usual.schoolAm,
-  }));
-  const { id, type } = choice;
-  const { placeIds } = itineraryOf(run, type);
-  const ride = { id, type, placeIds, childId: bought.childId, childName, period: bought };
-  const slot = useSlot({ ...ride, noticeMinutes: BOOKING_NOTICE_MINUTES }, choice);
-
-  function change(changes: Partial<MakeUpChoice>) {
-    booking.reset();
-    setChoice({ ...choice, ...changes, id: newId() });
-  }
-
-  function book() {
-    const pickup = slot.accepted;
-    if (!pickup) return;
-    const onSuccess = () => {
-      haptics.success();
-      toast(t('packages.makeUp.done'));
-      openTab('Schedule', { date: pickup.date });
-    };
-    booking.mutate({ packageId: bought.id, id, type, ...pickup }, { onSuccess });
-  }
-
-  return { choice, change, slot, book, booking };
-}
-
-function MakeUpForm(props: RunningPackage) {
+function MakeUpForm(props: MakeUpSubject) {
   const { bought } = props;
   const { t } = useTranslation();
   const rider = useRider(bought.childId);
-  const { choice, change, slot, book, booking } = useMakeUp(props, rider.name);
+  const { choice, change, setType, slot, book, booking } = useMakeUp(props, rider.name);
   const isSpent = !useMayBookMakeUp(bought) && booking.isIdle;
   const directions = SCHOOL_RIDE_TYPES.map((value) => ({ value, label: t(`times.legs.${value}`) }));
   const missing = choice.date ? null : t('packages.makeUp.dateMissing');
@@ -97,7 +54,7 @@ function MakeUpForm(props: RunningPackage) {
         label={t('packages.makeUp.direction')}
         options={directions}
         value={choice.type}
-        onChange={(type) => change({ type, wanted: planFrom(bought).usual[type] })}
+        onChange={setType}
       />
       <SlotFields slot={slot} value={choice} onChange={change} />
     </Screen>

@@ -15,9 +15,9 @@ export function RideLinks({ ride }: { ride: Ride }) {
   const today = useToday();
   const { date } = toWallTime(ride.scheduledAt, useArea().timeZone);
   const todaysRides = useTodaysRides().data ?? [];
-  const { packageId } = ride;
+  const { packageId, type } = ride;
   const mayBookMakeUp = useMayBookMakeUp(usePackage(packageId).data);
-  if (!packageId) return null;
+  if (!packageId || type === 'quick') return null;
 
   const isOpen = isOpenStatus(ride.status);
   const isToday = date === today;
@@ -36,7 +36,7 @@ export function RideLinks({ ride }: { ride: Ride }) {
         <ListRow
           icon="ticket-outline"
           title={t('packages.actions.makeUp')}
-          onPress={() => navigation.navigate('MakeUpRide', { packageId })}
+          onPress={() => navigation.navigate('MakeUpRide', { packageId, type })}
         />
       )}
       <ListRow
