@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../common/index.ts';
 import { CostConfirmation } from '../../common/rides/cost-confirmation.tsx';
-import { describeRoute, namesIn } from '../../common/rides/describe-ride.ts';
+import { namesIn } from '../../common/rides/describe-ride.ts';
 
 interface CancelRideProps {
   ride: Ride;
@@ -50,7 +50,7 @@ export function CancelRide({ ride, grow, onCancelled }: CancelRideProps) {
       <CostConfirmation
         visible={isAsking && !cancel.isSuccess}
         title={t('cancel.title', { ride: t(`names.${ride.type}`, namesIn(ride)) })}
-        message={`${format.dayAndTime(ride.scheduledAt)} · ${describeRoute(ride)}`}
+        message={format.dayAndTime(ride.scheduledAt)}
         confirmLabel={feeMinor > 0 ? t('cancel.confirmWithFee', { fee }) : t('cancel.confirm')}
         cancelLabel={t('cancel.keep')}
         cost={cost}

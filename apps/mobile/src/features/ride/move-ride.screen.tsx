@@ -1,8 +1,9 @@
 import { useMoveRide, usePackage, useRide } from '@homebell/client';
 import { checkMovable, formatWallTime, type Ride } from '@homebell/domain';
-import { Banner, Button, Screen } from '@homebell/ui';
+import { Button, Screen } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { Problem, QueryScreen, type ScreenProps, useNow } from '../../common/index.ts';
+import { StrandedChildWarning } from '../../common/rides/cancellation-cost.tsx';
 import { ChildHeading } from '../../common/rides/child-heading.tsx';
 import { namesIn } from '../../common/rides/describe-ride.ts';
 import { SlotFields, SlotFooter } from '../../common/pickup-times/slot-fields.tsx';
@@ -10,6 +11,7 @@ import { RidePlan } from './ride-plan.tsx';
 import { RideTerms } from './ride-terms.tsx';
 import { Shortcuts } from './shortcuts.tsx';
 import { type MoveSubject, useMove } from './use-move.ts';
+import { useStranding } from './use-stranding.ts';
 
 export function MoveRideScreen({ route }: ScreenProps<'MoveRide'>) {
   const now = useNow();
@@ -47,21 +49,20 @@ function Unmovable({ ride }: { ride: Ride }) {
 function MoveForm(props: MoveSubject) {
   const { ride, moving } = props;
   const { t } = useTranslation();
-  const { present, choice, change, slot, isUnchanged, strandsChild, confirm } = useMove(props);
+  const { present, choice, change, slot, isUnchanged, confirm } = useMove(props);
+  const { strandsChild, isChecking } = useStranding(ride, choice.date);
   const names = namesIn(ride);
   const target = isUnchanged ? null : slot.accepted;
   const pickup = target && (target.date === present.date ? target.time : formatWallTime(target));
 
   const footer = (
     <SlotFooter slot={slot} onChange={change}>
-      {strandsChild && (
-        <Banner title={t('rideParts.cost.strandsTitle')} message={t('rideParts.cost.strands')} />
-      )}
+      {strandsChild && <StrandedChildWarning />}
       <Problem error={moving.error} onRetry={confirm} />
       <Button
         label={pickup ? t('ride.move.buttonTo', { pickup }) : t('ride.move.button')}
         busy={moving.isPending}
-        disabled={!target}
+        disabled={!target || isChecking}
         disabledReason={isUnchanged && moving.isIdle ? t('ride.move.unchanged') : null}
         onPress={confirm}
       />

@@ -1,24 +1,36 @@
-import { formatLocalDate, type Ride, type Stop, toWallTime } from '@homebell/domain';
-import { Card, Column, corners, Line, Pill, Row, space, Text, themedStyles } from '@homebell/ui';
+import {
+  formatLocalDate,
+  isOpenStatus,
+  type Ride,
+  SEARCH_LEAD_MINUTES,
+  type Stop,
+  toWallTime,
+} from '@homebell/domain';
+import { Card, Icon, Line, Pill, Row, Text } from '@homebell/ui';
+import { subMinutes } from 'date-fns';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useArea, useFormat, useNow } from '../../common/index.ts';
 import { ChildHeading } from '../../common/rides/child-heading.tsx';
 import { describeRide, namesIn } from '../../common/rides/describe-ride.ts';
 import { DriverRow } from '../../common/rides/driver-row.tsx';
+import { StopRail } from '../../common/rides/stop-rail.tsx';
+import { isCalledOff } from './is-called-off.ts';
 
-/** Whose ride it is, its day, and its stops with the pickup and the expected drop-off. */
+/** Whose ride it is, its day, its stops with their times, and who drives it. */
 export function RidePlan({ ride }: { ride: Ride }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { label, tone } = describeRide(ride, useNow());
   const { date } = toWallTime(ride.scheduledAt, useArea().timeZone);
   const names = namesIn(ride);
-  const times = {
-    pickup: format.time(ride.scheduledAt),
-    stop: null,
-    dropoff: format.time(ride.plannedEndAt),
-  };
+  const stops = ride.stops.map((stop) => {
+    const isExpected = stop.kind === 'dropoff' && isOpenStatus(ride.status);
+    return {
+      ...stop,
+      caption: t(isExpected ? 'ride.expectedDropOff' : `ride.stops.${stop.kind}`),
+      trailing: <StopTime ride={ride} stop={stop} />,
+    };
+  });
 
   return (
     <Card>
@@ -35,63 +47,57 @@ export function RidePlan({ ride }: { ride: Ride }) {
         )}
       </Row>
       <Line />
-      <View>
-        {ride.stops.map((stop) => (
-          <StopRow key={stop.order} stop={stop} time={times[stop.kind]} />
-        ))}
-      </View>
-      {ride.driver && ride.status !== 'cancelled' && (
-        <>
-          <Line />
-          <DriverRow driver={ride.driver} />
-        </>
-      )}
+      <StopRail stops={stops} />
+      {!isCalledOff(ride) && <WhoDrives ride={ride} />}
     </Card>
   );
 }
 
-function StopRow({ stop, time }: { stop: Stop; time: string | null }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const isLast = stop.kind === 'dropoff';
+/** When the stop was made, or else when it is planned. */
+function StopTime({ ride, stop }: { ride: Ride; stop: Stop }) {
+  const format = useFormat();
+  const isOff = isCalledOff(ride);
+  const plan = { pickup: ride.scheduledAt, stop: null, dropoff: isOff ? null : ride.plannedEndAt };
+  const at = stop.doneAt ?? plan[stop.kind];
+  if (!at) return null;
+
   return (
-    <Row accessible align="stretch">
-      <View style={styles.rail}>
-        <View style={[styles.dot, isLast && styles.end]} />
-        {!isLast && <View style={styles.link} />}
-      </View>
-      <Column gap="none" grow style={!isLast && styles.spaced}>
-        <Text variant="small" ink="quiet">
-          {t(`ride.stops.${stop.kind}`)}
-        </Text>
-        <Text variant="strong" numberOfLines={2}>
-          {stop.label}
-        </Text>
-        <Text variant="caption" ink="quiet" numberOfLines={2}>
-          {stop.addressText}
-        </Text>
-      </Column>
-      {!!time && (
-        <Text variant="heading" role={undefined} ink={isLast ? 'quiet' : 'plain'}>
-          {time}
-        </Text>
-      )}
-    </Row>
+    <Text
+      variant="heading"
+      role={undefined}
+      ink={stop.kind === 'pickup' && !isOff ? 'plain' : 'quiet'}
+      style={isOff && styles.struck}
+    >
+      {format.time(at)}
+    </Text>
   );
 }
 
-const DOT_SIZE = 12;
+/** The driver, or when the search for one starts. */
+function WhoDrives({ ride }: { ride: Ride }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const searchAt = subMinutes(ride.scheduledAt, SEARCH_LEAD_MINUTES);
+  const awaitsSearch = useNow() < searchAt && ride.status !== 'pendingPayment';
+  if (!ride.driver && !awaitsSearch) return null;
 
-const useStyles = themedStyles((palette) => ({
-  rail: { top: 2, alignItems: 'center' },
-  dot: {
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    borderRadius: corners.round,
-    borderWidth: 3,
-    borderColor: palette.action.strong,
-  },
-  end: { backgroundColor: palette.action.strong },
-  link: { flex: 1, width: 2, backgroundColor: palette.border },
-  spaced: { paddingBottom: space.md },
-}));
+  return (
+    <>
+      <Line />
+      {ride.driver ? (
+        <DriverRow driver={ride.driver} />
+      ) : (
+        <Row gap="sm">
+          <Icon name="steering" size={18} />
+          <Text variant="caption" ink="quiet" grow>
+            {t('ride.searchStarts', { time: format.time(searchAt) })}
+          </Text>
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -45,7 +45,7 @@ function TooLateToMove({ ride, rule }: { ride: Ride; rule: string }) {
   return (
     <Column gap="sm">
       <RunningLate ride={ride} />
-      <Banner icon="lock-clock" title={t('title')} message={`${rule} ${cost}`} />
+      <Banner tone="neutral" icon="lock-clock" title={t('title')} message={`${rule} ${cost}`} />
       <Button
         kind="tinted"
         icon="car-outline"

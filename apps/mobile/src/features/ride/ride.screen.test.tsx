@@ -23,14 +23,42 @@ const open = (ride, api?, now?) =>
     api: { ...familyApi(), 'GET /rides/ride-1': ride, [COST]: aCost({ credits: 1 }), ...api },
   });
 
-it('a ride shows its pickup, its expected drop-off and its deadline', async () => {
+const timesShown = () => screen.getAllByText(/^\d\d:\d\d$/).map(({ props }) => props.children);
+
+it('a ride shows its pickup and its expected drop-off', async () => {
   await open(WEDNESDAYS);
 
-  expect(screen.getAllByText(/^\d\d:\d\d$/).map(({ props }) => props.children)).toEqual([
-    '07:30',
-    '07:45',
-  ]);
+  expect(timesShown()).toEqual(['07:30', '07:45']);
+});
+
+it('a cancelled ride expects no drop-off', async () => {
+  await open({ ...WEDNESDAYS, status: 'cancelled', cancelReason: 'parentChoice' });
+
+  expect(timesShown()).toEqual(['07:30']);
+});
+
+it('a completed ride shows the times at which its stops were made', async () => {
+  const [home, school] = IN_HALF_AN_HOUR.stops;
+  const stops = [
+    { ...home, doneAt: '2027-03-15T07:33:00.000Z' },
+    { ...school, doneAt: '2027-03-15T07:51:00.000Z' },
+  ];
+
+  await open({ ...IN_HALF_AN_HOUR, status: 'completed', stops }, {}, '2027-03-15T08:00:00Z');
+
+  expect(timesShown()).toEqual(['07:33', '07:51']);
+});
+
+it('a ride says until when it is free to change', async () => {
+  await open(WEDNESDAYS);
+
   expect(screen.getByText('Free to change until 06:30 on Wed 17 Mar')).toBeOnTheScreen();
+});
+
+it('a ride with no driver yet says when the search starts', async () => {
+  await open(WEDNESDAYS);
+
+  expect(screen.getByText("We'll look for a driver at 07:00")).toBeOnTheScreen();
 });
 
 it('a moved ride can be put back', async () => {
@@ -43,6 +71,16 @@ it('a moved ride can be put back', async () => {
   expect(server.sent('POST /rides/ride-1/reschedule')).toEqual([
     { date: '2027-03-17', time: '07:30' },
   ]);
+});
+
+it('putting back the ride home of a child at school to another day warns first', async () => {
+  const movedToToday = rideOn('2027-03-15', '15:00', { movedFrom: '2027-03-17T15:00:00.000Z' });
+  const { server } = await open(movedToToday, { [COST]: aCost({ strandsChild: true }) });
+
+  await tap('Put back');
+
+  expect(screen.getByText('Your child will have no ride home')).toBeOnTheScreen();
+  expect(server.sent('POST /rides/ride-1/reschedule')).toEqual([]);
 });
 
 it("a ride can't be put back to a time that is now too near", async () => {
@@ -138,4 +176,13 @@ it('an unpaid quick ride leads back to its payment', async () => {
   await tap('Pay now');
 
   expect(currentRoute()).toEqual({ name: 'Payment', params: { orderId: 'order-9' } });
+});
+
+it('a quick ride that was never paid for can be booked again', async () => {
+  const lapsed = { type: 'quick', status: 'cancelled', cancelReason: 'unpaid', packageId: null };
+  const { currentRoute } = await open({ ...WEDNESDAYS, ...lapsed });
+
+  await tap('Book it again');
+
+  expect(currentRoute().name).toBe('QuickRide');
 });

@@ -1,4 +1,4 @@
-import { useCancellationCost, type useMoveRide } from '@homebell/client';
+import type { useMoveRide } from '@homebell/client';
 import {
   formatWallTime,
   FREE_CHANGE_MINUTES,
@@ -9,7 +9,7 @@ import {
 import { haptics, useToast } from '@homebell/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, useArea, useToday } from '../../common/index.ts';
+import { useAppNavigation, useArea } from '../../common/index.ts';
 import { namesIn } from '../../common/rides/describe-ride.ts';
 import { type SlotChoice, useSlot } from '../../common/pickup-times/use-slot.ts';
 
@@ -24,7 +24,6 @@ export function useMove({ ride, period, moving }: MoveSubject) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const toast = useToast();
-  const today = useToday();
   const present = toWallTime(ride.scheduledAt, useArea().timeZone);
   const arriveBy = ride.arriveBy ?? undefined;
 
@@ -38,10 +37,6 @@ export function useMove({ ride, period, moving }: MoveSubject) {
     choice,
   );
   const { accepted } = slot;
-
-  // Taking a ride out of today leaves a child at school just as cancelling it would.
-  const leavesToday = present.date === today && choice.date !== today;
-  const strandsChild = !!useCancellationCost(leavesToday ? ride.id : null).data?.strandsChild;
 
   function change(more: Partial<SlotChoice>) {
     if (moving.isError) moving.reset();
@@ -62,5 +57,5 @@ export function useMove({ ride, period, moving }: MoveSubject) {
     accepted?.date === present.date &&
     accepted.time === present.time &&
     accepted.arriveBy === arriveBy;
-  return { present, choice, change, slot, isUnchanged, strandsChild, confirm };
+  return { present, choice, change, slot, isUnchanged, confirm };
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useAppNavigation, useFormat, useNow } from '../../common/index.ts';
 import { describeRide, namesIn } from '../../common/rides/describe-ride.ts';
+import { isCalledOff } from '../ride/is-called-off.ts';
 
 function screenFor({ status }: Ride) {
   if (status === 'completed') return 'PastRide';
@@ -24,7 +25,7 @@ export function RideRow({ ride }: { ride: Ride }) {
     ride.type === 'quick'
       ? t('schedule.day.to', { place: destinationOf(ride).label })
       : t(`times.legs.${ride.type}`);
-  const isOff = ride.status === 'cancelled' || ride.status === 'noDriver';
+  const isOff = isCalledOff(ride);
   const moved = isOpenStatus(ride.status) && !!ride.movedFrom && t('rideParts.moved');
   const makeUp = ride.isMakeUp && t('rideParts.makeUp');
   const showsStatus = ride.status !== 'scheduled';

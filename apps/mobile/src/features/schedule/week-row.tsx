@@ -19,6 +19,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { isCalledOff } from '../ride/is-called-off.ts';
 import { useComingRenewals } from './use-coming-renewals.ts';
 import { useWeekRides } from './use-week-rides.ts';
 
@@ -33,8 +34,6 @@ interface WeekRowProps extends Selection {
   childId: string | undefined;
 }
 
-const goesAhead = ({ status }: Ride) => status !== 'cancelled' && status !== 'noDriver';
-
 /** Seven days, each with a dot for every child who rides that day. A hollow one awaits a renewal. */
 export function WeekRow({ monday, childId, ...selection }: WeekRowProps) {
   const { ridesOn } = useWeekRides(monday, childId);
@@ -46,7 +45,7 @@ export function WeekRow({ monday, childId, ...selection }: WeekRowProps) {
         <Day
           key={date}
           date={date}
-          rides={ridesOn(date)?.filter(goesAhead)}
+          rides={ridesOn(date)?.filter((ride) => !isCalledOff(ride))}
           renewing={renewingOn(date)}
           {...selection}
         />

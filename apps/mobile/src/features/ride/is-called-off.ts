@@ -1,0 +1,3 @@
+import type { Ride } from '@homebell/domain';
+
+export const isCalledOff = ({ status }: Ride) => status === 'cancelled' || status === 'noDriver';
