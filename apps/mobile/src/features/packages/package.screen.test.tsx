@@ -4,6 +4,7 @@ import { aCost, aPackage, familyApi } from './package.fixtures.ts';
 import { PackageScreen } from './package.screen.tsx';
 
 const WITH_A_CREDIT = aPackage({ ridesBooked: 5, credits: 1 });
+const ENDED = aPackage({ status: 'expired', renews: false });
 
 const STATEMENT = {
   priceMinor: 4320,
@@ -29,6 +30,12 @@ it('the next renewal shows with its date and price', async () => {
   await open();
 
   expect(screen.getByText('Renews on Fri 19 Mar for £43.20')).toBeOnTheScreen();
+});
+
+it('a package names the school that it goes to', async () => {
+  await open();
+
+  expect(await screen.findByText('Oakfield Primary')).toBeOnTheScreen();
 });
 
 it('one tap turns renewal off', async () => {
@@ -61,6 +68,22 @@ it.each([
   );
 });
 
+it("an ended package's statement promises no credit", async () => {
+  await open(ENDED);
+
+  expect(await screen.findByRole('button', { name: 'Mon 15 Mar at 15:00' })).toHaveTextContent(
+    /No charge/,
+  );
+});
+
+it('an ended package leads to a new one for the same child', async () => {
+  const { currentRoute } = await open(ENDED);
+
+  await tap('Set up a new package');
+
+  expect(currentRoute()).toEqual({ name: 'PackageSetup', params: { childId: 'child-1' } });
+});
+
 it('a credit leads to a make-up ride', async () => {
   const { currentRoute } = await open(WITH_A_CREDIT);
 
@@ -75,14 +98,25 @@ it("no make-up ride is offered after the package's last possible pickup", async 
   expect(screen.queryByRole('button', { name: 'Book a make-up ride' })).toBeNull();
 });
 
-it('cancelling shows the fee and the refund, and agrees to that fee alone', async () => {
-  const { server } = await open(aPackage(), {
+describe('cancelling', () => {
+  const cost = {
     'GET /packages/package-1/cancellation': aCost({ feeMinor: 144, refundMinor: 4176 }),
+  };
+
+  it('shows the fee and the refund first', async () => {
+    await open(aPackage(), cost);
+
+    await tap('Cancel package');
+
+    expect(screen.getByText('A late fee of £1.44, and you get £41.76 back')).toBeOnTheScreen();
   });
 
-  await tap('Cancel package');
-  expect(screen.getByText('A late fee of £1.44, and you get £41.76 back')).toBeOnTheScreen();
-  await tap('Cancel the package');
+  it('agrees to that fee alone', async () => {
+    const { server } = await open(aPackage(), cost);
+    await tap('Cancel package');
 
-  expect(server.sent('POST /packages/package-1/cancel')).toEqual([{ expectedFeeMinor: 144 }]);
+    await tap('Cancel the package');
+
+    expect(server.sent('POST /packages/package-1/cancel')).toEqual([{ expectedFeeMinor: 144 }]);
+  });
 });

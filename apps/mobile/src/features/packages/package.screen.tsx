@@ -1,9 +1,10 @@
-import { RequestError, usePackage } from '@homebell/client';
+import { RequestError, usePackage, usePlaces } from '@homebell/client';
 import { formatLocalDate, type Package } from '@homebell/domain';
-import { Button, Card, ListRow, Pill, RowGroup, Screen, Text } from '@homebell/ui';
+import { Button, Card, ListRow, Pill, RowGroup, Screen, Section, Text } from '@homebell/ui';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { GoBack, QueryScreen, type ScreenProps, useAppNavigation } from '../../common/index.ts';
+import { StopRail } from '../../common/rides/stop-rail.tsx';
 import { describeDates } from '../../common/time/day-words.ts';
 import { CancelPackage } from './cancel-package.tsx';
 import { PackageOverview } from './package-overview.tsx';
@@ -74,18 +75,39 @@ function PaidPackage({ bought }: { bought: Package }) {
           </>
         )}
       </Card>
-      {isRunning(bought) && <RenewalSwitch bought={bought} />}
+      {isRunning(bought) && (
+        <>
+          <RenewalSwitch bought={bought} />
+          <PackageTimetable bought={bought} />
+          <Route bought={bought} />
+        </>
+      )}
       <Links bought={bought} />
-      {isRunning(bought) && <PackageTimetable bought={bought} />}
       <Statement bought={bought} />
       <CancelPackage bought={bought} />
     </Screen>
   );
 }
 
+function Route({ bought }: { bought: Package }) {
+  const { t } = useTranslation();
+  const places = usePlaces().data;
+  const home = places?.find(({ id }) => id === bought.homePlaceId);
+  const school = places?.find(({ id }) => id === bought.schoolPlaceId);
+  if (!home || !school) return null;
+  return (
+    <Section title={t('packages.route')}>
+      <Card>
+        <StopRail stops={[home, school]} />
+      </Card>
+    </Section>
+  );
+}
+
 function Links({ bought }: { bought: Package }) {
   const { t } = useTranslation('translation', { keyPrefix: 'packages.actions' });
   const navigation = useAppNavigation();
+  const childId = bought.childId ?? undefined;
   return (
     <RowGroup>
       {useOtherPeriods(bought).map((other) => (
@@ -101,7 +123,14 @@ function Links({ bought }: { bought: Package }) {
         <ListRow
           icon="beach"
           title={t('daysOff')}
-          onPress={() => navigation.navigate('DaysOff', { childId: bought.childId ?? undefined })}
+          onPress={() => navigation.navigate('DaysOff', { childId })}
+        />
+      )}
+      {!isRunning(bought) && bought.isLatest && (
+        <ListRow
+          icon="plus"
+          title={t('setUpNew')}
+          onPress={() => navigation.navigate('PackageSetup', { childId })}
         />
       )}
       <ListRow

@@ -3,6 +3,7 @@ export const packages = {
   periods: { weekly: 'Weekly', monthly: 'Monthly' },
   names: { weekly: 'Weekly school package', monthly: 'Monthly school package' },
   sum: '{{count}} rides × {{fare}}',
+  route: 'There and back',
   statuses: { expired: 'Ended', cancelled: 'Cancelled' },
   bar: {
     left: '{{left}} of {{total}} rides left',
@@ -32,8 +33,10 @@ export const packages = {
     useCredit: 'Use a credit',
     useCreditFor: 'Use a credit for {{child}}',
     makeUp: 'Book a make-up ride',
-    credits: "A credit books one ride, either way, until {{date}}. We refund those you don't use.",
+    credits:
+      "A credit books one ride to or from school, up to {{date}}. We refund any you don't use.",
     daysOff: 'Days off',
+    setUpNew: 'Set up a new package',
     receipt: 'Receipt',
     nextPeriod: 'Next period',
     earlierPeriod: 'Earlier period',
@@ -47,10 +50,11 @@ export const packages = {
     title: 'Statement',
     showAll: 'Show all {{count}} rides',
     outcomes: { booked: 'Booked', completed: 'Completed', lateFee: 'Late fee', credit: 'Credit' },
+    noCharge: 'No charge',
     reasons: {
       parentChoice: 'You cancelled',
       dayOff: 'Day off',
-      packageCancelled: 'The package was cancelled',
+      packageCancelled: 'Package cancelled',
       childAbsent: "{{child}} didn't come to the car",
       support: 'Cancelled by support',
       accountDeletion: 'You asked to delete your account',
@@ -65,7 +69,7 @@ export const packages = {
     unused: 'Unused',
     refunded: 'Refunded',
     paid: 'You paid',
-    refundNote: 'What is unused is refunded when the package ends.',
+    refundNote: 'We refund what is unused when this period ends.',
   },
   cancel: {
     action: 'Cancel package',

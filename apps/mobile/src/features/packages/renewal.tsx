@@ -45,7 +45,9 @@ export function RenewalSwitch({ bought }: { bought: Package }) {
           onChange={(renews) => choice.mutate({ id: bought.id, renews })}
         />
       </RowGroup>
-      <Problem error={choice.error} />
+      {choice.isError && (
+        <Problem error={choice.error} onRetry={() => choice.mutate(choice.variables)} />
+      )}
     </>
   );
 }

@@ -37,6 +37,7 @@ const LOOKS: Record<RideOutcome, { icon: IconName; tone: Tone }> = {
 export function Statement({ bought }: { bought: Package }) {
   const { t } = useTranslation('translation', { keyPrefix: 'packages.statement' });
   const child = useRider(bought.childId).name;
+  const isOver = bought.status !== 'active';
   const [showsAll, setShowsAll] = useState(false);
 
   return (
@@ -44,13 +45,14 @@ export function Statement({ bought }: { bought: Package }) {
       <QueryView query={usePackageStatement(bought.id)}>
         {({ lines, ...sums }) => (
           <>
-            <Sums sums={sums} isOver={bought.status !== 'active'} />
+            <Sums sums={sums} isOver={isOver} />
             <RowGroup>
               {(showsAll ? lines : lines.slice(0, FIRST_LINES)).map((line) => (
                 <StatementRow
                   key={line.rideId ?? line.date + line.type}
                   line={line}
                   child={child}
+                  isOver={isOver}
                 />
               ))}
               {!showsAll && lines.length > FIRST_LINES && (
@@ -98,7 +100,14 @@ function Sums({ sums, isOver }: { sums: Omit<PackageStatement, 'lines'>; isOver:
   );
 }
 
-function StatementRow({ line, child }: { line: StatementLine; child: string }) {
+interface StatementRowProps {
+  line: StatementLine;
+  child: string;
+  /** By then each credit has been spent or refunded. */
+  isOver: boolean;
+}
+
+function StatementRow({ line, child, isOver }: StatementRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { money } = useFormat();
@@ -109,8 +118,8 @@ function StatementRow({ line, child }: { line: StatementLine; child: string }) {
     reason && t(`packages.statement.reasons.${reason}`, { child }),
     outcome !== 'credit' && t(`packages.statement.outcomes.${outcome}`),
   ];
-  const cost =
-    outcome === 'credit' ? t('packages.statement.outcomes.credit') : money(line.costMinor);
+  const credit = t(isOver ? 'packages.statement.noCharge' : 'packages.statement.outcomes.credit');
+  const cost = outcome === 'credit' ? credit : money(line.costMinor);
   const screen = outcome === 'completed' ? 'PastRide' : 'Ride';
 
   return (
