@@ -1,7 +1,7 @@
 import { RequestError } from '@homebell/client';
-import type { Payment } from '@homebell/domain';
+import { ORDER_LIFE_MINUTES, type Payment } from '@homebell/domain';
 import { Button, Screen, StateMessage, Text } from '@homebell/ui';
-import { isAfter } from 'date-fns';
+import { differenceInMinutes, isAfter } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useNow } from '../../common/index.ts';
@@ -36,12 +36,14 @@ export function Checkout({ order, isWithdrawn, children, ...afterwards }: Checko
   if (!isUnderWay && (isWithdrawn || isAfter(now, order.expiresAt))) {
     return <Ended message={t('checkout.ended.unpaid')} />;
   }
+  // A renewal can be paid until its period ends, which is no deadline to plan by.
+  const endsSoon = differenceInMinutes(order.expiresAt, now) <= ORDER_LIFE_MINUTES;
   return (
     <Screen footer={<PayButton order={payment} paying={paying} />}>
       {children}
       {!paying.awaitsConfirmation && (
         <Text variant="caption" ink="quiet">
-          {t('checkout.heldUntil', { deadline })}
+          {endsSoon ? t('checkout.heldUntil', { deadline }) : t('checkout.unbooked')}
         </Text>
       )}
     </Screen>

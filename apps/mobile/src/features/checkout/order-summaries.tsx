@@ -1,10 +1,11 @@
-import type { Package, Ride } from '@homebell/domain';
+import { type Package, type Ride, timesOn } from '@homebell/domain';
 import { Banner, Card, FactRow, Line } from '@homebell/ui';
 import { isAfter } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useNow } from '../../common/index.ts';
 import { ChildHeading } from '../../common/rides/child-heading.tsx';
-import { describeRoute, namesIn } from '../../common/rides/describe-ride.ts';
+import { namesIn } from '../../common/rides/describe-ride.ts';
+import { StopRail } from '../../common/rides/stop-rail.tsx';
 import { describeDates, describeWeekdays } from '../../common/time/day-words.ts';
 import { useRider } from '../packages/use-rider.ts';
 
@@ -12,6 +13,7 @@ export function PackageSummary({ ordered }: { ordered: Package }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const rider = useRider(ordered.childId);
+  const { amTime, pmTime, dayTimes } = timesOn(ordered.timetable, ordered.startDate);
   const sum = t('packages.sum', { count: ordered.ridesTotal, fare: money(ordered.fareMinor) });
 
   return (
@@ -28,6 +30,10 @@ export function PackageSummary({ ordered }: { ordered: Package }) {
           value={describeDates(ordered.startDate, ordered.endDate, 'd MMM')}
         />
         <FactRow label={t('checkout.days')} value={describeWeekdays(ordered.weekdays)} />
+        <FactRow
+          label={t(dayTimes?.length ? 'checkout.usualPickups' : 'checkout.pickups')}
+          value={t('checkout.bothTimes', { amTime, pmTime })}
+        />
         <FactRow label={t('checkout.price')} value={sum} />
         <Line />
         <FactRow total label={t('checkout.total')} value={money(ordered.priceMinor)} />
@@ -50,15 +56,12 @@ export function RideSummary({ ride }: { ride: Ride }) {
       <ChildHeading
         child={{ ...ride.child, name: names.child }}
         title={t('quickRide', names)}
-        subtitle={describeRoute(ride)}
+        subtitle={isForLater ? format.dayAndTime(ride.scheduledAt) : t('asSoonAsPossible')}
       />
       <Line />
-      <FactRow
-        label={t('pickup')}
-        value={isForLater ? format.dayAndTime(ride.scheduledAt) : t('asSoonAsPossible')}
-      />
+      <StopRail stops={ride.stops} />
+      <Line />
       <FactRow label={t('distance')} value={t('km', { km: ride.km.toFixed(1) })} />
-      <Line />
       <FactRow total label={t('total')} value={format.money(ride.fareMinor)} />
     </Card>
   );

@@ -53,11 +53,21 @@ const quickRideAt = (date, time) => ({
   'GET /rides/ride-1': rideOn(date, time, { type: 'quick', status: 'pendingPayment' }),
 });
 
-it('the summary shows how the price adds up, and that it renews', async () => {
+it.each([
+  ['how the price adds up', '6 rides × £7.20'],
+  ['the pickup times', '07:30 and 15:00'],
+  ['that it renews', /^Renews every week/],
+  ['how long the order is kept', /We keep this order until 07:15/],
+])("a package's summary shows %s", async (_fact, text) => {
   await open();
 
-  expect(await screen.findByText('6 rides × £7.20')).toBeOnTheScreen();
-  expect(screen.getByText(/^Renews every week/)).toBeOnTheScreen();
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+it("a renewal doesn't invite waiting until its period ends", async () => {
+  await open({ 'GET /payments/order-1': aPayment({ expiresAt: '2027-03-23T00:00:00.000Z' }) });
+
+  expect(screen.getByText('Nothing is booked until you pay.')).toBeOnTheScreen();
 });
 
 it('a payment that succeeds shows its receipt', async () => {

@@ -3,6 +3,7 @@ import type { Payment, PaymentConfirmation } from '@homebell/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { createUserStore } from '../../common/index.ts';
 import { useDevice } from '../../device/device.context.tsx';
+import { dropSetupDraft } from '../package-setup/setup-draft.ts';
 
 /** Purchases that have taken money, and that the server hasn't answered for yet. */
 export const useUnconfirmed = createUserStore<{ purchases: PaymentConfirmation[] }>('purchases', {
@@ -24,6 +25,7 @@ async function confirm(purchase: PaymentConfirmation): Promise<Payment> {
   try {
     const payment = await paymentsApi.confirm(purchase);
     await forget(purchase);
+    if (payment.packageId && payment.status !== 'failed') dropSetupDraft(payment.packageId);
     return payment;
   } catch (error) {
     if (RequestError.isRefusal(error)) await forget(purchase);

@@ -1,11 +1,12 @@
 import { useChildren, usePackages, usePlaces } from '@homebell/client';
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { both, QueryScreen, type ScreenProps, useAppNavigation } from '../../common/index.ts';
 import { ReviewStep } from './review-step.tsx';
 import type { Household } from './setup-values.ts';
 import type { Step } from './step-screen.tsx';
-import { type Chosen, type Setup, usePackageDraft, useSetup } from './use-setup.ts';
+import { useQuotedPackage } from './use-quoted-package.ts';
+import { type Chosen, type Setup, useSetup } from './use-setup.ts';
 import { WhenStep } from './when-step.tsx';
 import { WhoStep } from './who-step.tsx';
 
@@ -45,17 +46,17 @@ interface QuotedStepsProps {
 
 /** The last two steps share one quote, so the price follows each change and Review opens at once. */
 function QuotedSteps({ setup, chosen, step, goTo }: QuotedStepsProps) {
-  const draft = usePackageDraft(setup.form.values, chosen);
-  if (step === 'when' || !draft.input) {
-    return <WhenStep setup={setup} draft={draft} onDone={() => goTo('review')} />;
+  const quoted = useQuotedPackage(setup.form.values, chosen);
+  const input = quoted.refusal ? null : quoted.input;
+  const isOrderable = input !== null;
+
+  // A refusal can also come during Review, and is mended on the step before.
+  useEffect(() => {
+    if (!isOrderable) goTo('when');
+  }, [isOrderable, goTo]);
+
+  if (step === 'when' || !input) {
+    return <WhenStep setup={setup} quoted={quoted} onDone={() => goTo('review')} />;
   }
-  return (
-    <ReviewStep
-      order={setup.order}
-      chosen={chosen}
-      input={draft.input}
-      quote={draft.quote}
-      onChangeTimes={() => goTo('when')}
-    />
-  );
+  return <ReviewStep order={setup.order} chosen={chosen} input={input} quote={quoted.quote} />;
 }

@@ -6,7 +6,7 @@ export const packageSetup = {
     home: 'Home',
     school: 'School',
     childMissing: 'Choose who will be riding.',
-    homeMissing: 'Choose where the day starts.',
+    homeMissing: 'Choose where to pick up in the morning.',
     schoolMissing: 'Choose the school.',
     copied: "We've started from {{child}}'s package. Change whatever differs.",
     hasPackage: '{{child}} already has a package, for {{days}}.',
@@ -22,10 +22,11 @@ export const packageSetup = {
     },
     start: 'Start date',
     startHint: 'The first ride must be at least {{minutes}} minutes away.',
+    unpriced: 'Waiting for the pickup times',
   },
   review: {
     map: 'Map of the route to school',
-    route: '{{home}} to {{school}} and back',
+    route: 'There and back, {{dates}}',
     price: 'Price',
     base: 'Base fare',
     distance: 'Distance, {{km}} km',
@@ -38,8 +39,8 @@ export const packageSetup = {
     arrives: 'arrives {{time}}',
     dayOff: 'Day off',
     credit: '1 credit',
-    clash: 'Clash',
-    changeTimes: 'Change days or times',
+    changes:
+      'You can move or cancel a ride free until {{minutes}} minutes before its pickup. After that, cancelling costs {{percent}}% of its fare.',
     pay: 'Continue to payment',
   },
 } as const;

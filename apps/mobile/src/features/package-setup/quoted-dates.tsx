@@ -8,9 +8,8 @@ export function QuotedDates({ legs }: { legs: QuotedLeg[] }) {
   const { t } = useTranslation('translation', { keyPrefix: 'packageSetup.review' });
   const format = useFormat();
 
-  function cellFor({ type, time, plannedEndAt, isDayOff, clash }: QuotedLeg) {
+  function cellFor({ type, time, plannedEndAt, isDayOff }: QuotedLeg) {
     if (isDayOff) return { type, text: t('dayOff'), note: t('credit') };
-    if (clash) return { type, text: time, note: t('clash'), needsAttention: true };
     return { type, text: time, note: t('arrives', { time: format.time(plannedEndAt) }) };
   }
 

@@ -1,7 +1,8 @@
-import { RequestError } from '@homebell/client';
 import {
   firstName,
   formatLocalDate,
+  FREE_CHANGE_MINUTES,
+  LATE_FEE_PERCENT,
   listNames,
   type PackageInput,
   type PackageQuote,
@@ -9,52 +10,47 @@ import {
   toWallTime,
 } from '@homebell/domain';
 import {
-  Avatar,
   Banner,
   Button,
   Card,
+  Column,
   FactRow,
   Line,
-  ListRow,
   RowGroup,
   Section,
+  space,
 } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Problem, QueryView, useArea, useFormat } from '../../common/index.ts';
+import { ChildHeading } from '../../common/rides/child-heading.tsx';
+import { StopRail } from '../../common/rides/stop-rail.tsx';
 import { describeDates } from '../../common/time/day-words.ts';
 import { AreaMap } from '../../device/map/area-map.tsx';
 import { QuotedDates } from './quoted-dates.tsx';
 import { RunningTotal } from './running-total.tsx';
 import { StepScreen } from './step-screen.tsx';
-import type { Chosen, PackageDraft, Setup } from './use-setup.ts';
+import type { QuotedPackage } from './use-quoted-package.ts';
+import type { Chosen, Setup } from './use-setup.ts';
 
 interface ReviewStepProps {
   order: Setup['order'];
   chosen: Chosen;
   input: PackageInput;
-  quote: PackageDraft['quote'];
-  onChangeTimes: () => void;
+  quote: QuotedPackage['quote'];
 }
 
-export function ReviewStep({ order, chosen, input, quote, onChangeTimes }: ReviewStepProps) {
+export function ReviewStep({ order, chosen, input, quote }: ReviewStepProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'packageSetup.review' });
-  const clash = quote.data?.legs.find((leg) => leg.clash)?.clash;
   const place = () => order.place(input);
 
-  const footer =
-    clash || RequestError.isRefusal(quote.error) ? (
-      <>
-        {clash && <Banner message={clash.message} />}
-        <Button label={t('changeTimes')} onPress={onChangeTimes} />
-      </>
-    ) : (
-      <>
-        <Problem error={order.problem} onRetry={place} />
-        {quote.data && <RunningTotal quote={quote.data} />}
-        <Button label={t('pay')} busy={order.busy} disabled={!quote.data} onPress={place} />
-      </>
-    );
+  const footer = (
+    <>
+      <Problem error={order.problem} onRetry={place} />
+      {quote.data && <RunningTotal quote={quote.data} />}
+      <Button label={t('pay')} busy={order.busy} disabled={!quote.data} onPress={place} />
+    </>
+  );
 
   return (
     <StepScreen step="review" footer={footer}>
@@ -79,11 +75,17 @@ function Review({ chosen, quote }: { chosen: Chosen; quote: PackageQuote }) {
             route={quote.polyline}
             style={styles.map}
           />
-          <ListRow
-            leading={<Avatar {...child} />}
-            title={firstName(child.name)}
-            subtitle={t('route', { home: home.label, school: school.label })}
-          />
+          <Column style={styles.underMap}>
+            <ChildHeading
+              child={child}
+              title={firstName(child.name)}
+              subtitle={t('route', {
+                dates: describeDates(quote.startDate, quote.endDate, 'd MMM'),
+              })}
+            />
+            <Line />
+            <StopRail stops={[home, school]} />
+          </Column>
         </View>
       </RowGroup>
       <RenewalTerms renewal={quote.nextRenewal} />
@@ -94,7 +96,10 @@ function Review({ chosen, quote }: { chosen: Chosen; quote: PackageQuote }) {
           message={t('siblings', { names: listNames(quote.siblings) })}
         />
       )}
-      <Section title={t('dates')}>
+      <Section
+        title={t('dates')}
+        note={t('changes', { minutes: FREE_CHANGE_MINUTES, percent: LATE_FEE_PERCENT })}
+      >
         <QuotedDates legs={quote.legs} />
       </Section>
       <Section title={t('price')}>
@@ -125,5 +130,6 @@ function RenewalTerms({ renewal }: { renewal: PackageQuote['nextRenewal'] }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 200 },
+  map: { height: 176 },
+  underMap: { padding: space.lg },
 });

@@ -31,13 +31,15 @@ export interface SetupValues {
   copiedFromChildId: string | null;
 }
 
+export const isPaid = ({ status }: Package) => status !== 'pendingPayment';
+
 /** A second package starts from the newest one, for a child who has none. */
 export function startingValues(household: Household, childId?: string): SetupValues {
   const { family, places, packages } = household;
   const model = packages.at(-1);
   const child =
     family.find(({ id }) => id === childId) ??
-    family.find(({ id }) => !packages.some((each) => each.childId === id));
+    family.find(({ id }) => !packages.some((each) => each.childId === id && isPaid(each)));
   const homeLabel = t('packageSetup.who.home').toLowerCase();
   const home = places.find(({ label }) => label.toLowerCase() === homeLabel);
 

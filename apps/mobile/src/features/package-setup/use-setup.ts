@@ -1,21 +1,16 @@
-import { useDiscardPackage, useOrderPackage, usePackageQuote } from '@homebell/client';
-import { checkStops, type Child, type PackageInput, type Place, WEEKDAYS } from '@homebell/domain';
-import { useTranslation } from 'react-i18next';
+import { useDiscardPackage, useOrderPackage } from '@homebell/client';
 import {
-  drafts,
-  newId,
-  useAppNavigation,
-  useArea,
-  useForm,
-  useNow,
-  useToday,
-} from '../../common/index.ts';
-import { laterDate } from '../../common/time/wall-clock.ts';
-import { usePackageTimes } from '../../common/pickup-times/week-plan.ts';
-import { type Household, type SetupValues, startingValues } from './setup-values.ts';
-import { chooseStartDate } from './start-date.ts';
-
-const DRAFT_KEY = 'package';
+  checkStops,
+  type Child,
+  type Package,
+  type PackageInput,
+  type Place,
+} from '@homebell/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { newId, useAppNavigation, useForm } from '../../common/index.ts';
+import { DRAFT_KEY } from './setup-draft.ts';
+import { type Household, isPaid, type SetupValues, startingValues } from './setup-values.ts';
 
 /** What the first step settles. */
 export interface Chosen {
@@ -25,7 +20,6 @@ export interface Chosen {
 }
 
 export type Setup = ReturnType<typeof useSetup>;
-export type PackageDraft = ReturnType<typeof usePackageDraft>;
 
 function lookUp(values: SetupValues, { family, places }: Household): Partial<Chosen> {
   return {
@@ -49,7 +43,7 @@ export function useSetup(household: Household, childId?: string) {
     },
     draftKey: DRAFT_KEY,
     isDraftSpent: (draft) =>
-      household.packages.some(({ id, status }) => id === draft.id && status !== 'pendingPayment') ||
+      household.packages.filter(isPaid).some(({ id }) => id === draft.id) ||
       (childId !== undefined && draft.childId !== childId),
   });
   const { child, home, school } = lookUp(form.values, household);
@@ -58,47 +52,26 @@ export function useSetup(household: Household, childId?: string) {
     form,
     chosen: child && home && school ? { child, home, school } : null,
     change: (changes: Partial<SetupValues>) => form.set({ ...changes, id: newId() }),
-    order: useOrder(form.values.id),
+    order: useOrder(form.values.id, household.packages),
   };
 }
 
-function useOrder(id: string) {
+function useOrder(id: string, packages: Package[]) {
   const navigation = useAppNavigation();
   const order = useOrderPackage();
   const discard = useDiscardPackage();
+  // A draft that is opened again may have been ordered already.
+  const [lastOrderedId, setLastOrderedId] = useState(id);
 
   function place(input: PackageInput) {
     // A parent who came back from Payment to change something is left with one order, not two.
-    if (order.data && order.data.id !== id) discard.mutate(order.data.id);
+    const earlier = packages.find((each) => each.id === lastOrderedId && !isPaid(each));
+    if (earlier && earlier.id !== id) discard.mutate(earlier.id);
+    setLastOrderedId(id);
     order.mutate(
       { ...input, id },
-      {
-        onSuccess({ orderId }) {
-          drafts.drop(DRAFT_KEY);
-          navigation.navigate('Payment', { orderId });
-        },
-      },
+      { onSuccess: ({ orderId }) => navigation.navigate('Payment', { orderId }) },
     );
   }
   return { place, busy: order.isPending, problem: order.variables?.id === id ? order.error : null };
-}
-
-/** The package that the form describes so far, and its quote. */
-export function usePackageDraft(values: SetupValues, { child, home, school }: Chosen) {
-  const { weekdays, period } = values;
-  const today = useToday();
-  const clock = { now: useNow(), timeZone: useArea().timeZone };
-  const ends = { homePlaceId: home.id, schoolPlaceId: school.id };
-  const hasDays = weekdays.length > 0;
-  const run = {
-    ...ends,
-    weekdays: hasDays ? weekdays : [...WEEKDAYS],
-    fromDate: laterDate(values.startDate ?? today, today),
-  };
-  const times = usePackageTimes(run, values.plan);
-  const { earliest, startDate } = chooseStartDate(values, times, clock);
-  const input: PackageInput | null =
-    times && hasDays ? { childId: child.id, ...ends, weekdays, period, startDate, ...times } : null;
-
-  return { run, earliest, startDate, input, quote: usePackageQuote(input) };
 }

@@ -1,4 +1,3 @@
-import { RequestError } from '@homebell/client';
 import {
   BOOKING_NOTICE_MINUTES,
   formatLocalDate,
@@ -6,25 +5,25 @@ import {
   type Weekday,
   WEEKDAYS,
 } from '@homebell/domain';
-import { Button, Chip, Column, Field, Row, Segments, Text } from '@homebell/ui';
+import { Banner, Button, Chip, Column, Field, Row, Segments, Text } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { DateField, Problem } from '../../common/index.ts';
 import { weekdayName } from '../../common/time/day-words.ts';
 import { WeekTimes } from '../../common/pickup-times/week-times.tsx';
 import { RunningTotal } from './running-total.tsx';
 import { StepScreen } from './step-screen.tsx';
-import type { PackageDraft, Setup } from './use-setup.ts';
+import type { QuotedPackage } from './use-quoted-package.ts';
+import type { Setup } from './use-setup.ts';
 
 interface WhenStepProps {
   setup: Setup;
-  draft: PackageDraft;
+  quoted: QuotedPackage;
   onDone: () => void;
 }
 
-export function WhenStep({ setup: { form, change }, draft, onDone }: WhenStepProps) {
+export function WhenStep({ setup: { form, change }, quoted, onDone }: WhenStepProps) {
   const { t } = useTranslation();
   const { values } = form;
-  const { quote } = draft;
   const periods = PACKAGE_PERIODS.map((value) => ({
     value,
     label: t(`packages.periods.${value}`),
@@ -32,11 +31,10 @@ export function WhenStep({ setup: { form, change }, draft, onDone }: WhenStepPro
 
   const footer = (
     <>
-      <Problem error={quote.error} onRetry={() => void quote.refetch()} />
-      {values.weekdays.length > 0 && !quote.error && <RunningTotal quote={quote.data} />}
+      {values.weekdays.length > 0 && <Price quoted={quoted} />}
       <Button
         label={t('common.continue')}
-        disabled={!draft.input || RequestError.isRefusal(quote.error)}
+        disabled={!quoted.input || !!quoted.refusal}
         onPress={onDone}
       />
     </>
@@ -53,21 +51,34 @@ export function WhenStep({ setup: { form, change }, draft, onDone }: WhenStepPro
         />
         <Text variant="caption" ink="quiet">
           {t(`packageSetup.when.covers.${values.period}`, {
-            date: formatLocalDate(draft.startDate),
+            date: formatLocalDate(quoted.startDate),
           })}
         </Text>
       </Column>
       <WeekdayChips value={values.weekdays} onChange={(weekdays) => change({ weekdays })} />
-      <WeekTimes run={draft.run} value={values.plan} onChange={(plan) => change({ plan })} />
+      <WeekTimes run={quoted.run} value={values.plan} onChange={(plan) => change({ plan })} />
       <DateField
         label={t('packageSetup.when.start')}
         hint={t('packageSetup.when.startHint', { minutes: BOOKING_NOTICE_MINUTES })}
         pattern="EEEE d MMMM"
-        value={draft.startDate}
-        min={draft.earliest}
+        value={quoted.startDate}
+        min={quoted.earliest}
         onChange={(startDate) => change({ startDate })}
       />
     </StepScreen>
+  );
+}
+
+/** The price so far, or why there is none. */
+function Price({ quoted: { input, quote, refusal } }: { quoted: QuotedPackage }) {
+  const { t } = useTranslation();
+  if (refusal) return <Banner message={refusal.message} />;
+  if (quote.error) return <Problem error={quote.error} onRetry={() => void quote.refetch()} />;
+  if (input) return <RunningTotal quote={quote.data} />;
+  return (
+    <Text ink="quiet" align="center">
+      {t('packageSetup.when.unpriced')}
+    </Text>
   );
 }
 

@@ -3,7 +3,7 @@ import { Banner, Button, haptics } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { ChildPicker, DraftNote, PlacePicker, useAppNavigation } from '../../common/index.ts';
 import { describeWeekdays } from '../../common/time/day-words.ts';
-import type { Household, SetupValues } from './setup-values.ts';
+import { type Household, isPaid, type SetupValues } from './setup-values.ts';
 import { StepScreen } from './step-screen.tsx';
 import type { Setup } from './use-setup.ts';
 
@@ -52,13 +52,12 @@ export function WhoStep({ setup: { form, change }, household, onDone }: WhoStepP
 function OtherPackageNote({ values, household }: { values: SetupValues; household: Household }) {
   const { t } = useTranslation('translation', { keyPrefix: 'packageSetup.who' });
   const navigation = useAppNavigation();
-  const own = household.packages.find(
-    ({ childId, status }) => childId === values.childId && status !== 'pendingPayment',
-  );
+  const own = household.packages.filter(isPaid).find(({ childId }) => childId === values.childId);
   const holder = household.family.find(
     ({ id }) => id === (own?.childId ?? values.copiedFromChildId),
   );
-  if (!holder) return null;
+  const isOwnUnpaidOrder = !own && values.copiedFromChildId === values.childId;
+  if (!holder || isOwnUnpaidOrder) return null;
 
   const child = firstName(holder.name);
   if (!own) return <Banner tone="action" icon="content-copy" message={t('copied', { child })} />;
