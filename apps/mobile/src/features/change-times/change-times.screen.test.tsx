@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderScreen, tap } from '../../../../../test/phone/index.ts';
+import { renderScreen, tap, UNREACHABLE, wait } from '../../../../../test/phone/index.ts';
 import { aPackage, familyApi, pick } from '../packages/package.fixtures.ts';
 import { ChangeTimesScreen } from './change-times.screen.tsx';
 
@@ -42,12 +42,19 @@ it('new times can start next Monday', async () => {
   ]);
 });
 
-it("the preview shows the rides that will move, and why the others won't", async () => {
+it('the preview shows the rides that will move', async () => {
   const { device } = await open();
 
   await leaveAt(device, '07:45');
 
   expect(screen.getByLabelText('From 07:30 to 07:45, arrives 08:00')).toBeOnTheScreen();
+});
+
+it("the preview says why a ride won't move", async () => {
+  const { device } = await open();
+
+  await leaveAt(device, '07:45');
+
   expect(screen.getByText('To school · Cancelled')).toBeOnTheScreen();
 });
 
@@ -94,13 +101,53 @@ it('changing the afternoon leaves the pickup agreed for the morning alone', asyn
   expect(server.sent(SAVE)).toMatchObject([{ ...agreed, pmTime: '15:30' }]);
 });
 
-it('starting before a planned change says that it is replaced', async () => {
+it('a date alone is nothing to save', async () => {
+  await open();
+
+  await tap('Next Monday', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Save the new times' })).toBeDisabled();
+});
+
+it('a save that fails offline shows one error', async () => {
+  const { server, device } = await open();
+  await leaveAt(device, '07:45');
+  server.reply({ [SAVE]: UNREACHABLE, [PREVIEW]: UNREACHABLE });
+
+  await tap('Save the new times');
+  await wait(2000);
+
+  expect(screen.getAllByRole('alert')).toHaveLength(1);
+});
+
+describe('with a change planned from next Monday', () => {
   const planned = { fromDate: '2027-03-22', amTime: '07:45', pmTime: '15:00' };
-  await open(aPackage({ timetable: [planned, ...aPackage().timetable] }));
+  const bought = aPackage({ amTime: '07:45', timetable: [planned, ...aPackage().timetable] });
 
-  await tap('Today', 'radio');
+  it('an earlier start says that it replaces that change', async () => {
+    await open(bought);
 
-  expect(screen.getByText('This replaces the change planned from Mon 22 Mar.')).toBeOnTheScreen();
+    await tap('Today', 'radio');
+
+    expect(screen.getByText('This replaces the change planned from Mon 22 Mar.')).toBeOnTheScreen();
+  });
+
+  it('an earlier start alone brings its times forward', async () => {
+    const { server } = await open(bought);
+
+    await tap('Today', 'radio');
+    await tap('Save the new times');
+
+    expect(server.sent(SAVE)).toMatchObject([{ fromDate: '2027-03-15', amTime: '07:45' }]);
+  });
+
+  it("a later start says that it doesn't postpone that change", async () => {
+    const { device } = await open(bought);
+
+    await pick(device, 'Another date', '2027-03-29', 'radio');
+
+    expect(screen.getByText(/from Mon 22 Mar still goes ahead/)).toBeOnTheScreen();
+  });
 });
 
 it("a cancelled package's times can't be changed", async () => {

@@ -1,3 +1,4 @@
+import { RequestError } from '@homebell/client';
 import { formatLocalDate } from '@homebell/domain';
 import { Banner, Button, Screen, SkeletonCards } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
@@ -20,20 +21,17 @@ export function ChangeTimesScreen({ route }: ScreenProps<'ChangeTimes'>) {
 function ChangeTimesForm({ bought, run }: RunningPackage) {
   const { t } = useTranslation();
   const child = useRider(bought.childId).name;
-  const { form, preview } = useTimesChange({ bought, run });
-  const { fromDate } = form.values;
-  const plannedFrom = bought.timetable[0].fromDate;
+  const change = useTimesChange({ bought, run });
+  const { form, fromDate, plannedFrom, preview } = change;
 
   const footer = (
     <>
-      <Problem error={preview.error} onRetry={() => void preview.refetch()} />
-      {preview.data && <PreviewSummary preview={preview.data} />}
-      {!preview.data?.refusal && <Problem error={form.problem} onRetry={form.submit} />}
+      <Outlook change={change} renews={bought.renews} />
       <Button
         label={t('changeTimes.save')}
         busy={form.busy}
         disabled={!preview.data || !!preview.data.refusal}
-        disabledReason={form.dirty ? null : t('changeTimes.unchanged')}
+        disabledReason={change.isChanged ? null : t('changeTimes.unchanged')}
         onPress={form.submit}
       />
     </>
@@ -42,12 +40,17 @@ function ChangeTimesForm({ bought, run }: RunningPackage) {
   return (
     <Screen footer={footer}>
       <FromDateField
-        {...form.field('fromDate')}
         label={t('changeTimes.from', { child })}
+        value={fromDate}
+        onChange={change.setFromDate}
         earliest={run.fromDate}
       />
-      {fromDate < plannedFrom && (
-        <Banner message={t('changeTimes.replaces', { date: formatLocalDate(plannedFrom) })} />
+      {plannedFrom !== null && fromDate !== plannedFrom && (
+        <Banner
+          message={t(fromDate < plannedFrom ? 'changeTimes.replaces' : 'changeTimes.follows', {
+            date: formatLocalDate(plannedFrom),
+          })}
+        />
       )}
       <WeekTimes {...form.field('plan')} run={{ ...run, fromDate }} />
       {preview.isLoading && <SkeletonCards label={t('common.loading')} count={1} />}
@@ -55,4 +58,18 @@ function ChangeTimesForm({ bought, run }: RunningPackage) {
       <LeaveGuard form={form} />
     </Screen>
   );
+}
+
+interface OutlookProps {
+  change: ReturnType<typeof useTimesChange>;
+  renews: boolean;
+}
+
+/** One thing above the button: what stops the change, or else what it will do. */
+function Outlook({ change: { form, preview }, renews }: OutlookProps) {
+  const refusal = RequestError.isRefusal(preview.error) ? preview.error : preview.data?.refusal;
+  if (refusal) return <Banner message={refusal.message} />;
+  if (form.problem) return <Problem error={form.problem} onRetry={form.submit} />;
+  if (preview.data) return <PreviewSummary preview={preview.data} renews={renews} />;
+  return <Problem error={preview.error} onRetry={() => void preview.refetch()} />;
 }

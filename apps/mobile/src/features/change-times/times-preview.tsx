@@ -1,20 +1,16 @@
 import { formatLocalDate, FREE_CHANGE_MINUTES, type TimesPreview } from '@homebell/domain';
-import { Banner, Column, Icon, ListRow, Row, RowGroup, Section, Text } from '@homebell/ui';
+import { Column, Icon, ListRow, Row, RowGroup, Section, Text } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../common/index.ts';
 
-/** The preview in a line, for beside the button. A refusal holds up every ride, so it comes first. */
-export function PreviewSummary({
-  preview: { moving, staying, refusal },
-}: {
-  preview: TimesPreview;
-}) {
+/** The preview in a line, for beside the button. */
+export function PreviewSummary({ preview, renews }: { preview: TimesPreview; renews: boolean }) {
   const { t } = useTranslation('translation', { keyPrefix: 'changeTimes.summary' });
-  if (refusal) return <Banner title={t('refused')} message={refusal.message} />;
+  const { moving, staying } = preview;
   const sentences = [
     t('moving', { count: moving.length }),
     staying.length > 0 && t('staying', { count: staying.length }),
-    t('renewals'),
+    renews && t('renewals'),
   ];
   return (
     <Text announced variant="caption" align="center">

@@ -1,5 +1,6 @@
 import { useChangeTimes, useTimesPreview } from '@homebell/client';
 import { haptics, useToast } from '@homebell/ui';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm, useOpenTab } from '../../common/index.ts';
 import { laterDate } from '../../common/time/wall-clock.ts';
@@ -13,16 +14,16 @@ export function useTimesChange({ bought, run }: RunningPackage) {
   const toast = useToast();
   const write = useChangeTimes();
 
-  const form = useForm({
-    initialValues: {
-      fromDate: laterDate(run.fromDate, bought.timetable[0].fromDate),
-      plan: planFrom(bought),
-    },
-    onSubmit: save,
-  });
-  const { fromDate, plan } = form.values;
-  const times = usePackageTimes({ ...run, fromDate }, plan);
-  const change = form.dirty && times ? { ...times, fromDate } : null;
+  const latestFrom = bought.timetable[0].fromDate;
+  const plannedFrom = latestFrom > run.fromDate ? latestFrom : null;
+  const [chosenDate, setFromDate] = useState(latestFrom);
+  const fromDate = laterDate(chosenDate, run.fromDate);
+
+  const form = useForm({ initialValues: { plan: planFrom(bought) }, onSubmit: save });
+  const times = usePackageTimes({ ...run, fromDate }, form.values.plan);
+  // A date alone changes nothing, unless it brings the planned times forward.
+  const isChanged = form.dirty || fromDate < latestFrom;
+  const change = isChanged && times ? { ...times, fromDate } : null;
   const preview = useTimesPreview(bought.id, change);
 
   async function save(): Promise<void> {
@@ -34,5 +35,5 @@ export function useTimesChange({ bought, run }: RunningPackage) {
     openTab('Schedule', { date });
   }
 
-  return { form, preview };
+  return { form, fromDate, setFromDate, plannedFrom, isChanged, preview };
 }
