@@ -88,7 +88,14 @@ export function Calendar({ date, childId, onSelect }: CalendarProps) {
         <GestureDetector gesture={swipe} touchAction="pan-y">
           <View collapsable={false}>
             {mondaysOnPage(date, span).map((monday) => (
-              <WeekRow key={monday} {...{ monday, childId, today, onSelect }} selected={date} />
+              <WeekRow
+                key={monday}
+                monday={monday}
+                childId={childId}
+                today={today}
+                selected={date}
+                onSelect={onSelect}
+              />
             ))}
           </View>
         </GestureDetector>

@@ -23,19 +23,20 @@ interface DayRidesProps {
   date: LocalDate;
   childId: string | undefined;
   family: Child[];
+  onRetry: () => Promise<unknown>;
 }
 
 export function DayRides(props: DayRidesProps) {
-  const { date, childId } = props;
+  const { date, childId, onRetry } = props;
   const { t } = useTranslation();
-  const { ridesOn, ...week } = useWeekRides(date, childId);
+  const { ridesOn, error } = useWeekRides(date, childId);
   const renewing = namesOf(useComingRenewals(childId)(date));
 
   return (
     <Section title={formatLocalDate(date, 'EEEE d MMMM')}>
       <DayOffNote {...props} />
       <QueryView
-        query={{ ...week, data: ridesOn(date) }}
+        query={{ data: ridesOn(date), error, refetch: onRetry }}
         skeleton={<SkeletonCards label={t('common.loading')} count={2} />}
         empty={!renewing && <NoRides {...props} />}
       >

@@ -59,12 +59,19 @@ it("a ride falls on its day in the area's zone", async () => {
   expect(screen.getByRole('radio', { name: 'Tuesday 16 March, 2 rides' })).toBeOnTheScreen();
 });
 
-it("choosing a child leaves out the others' rides and packages", async () => {
+it("choosing a child leaves out the others' rides", async () => {
   await open();
 
   await tap('Noa', 'radio');
 
   expect(ridesShown()).toEqual(['15:10, Noa, Back home, Scheduled']);
+});
+
+it("choosing a child leaves out the others' packages", async () => {
+  await open();
+
+  await tap('Noa', 'radio');
+
   expect(screen.queryByText('6 of 6 rides left')).toBeNull();
 });
 
@@ -97,6 +104,15 @@ it("a failed read doesn't look like a day with no rides", async () => {
 
   expect(screen.getByText("That didn't load")).toBeOnTheScreen();
   expect(screen.queryByText('No rides on this day')).toBeNull();
+});
+
+it('one Retry reads everything again when nothing loaded', async () => {
+  const { server } = await open({ 'GET /rides': UNREACHABLE, 'GET /packages': UNREACHABLE });
+  server.reply(familyApi());
+
+  await tap('Retry');
+
+  expect(screen.getByText('6 of 6 rides left')).toBeOnTheScreen();
 });
 
 describe('a school day after the paid period', () => {

@@ -1,4 +1,4 @@
-import { useChildren } from '@homebell/client';
+import { useChildren, usePackages } from '@homebell/client';
 import { isLocalDate } from '@homebell/domain';
 import { Button, Column, Screen } from '@homebell/ui';
 import { useQueryClient } from '@tanstack/react-query';
@@ -8,6 +8,7 @@ import { ChildFilter } from '../../common/pickers/child-filter.tsx';
 import { Calendar } from './calendar.tsx';
 import { DayRides } from './day-rides.tsx';
 import { PackageList } from './package-list.tsx';
+import { useWeekRides } from './use-week-rides.ts';
 
 /** The chosen day and child are the route's params, so other screens can open it at either. */
 export function ScheduleScreen({ route, navigation }: TabProps<'Schedule'>) {
@@ -18,6 +19,10 @@ export function ScheduleScreen({ route, navigation }: TabProps<'Schedule'>) {
   const params = route.params ?? {};
   const date = params.date && isLocalDate(params.date) ? params.date : today;
   const childId = family.find(({ id }) => id === params.childId)?.id;
+  const refresh = () => queryClient.invalidateQueries();
+  // When neither list loads, the day's error and its Retry serve for both.
+  const week = useWeekRides(date, childId);
+  const hasNothing = usePackages().isLoadingError && week.isLoadingError;
 
   const daysOff = (
     <Button
@@ -29,11 +34,7 @@ export function ScheduleScreen({ route, navigation }: TabProps<'Schedule'>) {
   );
 
   return (
-    <Screen
-      title={t('schedule.title')}
-      action={daysOff}
-      onRefresh={() => queryClient.invalidateQueries()}
-    >
+    <Screen title={t('schedule.title')} action={daysOff} onRefresh={refresh}>
       <Column gap="sm">
         {family.length > 1 && (
           <ChildFilter
@@ -48,8 +49,8 @@ export function ScheduleScreen({ route, navigation }: TabProps<'Schedule'>) {
           onSelect={(day) => navigation.setParams({ date: day === today ? undefined : day })}
         />
       </Column>
-      <DayRides date={date} childId={childId} family={family} />
-      <PackageList childId={childId} />
+      <DayRides date={date} childId={childId} family={family} onRetry={refresh} />
+      {!hasNothing && <PackageList childId={childId} />}
     </Screen>
   );
 }

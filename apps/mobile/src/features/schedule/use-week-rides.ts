@@ -1,5 +1,5 @@
 import { useRides } from '@homebell/client';
-import { addLocalDays, type LocalDate, type Ride, toWallTime, mondayOf } from '@homebell/domain';
+import { addLocalDays, type LocalDate, mondayOf, type Ride, toWallTime } from '@homebell/domain';
 import { compareAsc } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 import { useArea } from '../../common/index.ts';
@@ -13,7 +13,10 @@ const byTimeThenChild = (one: Ride, other: Ride) =>
 export function useWeekRides(dayInWeek: LocalDate, childId: string | undefined) {
   const { timeZone } = useArea();
   const from = mondayOf(dayInWeek);
-  const { data, error, refetch } = useRides({ from, to: addLocalDays(from, daysInWeek - 1) });
+  const { data, error, isLoadingError, refetch } = useRides({
+    from,
+    to: addLocalDays(from, daysInWeek - 1),
+  });
 
   const shown = data?.filter(wasBooked).filter((ride) => !childId || ride.childId === childId);
   const ridesOn = (date: LocalDate): Ride[] | undefined =>
@@ -21,5 +24,5 @@ export function useWeekRides(dayInWeek: LocalDate, childId: string | undefined) 
       ?.filter(({ scheduledAt }) => toWallTime(scheduledAt, timeZone).date === date)
       .sort(byTimeThenChild);
 
-  return { ridesOn, error, refetch };
+  return { ridesOn, error, isLoadingError, refetch };
 }
