@@ -33,7 +33,7 @@ export const children = {
     message: 'Their details and photo are erased and their packages end. Your receipts are kept.',
     keep: "Don't delete",
     blockedTitle: '{{name}} has rides coming up',
-    blockedMessage: 'Cancel those rides first, then come back here.',
+    blockedMessage: 'Cancel their package and any quick rides first, then come back here.',
     seeRides: 'See the rides',
   },
 } as const;

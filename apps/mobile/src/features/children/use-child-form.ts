@@ -20,7 +20,8 @@ export function useChildForm({ child, family, givenId }: ChildFormSubject) {
   const navigation = useAppNavigation();
   const toast = useToast();
   const today = useToday();
-  const [add, edit] = [useAddChild(), useEditChild()];
+  const add = useAddChild();
+  const edit = useEditChild();
   const { savePhoto, ...photo } = usePhotoChange(child);
   const knownId = child?.id ?? givenId;
 
@@ -55,7 +56,8 @@ export function useChildForm({ child, family, givenId }: ChildFormSubject) {
 /** Kept out of the draft, since the system may delete a picked file once the app closes. */
 function usePhotoChange(child?: Child) {
   const { files } = useDevice();
-  const [upload, remove] = [useSetChildPhoto(), useRemoveChildPhoto()];
+  const upload = useSetChildPhoto();
+  const remove = useRemoveChildPhoto();
   const [change, setChange] = useState<{ to: PickedFile | null }>();
 
   async function savePhoto({ id, photoUrl }: Child) {

@@ -3,7 +3,6 @@ import {
   type Child,
   type DaysOffInput,
   firstName,
-  formatLocalDate,
   type RideToCancel,
   toWallTime,
 } from '@homebell/domain';
@@ -61,15 +60,20 @@ export function DaysOffPreview({ family, input, visible, onClose }: DaysOffPrevi
 function ChildsRides({ child, rides }: { child: Child; rides: RideToCancel[] }) {
   const { t } = useTranslation('translation', { keyPrefix: 'daysOff.preview' });
   const { timeZone } = useArea();
-  const days = rides
+  const dates = rides
     .filter(({ childId }) => childId === child.id)
-    .map(({ scheduledAt }) => formatLocalDate(toWallTime(scheduledAt, timeZone).date, 'EEE d'));
-  const dates = [...new Set(days)].join(', ');
+    .map(({ scheduledAt }) => toWallTime(scheduledAt, timeZone).date)
+    .sort();
+  const [first, last] = [dates[0], dates.at(-1)];
+  const subtitle =
+    first && last
+      ? t('rides', { count: dates.length, dates: describeDates(first, last) })
+      : t('noRides');
   return (
     <ChildHeading
       child={{ ...child, size: 36 }}
       title={firstName(child.name)}
-      subtitle={days.length > 0 ? t('rides', { count: days.length, dates }) : t('noRides')}
+      subtitle={subtitle}
     />
   );
 }

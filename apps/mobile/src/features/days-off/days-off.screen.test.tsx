@@ -31,13 +31,13 @@ it('the rides and their cost are previewed before anything is cancelled', async 
 
   await tap('Add days off');
 
-  expect(await screen.findByText('2 rides, on Wed 17')).toBeOnTheScreen();
+  expect(await screen.findByText('2 rides · Wed 17 Mar')).toBeOnTheScreen();
   expect(screen.getByText('Free, and you get 2 credits back')).toBeOnTheScreen();
   expect(server.sent('POST /days-off')).toEqual([]);
 });
 
 it('confirming saves the chosen child and dates, at the fee that was shown', async () => {
-  const { server, device, currentRoute } = await open();
+  const { server, device } = await open();
   await tap('Ari', 'checkbox');
   await pick(device, /^First day off/, '2027-03-17');
   await pick(device, /^Last day off/, '2027-03-18');
@@ -48,6 +48,14 @@ it('confirming saves the chosen child and dates, at the fee that was shown', asy
   expect(server.sent('POST /days-off')).toMatchObject([
     { childIds: ['child-1'], fromDate: '2027-03-17', toDate: '2027-03-18', expectedFeeMinor: 0 },
   ]);
+});
+
+it('Schedule then opens on the first day off', async () => {
+  const { currentRoute } = await open({}, { date: '2027-03-17' });
+  await tap('Add days off');
+
+  await tap('Cancel 2 rides');
+
   expect(currentRoute()).toEqual({ name: 'Schedule', params: { date: '2027-03-17' } });
 });
 

@@ -1,7 +1,7 @@
 export const daysOff = {
   title: 'Days off',
   intro:
-    "School rides on these days are cancelled and become credits. You aren't charged for a period with no school day in it.",
+    "For holidays and sick days. School rides become credits, and we refund any you don't use. Renewal skips a period that is all days off.",
   who: 'Who is off',
   everyone: 'Everyone',
   whoMissing: 'Choose at least one child.',
@@ -16,9 +16,9 @@ export const daysOff = {
   },
   preview: {
     title: 'Take {{dates}} off?',
-    rides_one: '{{count}} ride, on {{dates}}',
-    rides_other: '{{count}} rides, on {{dates}}',
-    noRides: 'No rides are booked on these days',
+    rides_one: '{{count}} ride · {{dates}}',
+    rides_other: '{{count}} rides · {{dates}}',
+    noRides: "No school rides yet, and we won't book any",
     aboard: 'The ride that is under way goes on.',
     confirm_zero: 'Save the days off',
     confirm_one: 'Cancel {{count}} ride',

@@ -3,7 +3,7 @@ import type { Address, LatLng } from '@homebell/domain';
 import { Banner, ListRow, RowGroup, Screen, TextField } from '@homebell/ui';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '../../common/index.ts';
+import { Problem, QueryView } from '../../common/index.ts';
 import { useMyLocation } from './use-my-location.tsx';
 
 const TYPING_PAUSE_MS = 250;
@@ -34,7 +34,8 @@ export function AddressSearch({ onPick, onDropPin }: AddressSearchProps) {
         returnKeyType="search"
         clearButtonMode="while-editing"
       />
-      {isSearching && (
+      {isSearching && <Problem error={search.error} onRetry={() => void search.refetch()} />}
+      {isSearching && !search.error && (
         <QueryView
           query={search}
           empty={<Banner tone="neutral" message={t('places.search.nothing')} />}
@@ -47,7 +48,7 @@ export function AddressSearch({ onPick, onDropPin }: AddressSearchProps) {
                   icon="map-marker-outline"
                   tone="neutral"
                   title={address.label}
-                  subtitle={address.addressText}
+                  subtitle={restOfAddress(address)}
                   onPress={() => onPick(address)}
                 />
               ))}
@@ -73,6 +74,12 @@ export function AddressSearch({ onPick, onDropPin }: AddressSearchProps) {
       </RowGroup>
     </Screen>
   );
+}
+
+/** A house's label is the start of its address, which needn't be read twice. */
+function restOfAddress({ label, addressText }: Address): string {
+  const repeated = `${label}, `;
+  return addressText.startsWith(repeated) ? addressText.slice(repeated.length) : addressText;
 }
 
 function useAfterPause(text: string): string {

@@ -22,7 +22,7 @@ export function DeletePlace({ place }: { place: Place }) {
       />
       <Confirmation
         visible={isAsking}
-        title={t('places.remove.title', { label: place.label })}
+        title={t('places.remove.title')}
         message={t('places.remove.message')}
         confirmLabel={t('places.remove.action')}
         cancelLabel={t('common.keepIt')}

@@ -11,13 +11,22 @@ interface PlaceDetailsProps {
   form: ReturnType<typeof usePlaceForm>;
   point: LatLng;
   place?: Place;
+  saved: Place[];
   onMovePin: () => void;
   onSearch: () => void;
 }
 
-export function PlaceDetails({ form, point, place, onMovePin, onSearch }: PlaceDetailsProps) {
+export function PlaceDetails({
+  form,
+  point,
+  place,
+  saved,
+  onMovePin,
+  onSearch,
+}: PlaceDetailsProps) {
   const { t } = useTranslation();
   const usualLabels = [t('places.form.home'), t('places.form.school')];
+  const freeLabels = usualLabels.filter((usual) => !saved.some(({ label }) => label === usual));
 
   return (
     <Screen footer={<SubmitButton form={form} label={t('common.save')} />}>
@@ -61,9 +70,9 @@ export function PlaceDetails({ form, point, place, onMovePin, onSearch }: PlaceD
           autoCapitalize="words"
           autoComplete="off"
         />
-        {!place && (
+        {!place && freeLabels.length > 0 && (
           <Row gap="sm">
-            {usualLabels.map((label) => (
+            {freeLabels.map((label) => (
               <Chip
                 key={label}
                 label={label}

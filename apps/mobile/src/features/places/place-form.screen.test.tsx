@@ -51,6 +51,23 @@ describe('searching', () => {
     expect(server.sent('GET /places/search')).toEqual([{ q: 'pool' }]);
   });
 
+  it("doesn't repeat a house's number and street under it", async () => {
+    const house = { ...POOL, label: '3 Quay Road', addressText: '3 Quay Road, Bellford' };
+    await open({ 'GET /places/search': listOf(house) });
+
+    await fill('Search for an address', 'quay');
+
+    expect(await screen.findByText('Bellford')).toBeOnTheScreen();
+  });
+
+  it('suggests no name that a saved place has', async () => {
+    await open();
+
+    await findPool();
+
+    expect(screen.queryByRole('button', { name: 'Home' })).toBeNull();
+  });
+
   it('points to the map when nothing matches', async () => {
     await open({ 'GET /places/search': listOf() });
 

@@ -59,6 +59,7 @@ function PlaceForm(subject: PlaceFormSubject) {
       form={form}
       point={point}
       place={subject.place}
+      saved={subject.saved}
       onMovePin={() => dropPin(point)}
       onSearch={() => setDetour({ to: 'search' })}
     />

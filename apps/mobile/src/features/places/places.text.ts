@@ -12,7 +12,7 @@ export const places = {
     nothing: 'Nothing matches that. Check the spelling, or drop a pin on the map.',
     locate: 'Use my location',
     locating: 'Finding you…',
-    locateWhy: 'Read once, only to place the pin',
+    locateWhy: 'Only to place the pin',
     locationRefused: "Homebell can't use your location. Type the address, or allow it in Settings.",
     locationUnknown: "We couldn't tell where you are. Type the address instead.",
     locationOutside: 'You are outside the area that Homebell serves. Type the address instead.',
@@ -38,7 +38,7 @@ export const places = {
   },
   remove: {
     action: 'Delete place',
-    title: 'Delete {{label}}?',
+    title: 'Delete this place?',
     message: 'Past rides keep their own copy of the address.',
   },
 } as const;

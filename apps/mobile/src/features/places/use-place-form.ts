@@ -17,7 +17,8 @@ export function usePlaceForm({ place, saved, givenId, givenLabel }: PlaceFormSub
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const toast = useToast();
-  const [add, edit] = [useAddPlace(), useEditPlace()];
+  const add = useAddPlace();
+  const edit = useEditPlace();
   const knownId = place?.id ?? givenId;
   const isSaved = (entry: { id?: string }) => saved.some(({ id }) => id === entry.id);
 

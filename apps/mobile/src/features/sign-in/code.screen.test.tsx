@@ -4,6 +4,7 @@ import { CodeScreen } from './code.screen.tsx';
 
 const phone = '+447400123456';
 const ACCEPTED = { token: 'new-token', user: null };
+const WRONG = refusal(400, 'wrongCode', 'Wrong code');
 
 const open = (verdict = ACCEPTED) =>
   renderScreen(CodeScreen, {
@@ -44,12 +45,19 @@ it.each([0, 2])('a code pasted into cell %i is sent whole, once', async (cell) =
   expect(server.sent('POST /auth/verify')).toEqual([{ phone, code: '123456' }]);
 });
 
-it('a wrong code says so and empties the cells', async () => {
-  await open(refusal(400, 'wrongCode', 'Wrong code'));
+it('a wrong code says so', async () => {
+  await open(WRONG);
 
   await type('000000');
 
   expect(screen.getByText('Wrong code')).toBeOnTheScreen();
+});
+
+it('a wrong code empties the cells', async () => {
+  await open(WRONG);
+
+  await type('000000');
+
   expect(cells().map((cell) => cell.props.value)).toEqual(['', '', '', '', '', '']);
 });
 

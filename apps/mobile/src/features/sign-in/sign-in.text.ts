@@ -21,7 +21,7 @@ export const signIn = {
     parent: "I'm a parent",
     parentDetail: 'Book and follow rides',
     driver: "I'm a driver",
-    driverDetail: 'Drive once I am verified',
+    driverDetail: 'Get verified and drive',
     missing: 'Choose one to continue.',
     fixed: "This can't be changed later.",
     name: 'Your name',
