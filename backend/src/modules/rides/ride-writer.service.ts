@@ -11,6 +11,7 @@ import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager } from 'typeorm';
 import { refused } from '../../common/errors/api.error.ts';
 import { Clock } from '../../infra/clock/clock.ts';
+import { insertRows } from '../../infra/database/insert-rows.ts';
 import { updateRows } from '../../infra/database/update-rows.ts';
 import { EventBus } from '../../infra/events/event-bus.ts';
 import { Alerts } from '../alerts/alerts.service.ts';
@@ -58,8 +59,8 @@ export class RideWriter {
     }));
     const origin = { actorRole: by.role, actorId: by.id, at: createdAt };
     const history = rides.map(({ id, status }) => ({ rideId: id, status, ...origin }));
-    await tx.insert(RideEntity, rides);
-    await tx.insert(RideEventEntity, history);
+    await insertRows(tx, RideEntity, rides);
+    await insertRows(tx, RideEventEntity, history);
     await this.announce(tx, rides);
   }
 
@@ -84,7 +85,7 @@ export class RideWriter {
     }
     const event = { status: to, actorRole: by.role, actorId: by.id, at, note };
     const history = rides.map(({ id }) => ({ ...event, rideId: id }));
-    await tx.insert(RideEventEntity, history);
+    await insertRows(tx, RideEventEntity, history);
 
     const written = {
       ...(isLiveStatus(to) ? {} : NOT_TRACKED),
@@ -114,6 +115,7 @@ export class RideWriter {
   }
 
   private async write(tx: EntityManager, rides: RideEntity[], changes: Partial<RideEntity>) {
+    if (rides.length === 0) return;
     await tx.update(RideEntity, { id: Any(rides.map(({ id }) => id)) }, changes);
     await this.announce(tx, rides, changes.driverId);
   }
