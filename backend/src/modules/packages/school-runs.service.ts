@@ -1,5 +1,4 @@
 import {
-  checkStops,
   fromWallTime,
   type PlannedLeg,
   type SchoolLeg,
@@ -8,20 +7,23 @@ import {
   stopsThrough,
 } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 import type { EntityManager } from 'typeorm';
-import { enforce, refused } from '../../common/errors/api.error.ts';
+import { refused } from '../../common/errors/api.error.ts';
 import { Area } from '../area/area.ts';
 import type { RoadRoute } from '../area/roads/road-route.ts';
 import { Roads } from '../area/roads/roads.ts';
 import { TravelTimes } from '../area/travel-times/travel-times.ts';
 import type { ChildEntity } from '../children/child.entity.ts';
 import { findOwnChild } from '../children/find-own-child.ts';
-import { findOwnPlace } from '../places/find-own-place.ts';
 import type { PlaceEntity } from '../places/place.entity.ts';
+import { readPlaces } from '../rides/read-stops.ts';
 import type { NewRide } from '../rides/ride-writer.service.ts';
 import type { PackageEntity } from './package.entity.ts';
 import { PACKAGE_ENDED } from './running-series.ts';
 import type { SeriesEntity } from './series.entity.ts';
+
+const REMEMBERED_ROUTES = 1000;
 
 interface Way {
   stops: Stop[];
@@ -54,6 +56,9 @@ export function rideForLeg(bought: PackageEntity, run: SchoolRun, leg: PlannedLe
 
 @Injectable()
 export class SchoolRuns {
+  /** A quote, its order and its payment ask the same way, and roads change only with a restart. */
+  private readonly routes = new LRUCache<string, RoadRoute>({ max: REMEMBERED_ROUTES });
+
   constructor(
     private readonly area: Area,
     private readonly roads: Roads,
@@ -64,12 +69,10 @@ export class SchoolRuns {
     const { parentId, childId, homePlaceId, schoolPlaceId } = ids;
     if (!childId || !homePlaceId || !schoolPlaceId) throw refused(PACKAGE_ENDED);
     const child = await findOwnChild(tx, parentId, childId);
-    const home = await findOwnPlace(tx, parentId, homePlaceId);
-    const school = await findOwnPlace(tx, parentId, schoolPlaceId);
-    enforce(checkStops([home, school]));
+    const places = await readPlaces(tx, parentId, [homePlaceId, schoolPlaceId]);
     const [schoolAm, schoolPm] = await Promise.all([
-      this.findWay(home, school),
-      this.findWay(school, home),
+      this.findWay(places),
+      this.findWay(places.toReversed()),
     ]);
     return { child, schoolAm, schoolPm };
   }
@@ -80,8 +83,10 @@ export class SchoolRuns {
     return { ...leg, scheduledAt, plannedEndAt };
   }
 
-  private async findWay(from: PlaceEntity, to: PlaceEntity): Promise<Way> {
-    const stops = stopsThrough([from, to]);
-    return { stops, route: await this.roads.route(stops) };
+  private async findWay(places: PlaceEntity[]): Promise<Way> {
+    const key = places.map(({ lat, lng }) => `${lat},${lng}`).join(' ');
+    const route = this.routes.get(key) ?? (await this.roads.route(places));
+    this.routes.set(key, route);
+    return { stops: stopsThrough(places), route };
   }
 }
