@@ -1,10 +1,10 @@
 import type { Package, PackageFilter, Page } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, In } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import { mapPage, readPage } from '../../common/paging/read-page.ts';
 import { Config } from '../../config/config.ts';
-import { RideEntity } from '../rides/ride.entity.ts';
 import { findOwnPackage, findPackages } from './find-package.ts';
+import { countedRidesOf } from './package-rides.ts';
 import { PackageEntity } from './package.entity.ts';
 import { presentPackage } from './package.view.ts';
 import { presentNextRenewal, presentRenewalProblem } from './renewal/renewal.view.ts';
@@ -47,10 +47,7 @@ export class PackageReader {
   private async presenterFor(tx: EntityManager, parentId: string, rows: PackageEntity[]) {
     const daysOff = await this.calendars.daysOffOfFamily(tx, parentId);
     const notEnded = await findPackages(tx, { parentId, ...NOT_ENDED });
-    const rides = await tx.find(RideEntity, {
-      where: { packageId: In(rows.map(({ id }) => id)) },
-      select: { id: true, packageId: true, status: true, cancelFeeMinor: true },
-    });
+    const rides = await countedRidesOf(tx, rows);
     return (row: PackageEntity) => {
       const facts = {
         series: row.series,

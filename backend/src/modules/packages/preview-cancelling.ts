@@ -6,10 +6,10 @@ import {
 } from '@homebell/domain';
 import type { EntityManager } from 'typeorm';
 import { cancellingAllStrandsChild } from '../rides/strands-child.ts';
-import type { SchoolRide } from './find-package.ts';
+import type { SchoolRide } from './package-rides.ts';
 
-export const isCancellable = (ride: SchoolRide) =>
-  canChangeStatus(ride.status, 'cancelled', 'parent');
+export const isCancellable = ({ status }: Pick<SchoolRide, 'status'>) =>
+  canChangeStatus(status, 'cancelled', 'parent');
 
 /** What cancelling every one of these rides that still can be would do, before any refund. */
 export async function previewCancelling(

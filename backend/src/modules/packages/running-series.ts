@@ -24,6 +24,7 @@ export async function runningPackageUsesPlace(tx: EntityManager, id: string): Pr
   return (await isAnyRunning(tx, { homePlaceId: id })) || isAnyRunning(tx, { schoolPlaceId: id });
 }
 
-export async function requireRunningSeries(tx: EntityManager, id: string): Promise<void> {
-  if (!(await isAnyRunning(tx, { id }))) throw refused(PACKAGE_ENDED);
+export async function requireRunningSeries(tx: EntityManager, series: SeriesEntity): Promise<void> {
+  const isRunning = series.renews || (await isAnyRunning(tx, { id: series.id }));
+  if (!isRunning) throw refused(PACKAGE_ENDED);
 }

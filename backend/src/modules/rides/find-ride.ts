@@ -19,6 +19,16 @@ export async function findRide(tx: EntityManager, actor: Actor, id: string): Pro
   return required(await tx.findOneBy(RideEntity, { id, ...ridesOpenTo(actor) }));
 }
 
+/** Earliest first. Drivers and sweeps change rides too, so lock those that are to be changed. */
+export function findRides(
+  tx: EntityManager,
+  where: FindOptionsWhere<RideEntity>,
+  { lock = false } = {},
+): Promise<RideEntity[]> {
+  const order = { scheduledAt: 'ASC', createdAt: 'ASC' } as const;
+  return tx.find(RideEntity, { where, order, lock: lock ? ROW_LOCK : undefined });
+}
+
 /** Every action on a ride starts here, so that actions on one ride take turns. */
 export async function lockRide(tx: EntityManager, actor: Actor, id: string): Promise<RideEntity> {
   const where = { id, ...ridesOpenTo(actor) };

@@ -13,7 +13,8 @@ import { lockActiveAccount } from '../../accounts/lock-account.ts';
 import { Area } from '../../area/area.ts';
 import { RideWriter } from '../../rides/ride-writer.service.ts';
 import { RideEntity } from '../../rides/ride.entity.ts';
-import { findOwnPackage, findPaidPackage, ridesOfPackages } from '../find-package.ts';
+import { findOwnPackage, findPaidPackage } from '../find-package.ts';
+import { countedRidesOf, ridesOfPackages } from '../package-rides.ts';
 import type { PackageEntity } from '../package.entity.ts';
 import { PACKAGE_ENDED } from '../running-series.ts';
 import { rideForLeg, SchoolRuns } from '../school-runs.service.ts';
@@ -24,7 +25,7 @@ const NO_CREDIT = { code: 'noCredit', message: 'This package has no credits left
 
 async function requireCredit(tx: EntityManager, bought: PackageEntity): Promise<void> {
   if (bought.status !== 'active') throw refused(PACKAGE_ENDED);
-  const { credits } = countRides(bought.ridesTotal, await ridesOfPackages(tx, [bought]));
+  const { credits } = countRides(bought.ridesTotal, await countedRidesOf(tx, [bought]));
   if (credits === 0) throw refused(NO_CREDIT);
 }
 

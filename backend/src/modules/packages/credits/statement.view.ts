@@ -6,7 +6,7 @@ import {
   toWallTime,
 } from '@homebell/domain';
 import { compareWallTimes } from '../compare-wall-times.ts';
-import type { SchoolRide } from '../find-package.ts';
+import type { SchoolRide } from '../package-rides.ts';
 import type { PackageEntity, SkippedLeg } from '../package.entity.ts';
 
 function lineForRide(ride: SchoolRide, timeZone: string): StatementLine {

@@ -17,7 +17,8 @@ import { lockAccount } from '../../accounts/lock-account.ts';
 import { Area } from '../../area/area.ts';
 import { findOwnChild } from '../../children/find-own-child.ts';
 import { Cancellations } from '../../rides/cancellations.service.ts';
-import { findPackages, ridesOfPackages } from '../find-package.ts';
+import { findPackages } from '../find-package.ts';
+import { openRidesOfPackages } from '../package-rides.ts';
 import { PackageEntity } from '../package.entity.ts';
 import { isCancellable, previewCancelling } from '../preview-cancelling.ts';
 import { Renewals } from '../renewal/renewals.service.ts';
@@ -80,7 +81,7 @@ export class FamilyDaysOff {
 
     const series = { childId: In(input.childIds) };
     const periods = await findPackages(tx, { parentId: parent.id, status: 'active', series });
-    const rides = (await ridesOfPackages(tx, periods, options)).filter(({ scheduledAt }) =>
+    const rides = (await openRidesOfPackages(tx, periods, options)).filter(({ scheduledAt }) =>
       isDayOff(toWallTime(scheduledAt, this.area.timeZone).date, [input]),
     );
     return { periods, rides };

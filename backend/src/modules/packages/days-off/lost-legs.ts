@@ -9,7 +9,7 @@ import {
 } from '@homebell/domain';
 import type { RideChanges } from '../../rides/ride.entity.ts';
 import { compareWallTimes } from '../compare-wall-times.ts';
-import type { SchoolRide } from '../find-package.ts';
+import type { SchoolRide } from '../package-rides.ts';
 import type { PackageEntity, SkippedLeg } from '../package.entity.ts';
 
 /** A leg that days off took from a package, as it would be booked today. */

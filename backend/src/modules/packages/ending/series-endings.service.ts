@@ -13,12 +13,8 @@ import { lockAccount } from '../../accounts/lock-account.ts';
 import { Area } from '../../area/area.ts';
 import { Cancellations } from '../../rides/cancellations.service.ts';
 import { forgetDaysOffOfChild } from '../erase-packages.ts';
-import {
-  findPackages,
-  findPaidPackage,
-  ridesOfPackages,
-  type SchoolRide,
-} from '../find-package.ts';
+import { findPackages, findPaidPackage } from '../find-package.ts';
+import { openRidesOfPackages, ridesOfPackages, type SchoolRide } from '../package-rides.ts';
 import type { PackageEntity } from '../package.entity.ts';
 import { isCancellable, previewCancelling } from '../preview-cancelling.ts';
 import { RenewalChoices } from '../renewal/renewal-choices.service.ts';
@@ -95,7 +91,7 @@ export class SeriesEndings {
     const periods = await findPackages(tx, { seriesId: series.id, status: 'active' });
     if (periods.length === 0) return;
 
-    const rides = await ridesOfPackages(tx, periods, { lock: true });
+    const rides = await openRidesOfPackages(tx, periods, { lock: true });
     const now = this.clock.now();
     if (consent) {
       const { feeMinor } = await previewCancelling(tx, rides, now, this.area.timeZone);

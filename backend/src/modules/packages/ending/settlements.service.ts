@@ -10,7 +10,7 @@ import type { EntityManager } from 'typeorm';
 import { EventBus } from '../../../infra/events/event-bus.ts';
 import { RefundEntity } from '../../payments/refund.entity.ts';
 import { Refunds } from '../../payments/refunds.service.ts';
-import { ridesOfPackages } from '../find-package.ts';
+import { countedRidesOf } from '../package-rides.ts';
 import { PackageEntity } from '../package.entity.ts';
 
 /** What an active package would refund, if it ended with its rides like this. */
@@ -30,7 +30,7 @@ export class Settlements {
    * settle again when an open ride ends. What support has refunded is on top, and isn't counted.
    */
   async settle(tx: EntityManager, ending: PackageEntity, status: PackageStatus): Promise<void> {
-    const rides = await ridesOfPackages(tx, [ending]);
+    const rides = await countedRidesOf(tx, [ending]);
     const reason = 'unusedRides';
     const settledMinor = await tx.sum(RefundEntity, 'amountMinor', {
       paymentId: ending.orderId,

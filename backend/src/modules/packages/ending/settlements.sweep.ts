@@ -2,7 +2,8 @@ import { countRides } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, type FindOptionsWhere, LessThan, MoreThan } from 'typeorm';
 import { RunsEvery, type Sweep } from '../../../infra/sweeps/sweep.decorator.ts';
-import { findPackages, ridesOfPackages } from '../find-package.ts';
+import { findPackages } from '../find-package.ts';
+import { countedRidesOf } from '../package-rides.ts';
 import { PackageEntity } from '../package.entity.ts';
 import { SchoolCalendars } from '../school-calendars.service.ts';
 import { sweepByAccount } from '../../accounts/sweep-by-account.ts';
@@ -15,7 +16,7 @@ async function findOver(tx: EntityManager, where: FindOptionsWhere<PackageEntity
 
 async function findWithNewlyEndedRides(tx: EntityManager, where: FindOptionsWhere<PackageEntity>) {
   const packages = await findPackages(tx, where);
-  const rides = await ridesOfPackages(tx, packages);
+  const rides = await countedRidesOf(tx, packages);
   return packages.filter(({ id, ridesTotal, unsettledRides }) => {
     const own = rides.filter(({ packageId }) => packageId === id);
     return countRides(ridesTotal, own).ridesBooked < unsettledRides;

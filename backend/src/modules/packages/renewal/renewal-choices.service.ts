@@ -39,7 +39,7 @@ export class RenewalChoices {
       const chosen = await findPaidPackage(tx, parentId, packageId);
       if (chosen.series.renews === renews) return;
 
-      await requireRunningSeries(tx, chosen.seriesId);
+      await requireRunningSeries(tx, chosen.series);
       if (renews) await this.turnOn(tx, chosen.series);
       else await this.turnOff(tx, chosen.series);
     });

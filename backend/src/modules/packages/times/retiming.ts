@@ -9,8 +9,8 @@ import {
 } from '@homebell/domain';
 import { isEqual } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
-import type { RideEntity } from '../../rides/ride.entity.ts';
-import type { SchoolRide } from '../find-package.ts';
+import type { OpenRide } from '../../rides/open-rides.ts';
+import type { SchoolRide } from '../package-rides.ts';
 
 /** A ride, where its package's new times would put it, and why it doesn't go there. */
 export interface Retiming {
@@ -31,7 +31,7 @@ const areWithinADay = (one: { scheduledAt: Date }, other: { scheduledAt: Date })
 /** Checks each ride that moves against the child's other open rides, as they would then be. */
 export function checkRetimings(
   retimings: Retiming[],
-  child: { name: string; openRides: RideEntity[] },
+  child: { name: string; openRides: OpenRide[] },
   timeZone: string,
 ): Refusal | null {
   const moved = retimings.filter(isMoving).map(({ ride, leg }) => ({ ...ride, ...leg }));

@@ -9,7 +9,8 @@ import { TravelTimes } from '../../area/travel-times/travel-times.ts';
 import { childNameOf } from '../../rides/child-name.ts';
 import { openRidesOfChild } from '../../rides/open-rides.ts';
 import type { RideEntity } from '../../rides/ride.entity.ts';
-import { findOwnPackage, ridesOfPackages } from '../find-package.ts';
+import { findOwnPackage } from '../find-package.ts';
+import { ridesOfPackages } from '../package-rides.ts';
 
 type PlacedRide = Pick<RideEntity, 'id' | 'type' | 'parentId' | 'childId' | 'packageId'>;
 

@@ -19,13 +19,9 @@ import { Area } from '../../area/area.ts';
 import { openRidesOfChild } from '../../rides/open-rides.ts';
 import { RideWriter } from '../../rides/ride-writer.service.ts';
 import type { RideChanges } from '../../rides/ride.entity.ts';
-import {
-  findPackages,
-  findPaidPackage,
-  ridesOfPackages,
-  type SchoolRide,
-} from '../find-package.ts';
-import type { PackageEntity } from '../package.entity.ts';
+import { findPaidPackage } from '../find-package.ts';
+import { ridesOfPackages, type SchoolRide } from '../package-rides.ts';
+import { PackageEntity } from '../package.entity.ts';
 import { requireRunningSeries } from '../running-series.ts';
 import { SchoolCalendars } from '../school-calendars.service.ts';
 import { type SchoolRun, SchoolRuns } from '../school-runs.service.ts';
@@ -86,7 +82,7 @@ export class TimesChanges {
   ) {
     const { series } = chosen;
     const { timeZone } = this.area;
-    await requireRunningSeries(tx, chosen.seriesId);
+    await requireRunningSeries(tx, series);
     const change = this.readChange(chosen, input);
     const timetable = withTimesChange(series.timetable, change);
     const run = await this.runs.read(tx, series);
@@ -94,7 +90,7 @@ export class TimesChanges {
     const plannedWeek = week.map((leg) => this.runs.plan(run, leg));
     enforce(checkSchoolDays(plannedWeek, timeZone));
 
-    const periods = await findPackages(tx, { seriesId: series.id, status: 'active' });
+    const periods = await tx.findBy(PackageEntity, { seriesId: series.id, status: 'active' });
     const retimings = this.retime(await ridesOfPackages(tx, periods, options), run, change);
     const child = { name: run.child.name, openRides: await openRidesOfChild(tx, run.child.id) };
     return { timetable, retimings, refusal: checkRetimings(retimings, child, timeZone) };

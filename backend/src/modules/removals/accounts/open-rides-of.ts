@@ -1,8 +1,7 @@
 import { type EntityManager, IsNull } from 'typeorm';
 import type { Member } from '../../../common/access/caller.decorator.ts';
-import { ROW_LOCK } from '../../../infra/database/locks.ts';
-import { ridesOpenTo } from '../../rides/find-ride.ts';
-import { RideEntity } from '../../rides/ride.entity.ts';
+import { findRides, ridesOpenTo } from '../../rides/find-ride.ts';
+import type { RideEntity } from '../../rides/ride.entity.ts';
 
 export const hasChildAboard = ({ status }: RideEntity) => status === 'onboard';
 
@@ -10,11 +9,7 @@ export const hasChildAboard = ({ status }: RideEntity) => status === 'onboard';
 export function openRidesOf(
   tx: EntityManager,
   member: Member,
-  { lock = false } = {},
+  options?: { lock: boolean },
 ): Promise<RideEntity[]> {
-  return tx.find(RideEntity, {
-    where: { ...ridesOpenTo(member), endedAt: IsNull() },
-    order: { scheduledAt: 'ASC', createdAt: 'ASC' },
-    lock: lock ? ROW_LOCK : undefined,
-  });
+  return findRides(tx, { ...ridesOpenTo(member), endedAt: IsNull() }, options);
 }

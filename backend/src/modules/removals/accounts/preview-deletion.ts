@@ -3,7 +3,8 @@ import { type EntityManager, In } from 'typeorm';
 import type { Member } from '../../../common/access/caller.decorator.ts';
 import { readBalance } from '../../balances/ledger.ts';
 import { refundOnEnding } from '../../packages/ending/settlements.service.ts';
-import { findPackages, ridesOfPackages } from '../../packages/find-package.ts';
+import { findPackages } from '../../packages/find-package.ts';
+import { countedRidesOf } from '../../packages/package-rides.ts';
 import { isCancellable } from '../../packages/preview-cancelling.ts';
 import { PaymentEntity } from '../../payments/payment.entity.ts';
 import type { RideEntity } from '../../rides/ride.entity.ts';
@@ -21,7 +22,7 @@ async function refundForQuickRides(tx: EntityManager, rides: RideEntity[]): Prom
 
 async function refundForPackages(tx: EntityManager, parentId: string): Promise<number> {
   const periods = await findPackages(tx, { parentId, status: 'active' });
-  const kept = (await ridesOfPackages(tx, periods)).filter((ride) => !isCancellable(ride));
+  const kept = (await countedRidesOf(tx, periods)).filter((ride) => !isCancellable(ride));
   return sum(
     periods.map((period) => {
       const own = kept.filter(({ packageId }) => packageId === period.id);
