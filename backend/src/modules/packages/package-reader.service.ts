@@ -1,4 +1,4 @@
-import type { Package, PackageFilter, Page } from '@homebell/domain';
+import type { Package, PackageFilter, Page, RenewalProblem } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { mapPage, readPage } from '../../common/paging/read-page.ts';
@@ -10,6 +10,7 @@ import { presentPackage } from './package.view.ts';
 import { presentNextRenewal, presentRenewalProblem } from './renewal/renewal.view.ts';
 import { NOT_ENDED } from './running-series.ts';
 import { SchoolCalendars } from './school-calendars.service.ts';
+import type { SeriesEntity } from './series.entity.ts';
 
 @Injectable()
 export class PackageReader {
@@ -41,6 +42,15 @@ export class PackageReader {
     }
     const page = await readPage(query, { by: 'createdAt', direction: 'ASC' }, filter);
     return mapPage(page, await this.presenterFor(this.db.manager, parentId, page.items));
+  }
+
+  async renewalProblemOf(tx: EntityManager, series: SeriesEntity): Promise<RenewalProblem | null> {
+    return presentRenewalProblem({
+      series,
+      periods: await findPackages(tx, { seriesId: series.id, ...NOT_ENDED }),
+      calendar: await this.calendars.read(tx, series),
+      tariff: this.config,
+    });
   }
 
   /** Reads all that a page of packages shows, in three queries. */

@@ -14,7 +14,7 @@ import { notFound } from '../../../common/errors/api.error.ts';
 import { lockAccount } from '../../accounts/lock-account.ts';
 import { openRidesOfChild } from '../../rides/open-rides.ts';
 import { type NewRide, RideWriter } from '../../rides/ride-writer.service.ts';
-import { findPackages } from '../find-package.ts';
+import { PackageReader } from '../package-reader.service.ts';
 import { ridesOfPackages } from '../package-rides.ts';
 import { PackageEntity } from '../package.entity.ts';
 import { RenewalChoices } from '../renewal/renewal-choices.service.ts';
@@ -23,6 +23,7 @@ import { rideForLeg, SchoolRuns } from '../school-runs.service.ts';
 import { SeriesEntity } from '../series.entity.ts';
 import { DaysOffEntity } from './days-off.entity.ts';
 import { listLostLegs, type LostLeg } from './lost-legs.ts';
+import { findPeriodsDuring } from './periods-during.ts';
 
 /** Takes days off back: books their rides again, and offers the periods that they emptied. */
 @Injectable()
@@ -31,6 +32,7 @@ export class DaysOffRemovals {
     private readonly db: DataSource,
     private readonly calendars: SchoolCalendars,
     private readonly runs: SchoolRuns,
+    private readonly reader: PackageReader,
     private readonly renewal: RenewalChoices,
     private readonly writer: RideWriter,
   ) {}
@@ -43,9 +45,7 @@ export class DaysOffRemovals {
       await tx.delete(DaysOffEntity, id);
 
       const counts = { ridesRebooked: 0, ridesNotRebooked: 0 };
-      const series = { childId: In(range.childIds) };
-      const periods = await findPackages(tx, { parentId: parent.id, status: 'active', series });
-      for (const period of periods) {
+      for (const period of await findPeriodsDuring(tx, parent.id, range)) {
         const { wanted, booked } = await this.rebook(tx, parent, period, range);
         counts.ridesRebooked += booked;
         counts.ridesNotRebooked += wanted - booked;
@@ -61,6 +61,7 @@ export class DaysOffRemovals {
     const wanted = listLostLegs(period, rides, timeZone)
       .filter(({ leg }) => isDayOff(leg.date, [range]) && !isDayOff(leg.date, daysOff))
       .filter(({ leg }) => fromWallTime(leg, timeZone) > now);
+    if (wanted.length === 0) return { wanted: 0, booked: 0 };
 
     const run = await this.runs.read(tx, period.series);
     const openRides = await openRidesOfChild(tx, run.child.id);
@@ -70,8 +71,8 @@ export class DaysOffRemovals {
     for (const { entry, leg, marks } of wanted) {
       if (booked.size === credits) break;
       const planned = this.runs.plan(run, leg);
-      if (findSkipReason(planned, { ...limits, busy: [...openRides, ...booked.values()] }))
-        continue;
+      const busy = [...openRides, ...booked.values()];
+      if (findSkipReason(planned, { ...limits, busy })) continue;
       booked.set(entry, { ...rideForLeg(period, run, planned), ...marks });
     }
 
@@ -89,11 +90,10 @@ export class DaysOffRemovals {
   ) {
     const packageIds: string[] = [];
     for (const series of await tx.findBy(SeriesEntity, { childId: In(childIds), renews: true })) {
-      const { id, renewalProblem: offer } = await this.renewal.readLatest(tx, series);
-      if (offer?.kind !== 'skipped' || offer.startDate > toDate || offer.endDate < fromDate)
-        continue;
-      await this.renewal.offerRenewal(tx, series);
-      packageIds.push(id);
+      const offer = await this.reader.renewalProblemOf(tx, series);
+      const wasSkippedForThem =
+        offer?.kind === 'skipped' && offer.startDate <= toDate && offer.endDate >= fromDate;
+      if (wasSkippedForThem) packageIds.push(await this.renewal.offerRenewal(tx, series));
     }
     return packageIds;
   }

@@ -9,7 +9,7 @@ import {
   toWallTime,
 } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, In } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import type { Member } from '../../../common/access/caller.decorator.ts';
 import { badInput, enforce, notFound, refused } from '../../../common/errors/api.error.ts';
 import { Clock } from '../../../infra/clock/clock.ts';
@@ -17,13 +17,13 @@ import { lockAccount } from '../../accounts/lock-account.ts';
 import { Area } from '../../area/area.ts';
 import { findOwnChild } from '../../children/find-own-child.ts';
 import { Cancellations } from '../../rides/cancellations.service.ts';
-import { findPackages } from '../find-package.ts';
 import { openRidesOfPackages } from '../package-rides.ts';
 import { PackageEntity } from '../package.entity.ts';
 import { isCancellable, previewCancelling } from '../preview-cancelling.ts';
 import { Renewals } from '../renewal/renewals.service.ts';
 import { SchoolCalendars } from '../school-calendars.service.ts';
 import { DaysOffEntity } from './days-off.entity.ts';
+import { findPeriodsDuring } from './periods-during.ts';
 
 const MAX_RANGES_AHEAD = 100;
 
@@ -79,8 +79,7 @@ export class FamilyDaysOff {
     for (const childId of input.childIds) await findOwnChild(tx, parent.id, childId);
     enforce(checkDaysOff(input, this.calendars.today()));
 
-    const series = { childId: In(input.childIds) };
-    const periods = await findPackages(tx, { parentId: parent.id, status: 'active', series });
+    const periods = await findPeriodsDuring(tx, parent.id, input);
     const rides = (await openRidesOfPackages(tx, periods, options)).filter(({ scheduledAt }) =>
       isDayOff(toWallTime(scheduledAt, this.area.timeZone).date, [input]),
     );

@@ -1,4 +1,4 @@
-import { type Package, renewalTimeFor } from '@homebell/domain';
+import { renewalTimeFor } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { max } from 'date-fns';
 import { DataSource, type EntityManager, LessThan } from 'typeorm';
@@ -50,7 +50,7 @@ export class RenewalChoices {
     return this.db.transaction(async (tx) => {
       await lockActiveAccount(tx, parentId);
       const { series } = await findPaidPackage(tx, parentId, packageId);
-      const { renewalProblem } = await this.reader.read(parentId, packageId, tx);
+      const renewalProblem = await this.reader.renewalProblemOf(tx, series);
       if (!renewalProblem) throw refused(NOTHING_TO_RENEW);
 
       const period = { seriesId: series.id, startDate: renewalProblem.startDate };
@@ -67,18 +67,16 @@ export class RenewalChoices {
     await this.orders.discardAll(tx, { seriesId: series.id });
   }
 
-  async readLatest(tx: EntityManager, series: SeriesEntity): Promise<Package> {
+  /** Tells the parent of the series' renewal problem, and gives the id of its latest package. */
+  async offerRenewal(tx: EntityManager, series: SeriesEntity): Promise<string> {
     const where = { seriesId: series.id, startDate: series.lastStartDate };
     const { id } = await tx.findOneByOrFail(PackageEntity, where);
-    return this.reader.read(series.parentId, id, tx);
-  }
-
-  /** Tells the parent of the series' renewal problem. */
-  async offerRenewal(tx: EntityManager, series: SeriesEntity): Promise<void> {
-    const latest = await this.readLatest(tx, series);
-    if (!latest.renewalProblem) return;
-    const childName = await childNameOf(tx, series);
-    await this.notifier.notify(tx, renewalNeededNotice(latest, latest.renewalProblem, childName));
+    const latest = await this.reader.read(series.parentId, id, tx);
+    if (latest.renewalProblem) {
+      const childName = await childNameOf(tx, series);
+      await this.notifier.notify(tx, renewalNeededNotice(latest, latest.renewalProblem, childName));
+    }
+    return id;
   }
 
   private async turnOn(tx: EntityManager, series: SeriesEntity): Promise<void> {
