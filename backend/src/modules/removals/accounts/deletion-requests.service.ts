@@ -17,6 +17,7 @@ import { ChatWriter } from '../../chat/chat-writer.service.ts';
 import { StandDowns } from '../../dispatch/hand-backs/stand-downs.service.ts';
 import { SeriesEndings } from '../../packages/ending/series-endings.service.ts';
 import { Cancellations } from '../../rides/cancellations.service.ts';
+import { isOwedBalance } from './is-owed-balance.ts';
 import { hasChildAboard, openRidesOf } from './open-rides-of.ts';
 import { previewDeletion } from './preview-deletion.ts';
 
@@ -38,8 +39,8 @@ export class DeletionRequests {
     private readonly chat: ChatWriter,
   ) {}
 
-  preview(member: Member, tx = this.db.manager): Promise<DeletionPreview> {
-    return previewDeletion(tx, member, this.clock.now(), this.area.timeZone);
+  preview(member: Member): Promise<DeletionPreview> {
+    return previewDeletion(this.db.manager, member, this.clock.now(), this.area.timeZone);
   }
 
   make(member: Member): Promise<UserEntity> {
@@ -52,8 +53,8 @@ export class DeletionRequests {
       if (member.role === 'driver') {
         await this.standDowns.standDown(tx, member.id, member);
       } else {
-        await this.askForPayOut(tx, member, erasureTime(deletionRequestedAt));
         await this.cancelBookings(tx, member);
+        await this.askForPayOut(tx, member, erasureTime(deletionRequestedAt));
       }
       return { ...user, deletionRequestedAt };
     });
@@ -85,7 +86,7 @@ export class DeletionRequests {
 
   /** Only an agent can pay a balance back, and only until erasure can one reach the parent. */
   private async askForPayOut(tx: EntityManager, parent: Member, eraseAt: Date): Promise<void> {
-    if ((await this.preview(parent, tx)).payOutMinor === 0) return;
+    if (!(await isOwedBalance(tx, parent.id))) return;
     const when = formatWallTime(toWallTime(eraseAt, this.area.timeZone));
     const text = `Sent automatically: this account will be erased on ${when}. Please pay back its prepaid balance before then.`;
     await this.chat.postForOwner(tx, parent, text);

@@ -1,11 +1,12 @@
-import { beforeEach, expect, it } from 'vitest';
-import { addAgent, addParent, bodyOf, itemsOf } from '../../../../../test/harness/people.ts';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { bookQuickRide } from '../../../../../test/harness/orders.ts';
+import { addAgent, addFamily, bodyOf, itemsOf } from '../../../../../test/harness/people.ts';
 import { useTestServer } from '../../../../../test/harness/use-test-server.ts';
 import { erase, requestDeletion } from './erasure.fixtures.ts';
 
 const server = useTestServer();
 
-let agent, parent;
+let agent, family, parent;
 
 const record = (kind, amountMinor) =>
   bodyOf(agent.post(`/support/balances/${parent.id}/transfers`, { kind, amountMinor }));
@@ -13,7 +14,8 @@ const waitingTickets = () => itemsOf(agent.get('/support/tickets'));
 
 beforeEach(async () => {
   agent = await addAgent(server);
-  parent = await addParent(server);
+  family = await addFamily(server);
+  parent = family.parent;
   await record('topUp', 5000);
 });
 
@@ -43,10 +45,31 @@ it("an erased account's balance can still be paid out", async () => {
   expect((await record('payOut', 5000)).balanceMinor).toBe(0);
 });
 
-it('an empty balance opens no ticket', async () => {
-  await record('payOut', 5000);
+describe('an empty balance', () => {
+  beforeEach(async () => {
+    await record('payOut', 5000);
+  });
 
-  await requestDeletion(parent);
+  it('opens no ticket', async () => {
+    await requestDeletion(parent);
 
-  expect(await waitingTickets()).toEqual([]);
+    expect(await waitingTickets()).toEqual([]);
+  });
+
+  it('opens a ticket for what the request itself refunds', async () => {
+    await bookQuickRide(family);
+
+    await requestDeletion(parent);
+
+    expect(await waitingTickets()).toMatchObject([{ id: parent.id }]);
+  });
+
+  it("opens a ticket for an earlier refund that hasn't been sent yet", async () => {
+    const { id } = await bookQuickRide(family);
+    await bodyOf(parent.post(`/rides/${id}/cancel`));
+
+    await requestDeletion(parent);
+
+    expect(await waitingTickets()).toMatchObject([{ id: parent.id }]);
+  });
 });
