@@ -5,7 +5,7 @@ import {
   type RideToCancel,
 } from '@homebell/domain';
 import type { EntityManager } from 'typeorm';
-import { cancellingAllStrandsChild } from '../rides/strands-child.ts';
+import { cancellingStrandsChild } from '../rides/strands-child.ts';
 import type { SchoolRide } from './package-rides.ts';
 
 export const isCancellable = ({ status }: Pick<SchoolRide, 'status'>) =>
@@ -31,7 +31,7 @@ export async function previewCancelling(
     feeMinor: rides.reduce((sum, { feeMinor }) => sum + feeMinor, 0),
     refundMinor: 0,
     credits: rides.filter(({ feeMinor }) => feeMinor === 0).length,
-    strandsChild: await cancellingAllStrandsChild(tx, cancellable, now, timeZone),
+    strandsChild: await cancellingStrandsChild(tx, cancellable, now, timeZone),
     hasChildAboard: affected.some(({ status }) => status === 'onboard'),
   };
 }

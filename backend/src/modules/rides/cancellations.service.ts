@@ -60,7 +60,7 @@ export class Cancellations {
       feeMinor,
       refundMinor: Math.min(ride.fareMinor - feeMinor, await this.stillPaidFor(ride)),
       credits: ride.packageId && feeMinor === 0 ? 1 : 0,
-      strandsChild: await cancellingStrandsChild(manager, ride, now, this.area.timeZone),
+      strandsChild: await cancellingStrandsChild(manager, [ride], now, this.area.timeZone),
     };
   }
 

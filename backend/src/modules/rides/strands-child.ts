@@ -1,34 +1,32 @@
-import { startOfLocalDay, toWallTime } from '@homebell/domain';
-import { Between, type EntityManager, In } from 'typeorm';
+import { destinationOf, pickupOf, startOfLocalDay, toWallTime } from '@homebell/domain';
+import { type EntityManager, In, MoreThanOrEqual } from 'typeorm';
+import { isRideFromSchool } from './is-ride-from-school.ts';
 import { RideEntity } from './ride.entity.ts';
 
-/** Whether this is today's ride home for a child who has already been taken to school. */
+const isWayBackFrom = (outward: RideEntity, ride: RideEntity) =>
+  outward.childId === ride.childId &&
+  outward.scheduledAt <= ride.scheduledAt &&
+  destinationOf(outward).placeId === pickupOf(ride).placeId;
+
+/** Whether any of these is today's ride home for a child who has already been taken to school. */
 export async function cancellingStrandsChild(
-  tx: EntityManager,
-  { type, childId, scheduledAt }: RideEntity,
-  now: Date,
-  timeZone: string,
-): Promise<boolean> {
-  const today = toWallTime(now, timeZone).date;
-  const isRideHomeToday = type === 'schoolPm' && toWallTime(scheduledAt, timeZone).date === today;
-  if (!childId || !isRideHomeToday) return false;
-
-  return tx.existsBy(RideEntity, {
-    childId,
-    type: 'schoolAm',
-    status: In(['onboard', 'completed']),
-    scheduledAt: Between(startOfLocalDay(today, timeZone), scheduledAt),
-  });
-}
-
-export async function cancellingAllStrandsChild(
   tx: EntityManager,
   rides: RideEntity[],
   now: Date,
   timeZone: string,
 ): Promise<boolean> {
-  for (const ride of rides) {
-    if (await cancellingStrandsChild(tx, ride, now, timeZone)) return true;
+  const today = toWallTime(now, timeZone).date;
+  const todays = rides.filter((ride) => toWallTime(ride.scheduledAt, timeZone).date === today);
+  if (todays.length === 0) return false;
+
+  const taken = await tx.findBy(RideEntity, {
+    childId: In(todays.flatMap(({ childId }) => childId ?? [])),
+    status: In(['onboard', 'completed']),
+    scheduledAt: MoreThanOrEqual(startOfLocalDay(today, timeZone)),
+  });
+  const waysBack = todays.filter((ride) => taken.some((outward) => isWayBackFrom(outward, ride)));
+  for (const ride of waysBack) {
+    if (await isRideFromSchool(tx, ride)) return true;
   }
   return false;
 }

@@ -1,23 +1,16 @@
-import { pickupOf } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, In, IsNull, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../../../infra/clock/clock.ts';
 import { sweepRows } from '../../../infra/sweeps/sweep-rows.ts';
 import { RunsEvery, type Sweep } from '../../../infra/sweeps/sweep.decorator.ts';
 import { Alerts } from '../../alerts/alerts.service.ts';
-import { ChildEntity } from '../../children/child.entity.ts';
 import { Refunds } from '../../payments/refunds.service.ts';
 import { SYSTEM } from '../../rides/actor.ts';
+import { isRideFromSchool } from '../../rides/is-ride-from-school.ts';
 import { RideWriter } from '../../rides/ride-writer.service.ts';
 import { RideEntity } from '../../rides/ride.entity.ts';
 import { noDriverFound } from '../notices/parent-notices.ts';
 import { RideNotices } from '../notices/ride-notices.service.ts';
-
-/** A package's ride home, or a quick ride that collects the child from their school. */
-async function isRideFromSchool(tx: EntityManager, ride: RideEntity): Promise<boolean> {
-  if (ride.type !== 'quick' || !ride.childId) return ride.type === 'schoolPm';
-  return tx.existsBy(ChildEntity, { id: ride.childId, schoolPlaceId: pickupOf(ride).placeId });
-}
 
 /** Ends the rides whose search is over, or whose whole search the server was down for. */
 @Injectable()

@@ -8,7 +8,7 @@ import { countedRidesOf } from '../../packages/package-rides.ts';
 import { isCancellable } from '../../packages/preview-cancelling.ts';
 import { PaymentEntity } from '../../payments/payment.entity.ts';
 import type { RideEntity } from '../../rides/ride.entity.ts';
-import { cancellingAllStrandsChild } from '../../rides/strands-child.ts';
+import { cancellingStrandsChild } from '../../rides/strands-child.ts';
 import { hasChildAboard, openRidesOf } from './open-rides-of.ts';
 
 const sum = (amounts: number[]) => amounts.reduce((total, amount) => total + amount, 0);
@@ -44,7 +44,7 @@ export async function previewDeletion(
     return { ...rides, strandsChild: false, refundMinor: 0, payOutMinor: 0 };
   }
 
-  const strandsChild = await cancellingAllStrandsChild(tx, givenUp, now, timeZone);
+  const strandsChild = await cancellingStrandsChild(tx, givenUp, now, timeZone);
   const refundMinor =
     (await refundForQuickRides(tx, givenUp)) + (await refundForPackages(tx, member.id));
   const balanceMinor = await readBalance(tx, member.id);

@@ -31,7 +31,7 @@ export class RideDesk {
       contacts: await this.contactsOf(ride),
       strandsChild: await cancellingStrandsChild(
         manager,
-        ride,
+        [ride],
         this.clock.now(),
         this.area.timeZone,
       ),
