@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import {
-  fareFor,
   formatLocalDate,
   formatMoney,
   type LocalDate,
   type PackageInput,
   type PackagePeriod,
   periodFrom,
-  ridesTotalFor,
 } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, type FindOptionsWhere } from 'typeorm';
@@ -18,6 +16,7 @@ import { lockAccount, lockActiveAccount } from '../../accounts/lock-account.ts';
 import { Orders } from '../../payments/orders.service.ts';
 import { findOwnPackage, findPackages } from '../find-package.ts';
 import { PackageEntity } from '../package.entity.ts';
+import { pricePeriod } from '../price-period.ts';
 import { SeriesEntity } from '../series.entity.ts';
 import { PackageQuotes } from './package-quotes.service.ts';
 
@@ -63,14 +62,13 @@ export class PackageOrders {
     { id = randomUUID(), ...terms }: { id?: string; expiresAt?: Date } = {},
   ): Promise<PackageEntity> {
     const { parentId, period } = series;
-    const fareMinor = fareFor(this.config, series.km);
-    const ridesTotal = ridesTotalFor(series);
+    const { fareMinor, ridesTotal, priceMinor } = pricePeriod(this.config, series);
     const sum = `${ridesTotal} rides × ${formatMoney(fareMinor, this.config.currency)}`;
     const order = await this.orders.open(tx, {
       parentId,
       packageId: id,
       description: `${TITLES[period]} from ${formatLocalDate(startDate, 'd MMM')}, ${sum}`,
-      amountMinor: fareMinor * ridesTotal,
+      amountMinor: priceMinor,
       ...terms,
     });
     await tx.insert(PackageEntity, {

@@ -4,7 +4,6 @@ import {
   checkFirstRide,
   checkSchoolDays,
   daysInPeriod,
-  fareFor,
   findNextPeriod,
   firstName,
   isDayOff,
@@ -15,7 +14,6 @@ import {
   type PlannedLeg,
   type QuotedLeg,
   renewalTimeFor,
-  ridesTotalFor,
   schoolLegsFrom,
   WEEKDAYS,
 } from '@homebell/domain';
@@ -26,6 +24,7 @@ import { Config } from '../../../config/config.ts';
 import type { ChildEntity } from '../../children/child.entity.ts';
 import { openRidesOfChild } from '../../rides/open-rides.ts';
 import { RideEntity } from '../../rides/ride.entity.ts';
+import { pricePeriod } from '../price-period.ts';
 import { SchoolCalendars } from '../school-calendars.service.ts';
 import { type SchoolRun, SchoolRuns } from '../school-runs.service.ts';
 import type { SeriesEntity } from '../series.entity.ts';
@@ -64,9 +63,7 @@ export class PackageQuotes {
   async quote(parentId: string, input: PackageInput): Promise<PackageQuote> {
     const draft = await this.draft(this.db.manager, parentId, input);
     const { series, run, calendar } = draft;
-    const fareMinor = fareFor(this.config, series.km);
-    const ridesTotal = ridesTotalFor(series);
-    const priceMinor = fareMinor * ridesTotal;
+    const { fareMinor, ridesTotal, priceMinor } = pricePeriod(this.config, series);
     const nextStartDate = findNextPeriod(series, calendar);
     const chargeAt = renewalTimeFor(nextStartDate, calendar.timeZone).toISOString();
     return {

@@ -1,5 +1,4 @@
 import {
-  fareFor,
   findNextPeriod,
   findSkippedPeriod,
   type LocalDate,
@@ -7,12 +6,12 @@ import {
   periodFrom,
   type RenewalProblem,
   renewalTimeFor,
-  ridesTotalFor,
   type SchoolCalendar,
   type Tariff,
 } from '@homebell/domain';
 import { max } from 'date-fns';
 import type { PackageEntity } from '../package.entity.ts';
+import { pricePeriod } from '../price-period.ts';
 import type { SeriesEntity } from '../series.entity.ts';
 
 interface RenewalFacts {
@@ -29,7 +28,7 @@ const orderFor = (startDate: LocalDate, { periods }: RenewalFacts) =>
 function pricedPeriod(startDate: LocalDate, facts: RenewalFacts) {
   const { series, tariff } = facts;
   const priceMinor =
-    orderFor(startDate, facts)?.amountMinor ?? fareFor(tariff, series.km) * ridesTotalFor(series);
+    orderFor(startDate, facts)?.amountMinor ?? pricePeriod(tariff, series).priceMinor;
   return { ...periodFrom(startDate, series.period), priceMinor };
 }
 

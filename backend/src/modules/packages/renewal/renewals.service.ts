@@ -1,6 +1,5 @@
 import {
   addLocalDays,
-  fareFor,
   findDuePeriod,
   nextRenewalTry,
   periodFrom,
@@ -20,6 +19,7 @@ import { childNameOf } from '../../rides/child-name.ts';
 import { findPackages } from '../find-package.ts';
 import { PackageEntity } from '../package.entity.ts';
 import { renewalStoppedNotice } from '../package.notices.ts';
+import { pricePeriod } from '../price-period.ts';
 import { PackageOrders } from '../purchase/package-orders.service.ts';
 import { SchoolCalendars } from '../school-calendars.service.ts';
 import { SchoolRuns } from '../school-runs.service.ts';
@@ -62,7 +62,7 @@ export class Renewals {
       seriesId: series.id,
       startDate: series.nextStartDate,
     });
-    const fareMinor = ordered?.fareMinor ?? fareFor(this.config, series.km);
+    const fareMinor = ordered?.fareMinor ?? pricePeriod(this.config, series).fareMinor;
     if (fareMinor > last.fareMinor) return this.stall(tx, series, 'priceRise');
 
     const { orderId } = ordered ?? (await this.orderNextPeriod(tx, series));
@@ -115,7 +115,7 @@ export class Renewals {
   }
 
   /** The order stays open for every retry, and for "Renew now", until its period is over. */
-  private orderNextPeriod(tx: EntityManager, series: SeriesEntity): Promise<PackageEntity> {
+  private orderNextPeriod(tx: EntityManager, series: SeriesEntity) {
     const { startDate, endDate } = periodFrom(series.nextStartDate, series.period);
     const expiresAt = startOfLocalDay(addLocalDays(endDate, 1), this.area.timeZone);
     return this.orders.open(tx, series, startDate, { expiresAt });
