@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { mapPage, readPage } from '../../common/paging/read-page.ts';
 import { Config } from '../../config/config.ts';
-import { findOwnPackage, findPackages } from './find-package.ts';
+import { findOwnPackage } from './find-package.ts';
 import { countedRidesOf } from './package-rides.ts';
 import { PackageEntity } from './package.entity.ts';
 import { presentPackage } from './package.view.ts';
@@ -45,31 +45,35 @@ export class PackageReader {
   }
 
   async renewalProblemOf(tx: EntityManager, series: SeriesEntity): Promise<RenewalProblem | null> {
-    return presentRenewalProblem({
-      series,
-      periods: await findPackages(tx, { seriesId: series.id, ...NOT_ENDED }),
-      calendar: await this.calendars.read(tx, series),
-      tariff: this.config,
-    });
+    const factsOf = await this.readRenewalFacts(tx, series.parentId);
+    return presentRenewalProblem(factsOf(series));
   }
 
   /** Reads all that a page of packages shows, in three queries. */
   private async presenterFor(tx: EntityManager, parentId: string, rows: PackageEntity[]) {
-    const daysOff = await this.calendars.daysOffOfFamily(tx, parentId);
-    const notEnded = await findPackages(tx, { parentId, ...NOT_ENDED });
+    const factsOf = await this.readRenewalFacts(tx, parentId);
     const rides = await countedRidesOf(tx, rows);
     return (row: PackageEntity) => {
-      const facts = {
-        series: row.series,
-        periods: notEnded.filter(({ seriesId }) => seriesId === row.seriesId),
-        calendar: this.calendars.ofChild(row.series.childId, daysOff),
-        tariff: this.config,
-      };
+      const facts = factsOf(row.series);
       const ownRides = rides.filter(({ packageId }) => packageId === row.id);
       return presentPackage(row, ownRides, {
         nextRenewal: presentNextRenewal(facts),
         renewalProblem: presentRenewalProblem(facts),
       });
     };
+  }
+
+  private async readRenewalFacts(tx: EntityManager, parentId: string) {
+    const daysOff = await this.calendars.daysOffOfFamily(tx, parentId);
+    const notEnded = await tx.find(PackageEntity, {
+      where: { parentId, ...NOT_ENDED },
+      relations: { payment: true },
+    });
+    return (series: SeriesEntity) => ({
+      series,
+      periods: notEnded.filter(({ seriesId }) => seriesId === series.id),
+      calendar: this.calendars.ofChild(series.childId, daysOff),
+      tariff: this.config,
+    });
   }
 }

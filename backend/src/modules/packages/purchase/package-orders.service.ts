@@ -60,7 +60,7 @@ export class PackageOrders {
     series: SeriesEntity,
     startDate: LocalDate,
     { id = randomUUID(), ...terms }: { id?: string; expiresAt?: Date } = {},
-  ): Promise<PackageEntity> {
+  ): Promise<Pick<PackageEntity, 'id' | 'orderId'>> {
     const { parentId, period } = series;
     const { fareMinor, ridesTotal, priceMinor } = pricePeriod(this.config, series);
     const sum = `${ridesTotal} rides × ${formatMoney(fareMinor, this.config.currency)}`;
@@ -84,7 +84,7 @@ export class PackageOrders {
       dayOffRideIds: [],
       createdAt: order.createdAt,
     });
-    return findOwnPackage(tx, parentId, id);
+    return { id, orderId: order.id };
   }
 
   async discardAsParent(parentId: string, packageId: string): Promise<void> {
