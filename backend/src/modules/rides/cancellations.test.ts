@@ -71,7 +71,7 @@ it('a ride cancelled 30 minutes ahead costs a fifth of its fare', async () => {
   expect(cancelled).toMatchObject({ status: 'cancelled', cancelFeeMinor: fifthOf(ride) });
 });
 
-it('the rest goes back through the provider once, however often it is cancelled', async () => {
+it("a late cancellation's refund is sent once, however often it is asked for", async () => {
   const { parent, ride } = await bookFor('06:30');
 
   await Promise.all([bodyOf(cancel(parent, ride)), bodyOf(cancel(parent, ride))]);

@@ -97,7 +97,7 @@ it('a purchase that the phone never confirms still buys the ride', async () => {
   expect((await readRide(family.parent, ride)).status).toBe('searching');
 });
 
-it('such a purchase comes back if its order has ended', async () => {
+it('a purchase that is never confirmed comes back if its order has ended', async () => {
   await topUp(5000);
   await buy(ride);
 

@@ -46,6 +46,14 @@ it('rides from the first day off to the last become credits', async () => {
   expect(await readPackage(parent, bought)).toMatchObject({ ridesBooked: 2, credits: 4 });
 });
 
+it("a day off on a package's last day reaches a ride that was moved there", async () => {
+  await bodyOf(moveRide(parent, bought.rides[2], '2027-03-14', '09:00'));
+
+  await takeDaysOff(family, '2027-03-14');
+
+  expect((await readPackage(parent, bought)).credits).toBe(1);
+});
+
 it("one child's days off leave a sibling's rides alone", async () => {
   const siblings = await buyPackage({ ...family, child: await addChild(parent, { name: 'Noa' }) });
 
@@ -178,6 +186,17 @@ describe('removing days off', () => {
     await bodyOf(parent.post(`/packages/${bought.id}/make-up-rides`, makeUp));
 
     expect(await remove(daysOff)).toMatchObject({ ridesRebooked: 1, ridesNotRebooked: 1 });
+  });
+
+  it('brings a make-up ride back as one, beside the usual rides', async () => {
+    await cancelRide(parent, bought.rides[0]);
+    const makeUp = { type: 'schoolPm', date: WEDNESDAY, time: '18:00' };
+    await bodyOf(parent.post(`/packages/${bought.id}/make-up-rides`, makeUp));
+
+    await remove(await takeDaysOff(family, WEDNESDAY));
+
+    const rides = await itemsOf(parent.get(`/rides?phase=open&from=${WEDNESDAY}&to=${WEDNESDAY}`));
+    expect(rides.map(({ isMakeUp }) => isMakeUp)).toEqual([false, false, true]);
   });
 
   it('brings a moved ride back at its own time, and any other at the current times', async () => {

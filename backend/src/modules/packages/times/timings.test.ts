@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { differenceInSeconds } from 'date-fns';
 import { beforeEach, expect, it } from 'vitest';
 import { buyPackage } from '../../../../../test/harness/packages.ts';
 import { addFamily, bodyOf, refusalOf } from '../../../../../test/harness/people.ts';
@@ -30,9 +30,9 @@ it('the proposed pickup arrives in time, with less than 5 minutes to spare', asy
 
   const { rides } = await buyPackage(family, { amTime: pickupTime });
 
-  const arriveBy = new Date(`${MONDAY}T08:40Z`);
-  const plannedEndAt = new Date(rides[0].plannedEndAt);
-  expect(plannedEndAt <= arriveBy && addMinutes(plannedEndAt, 5) > arriveBy).toBe(true);
+  const spareSeconds = differenceInSeconds(`${MONDAY}T08:40Z`, rides[0].plannedEndAt);
+  expect(spareSeconds).toBeGreaterThanOrEqual(0);
+  expect(spareSeconds).toBeLessThan(5 * 60);
 });
 
 it("a pickup's expected drop-off is its ride's planned end", async () => {
