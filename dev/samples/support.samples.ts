@@ -22,6 +22,12 @@ export function supportSamples(scene: Scene): Samples {
     'POST /support/rides/:id/complete': on(rides.onboard, { note }),
     'POST /support/rides/:id/cancel': on(rides.assigned, { note }),
     'POST /support/rides/:id/hand-back': on(rides.assigned, { note }),
+    'GET /support/people': list({ q: parent.phone }),
+    'GET /support/people/:id': on(parent),
+    'GET /support/people/:id/rides': {
+      ...on(parent),
+      query: { ...FIRST_PAGE, from: scene.now, to: undefined, phase: 'open' },
+    },
     'GET /support/drivers': list({ status: 'approved', q: undefined }),
     'GET /support/drivers/:id': on(applicant),
     'POST /support/drivers/:id/approve': on(applicant, {

@@ -124,6 +124,9 @@ GET /support/rides/:id                200       401       401     403       403 
 POST /support/rides/:id/complete      200       401       401     403       403           403           200
 POST /support/rides/:id/cancel        200       401       401     403       403           403           200
 POST /support/rides/:id/hand-back     200       401       401     403       403           403           200
+GET /support/people                   200       401       401     403       403           403           200
+GET /support/people/:id               200       401       401     403       403           403           200
+GET /support/people/:id/rides         200       401       401     403       403           403           200
 GET /support/drivers                  200       401       401     403       403           403           200
 GET /support/drivers/:id              200       401       401     403       403           403           200
 POST /support/drivers/:id/approve     200       401       401     403       403           403           200

@@ -1,4 +1,5 @@
 import { bookQuickRide } from '../harness/orders.ts';
+import { buyPackage } from '../harness/packages.ts';
 import { addAgent, addDriver, addFamily, addParent, itemsOf } from '../harness/people.ts';
 import { rideWithSupport } from '../harness/support.ts';
 import { seriousFindings } from './harness/axe.ts';
@@ -41,6 +42,24 @@ test('an agent completes a ride whose driver has gone silent', async ({ server, 
   await tap(desk, 'Complete this ride');
   await expect(desk.getByText('Jo Price completed the ride')).toBeVisible();
   await expect(desk.getByText('There are no alerts here.')).toBeVisible();
+});
+
+test("an agent finds a caller's school ride and cancels it", async ({ server, openConsole }) => {
+  await buyPackage(await addFamily(server), { startDate: server.day(0) });
+  const desk = await openConsole(await addAgent(server), { path: '/console/people' });
+  const rideHome = desk.getByRole('link', { name: "Ari's ride home Today at 15:00" });
+
+  await search(desk, 'evans');
+  await expect(rideHome).toContainText('Booked');
+  expect(await seriousFindings(desk)).toEqual([]);
+  await rideHome.click();
+  await tap(desk, 'Cancel ride');
+  await desk.getByLabel('Why?').fill('Ari is ill today');
+  await tap(desk, 'Cancel this ride');
+  await expect(desk.getByText('Jo Price cancelled the ride')).toBeVisible();
+
+  await tap(desk, 'Back');
+  await expect(desk.getByRole('region', { name: 'Past' })).toContainText("Ari's ride home");
 });
 
 test('an agent approves a driver only after looking at what has changed', async ({

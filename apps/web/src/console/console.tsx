@@ -9,6 +9,7 @@ import { Frame } from './frame/frame.tsx';
 import { LoadFailure } from './parts/query-view.tsx';
 import { AreaContext } from './parts/use-format.ts';
 import { PaymentsPage } from './payments/payments.page.tsx';
+import { PeoplePage } from './people/people.page.tsx';
 import { RidePage } from './rides/ride.page.tsx';
 import { useSignOut, useToken } from './session/session.ts';
 import { SignInPage } from './session/sign-in.page.tsx';
@@ -43,6 +44,7 @@ function SignedIn() {
           <Route path="drivers/:id?" element={<DriversPage />} />
           <Route path="tickets/:id?" element={<TicketsPage />} />
           <Route path="payments/:id?" element={<PaymentsPage />} />
+          <Route path="people/:id?" element={<PeoplePage />} />
           <Route path="rides/:id" element={<RidePage />} />
           <Route path="*" element={<Navigate to="/sos" replace />} />
         </Routes>

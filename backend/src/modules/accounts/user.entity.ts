@@ -4,6 +4,7 @@ import { InstantColumn } from '../../infra/database/columns.ts';
 
 @Entity('users')
 @Index('drivers_by_name', { synchronize: false })
+@Index('parents_by_name', { synchronize: false })
 export class UserEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;

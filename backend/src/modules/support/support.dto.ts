@@ -15,6 +15,7 @@ import {
   VERIFICATION_STATUSES,
   type VerificationStatus,
 } from '@homebell/domain';
+import { OmitType } from '@nestjs/swagger';
 import {
   BooleanField,
   ChoiceField,
@@ -24,6 +25,7 @@ import {
   TextField,
 } from '../../common/input/field.decorators.ts';
 import { PageDto } from '../../common/paging/page.dto.ts';
+import { RideFilterDto } from '../rides/ride.dto.ts';
 
 const OPTIONAL = { optional: true };
 
@@ -36,6 +38,8 @@ export class SearchDto extends PageDto {
   @TextField({ ...TEXT_RULES.personName, required: false }, OPTIONAL)
   q?: string;
 }
+
+export class RideSpanDto extends OmitType(RideFilterDto, ['packageId', 'childId']) {}
 
 export class SosFilterDto extends PageDto {
   @ChoiceField(SOS_STATUSES, OPTIONAL)

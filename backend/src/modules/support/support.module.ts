@@ -16,6 +16,8 @@ import { DriverDesk } from './drivers/driver-desk.service.ts';
 import { Verdicts } from './drivers/verdicts.service.ts';
 import { PaymentDeskController } from './payments/payment-desk.controller.ts';
 import { PaymentDesk } from './payments/payment-desk.service.ts';
+import { PeopleDeskController } from './people/people-desk.controller.ts';
+import { PeopleDesk } from './people/people-desk.service.ts';
 import { RideDeskController } from './rides/ride-desk.controller.ts';
 import { RideDesk } from './rides/ride-desk.service.ts';
 import { RideRemedies } from './rides/ride-remedies.service.ts';
@@ -44,6 +46,7 @@ import { TicketDesk } from './tickets/ticket-desk.service.ts';
     DriverDeskController,
     TicketDeskController,
     PaymentDeskController,
+    PeopleDeskController,
   ],
   providers: [
     AgentActions,
@@ -55,6 +58,7 @@ import { TicketDesk } from './tickets/ticket-desk.service.ts';
     Verdicts,
     TicketDesk,
     PaymentDesk,
+    PeopleDesk,
   ],
 })
 export class SupportModule {}

@@ -3,6 +3,7 @@ import type {
   AlertClosure,
   AlertStatus,
   ChatInput,
+  Contact,
   DriverApproval,
   DriverRejection,
   Page,
@@ -10,7 +11,9 @@ import type {
   QueueCounts,
   QueueFilter,
   RefundInput,
+  Ride,
   RideAlert,
+  RideFilter,
   RideRemedy,
   SosStatus,
   SupportDriver,
@@ -49,6 +52,14 @@ export const supportApi = {
     read: (id: string) => http.get<SupportRide>(`/support/rides/${id}`),
     remedy: (id: string, remedy: RideRemedy, input: AgentNote) =>
       http.post(`/support/rides/${id}/${remedy}`, input),
+  },
+
+  people: {
+    search: (q: string, cursor?: string) =>
+      http.get<Page<Contact>>('/support/people', { q, cursor }),
+    read: (id: string) => http.get<Contact>(`/support/people/${id}`),
+    rides: (id: string, filter: RideFilter) =>
+      http.get<Page<Ride>>(`/support/people/${id}/rides`, filter),
   },
 
   drivers: {

@@ -7,6 +7,7 @@ import type {
   DriverRejection,
   QueueFilter,
   RefundInput,
+  RideFilter,
   RideRemedy,
   SosStatus,
   TicketClosure,
@@ -21,7 +22,7 @@ import { supportApi } from './support.api.ts';
 /** The socket brings changes at once. This is for the SOS that arrives while it is down. */
 const RECOUNT_MS = 15_000;
 
-const { sos, alerts, rides, drivers, tickets, payments } = supportApi;
+const { sos, alerts, rides, people, drivers, tickets, payments } = supportApi;
 
 const useRecord = <Item>(kind: string, id: string, read: (id: string) => Promise<Item>) =>
   useQuery({ queryKey: ['support', kind, id], queryFn: () => read(id) });
@@ -61,6 +62,14 @@ export function useSupportRide(id: string) {
 }
 export const useRideRemedy = (id: string, remedy: RideRemedy) =>
   useAction((input: AgentNote) => rides.remedy(id, remedy, input));
+
+export const usePeopleSearch = (q: string) =>
+  usePagedList(['support', 'people', { q }], (cursor) => people.search(q, cursor));
+export const usePerson = (id: string) => useRecord('people', id, people.read);
+export const useRidesOfPerson = (id: string, filter: RideFilter) =>
+  usePagedList(['support', 'people', id, filter], (cursor) =>
+    people.rides(id, { ...filter, cursor }),
+  );
 
 export const useDriverQueue = (filter: QueueFilter<VerificationStatus>) =>
   usePagedList(['support', 'drivers', filter], (cursor) => drivers.page({ ...filter, cursor }));

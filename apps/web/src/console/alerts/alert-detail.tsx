@@ -1,4 +1,4 @@
-import { useCloseAlert, useRideAlert } from '@homebell/client';
+import { useCloseAlert, useRideAlert, useSupportRide } from '@homebell/client';
 import { type AlertClosure, checkAlertClosure, type RideAlert, TEXT_RULES } from '@homebell/domain';
 import { Badge, Checkbox, Textarea } from '@mantine/core';
 import { useForm } from '@mantine/form';
@@ -17,11 +17,15 @@ export function AlertDetail({ id }: { id: string }) {
       {(alert) => (
         <>
           <AlertHeader alert={alert} />
-          {alert.ride && <RidePanel rideId={alert.rideId} />}
+          {alert.ride && <AlertedRide id={alert.rideId} />}
         </>
       )}
     </QueryView>
   );
+}
+
+function AlertedRide({ id }: { id: string }) {
+  return <QueryView query={useSupportRide(id)}>{(ride) => <RidePanel ride={ride} />}</QueryView>;
 }
 
 function AlertHeader({ alert }: { alert: RideAlert }) {

@@ -6,6 +6,7 @@ import { Avatar, Banner, Plate } from '../../common/parts.tsx';
 import { PhoneLink } from '../parts/contacts.tsx';
 import { Card, Columns, DetailHeader, Facts } from '../parts/detail.tsx';
 import { ActionHistory } from '../parts/history.tsx';
+import { RidesLink } from '../parts/person-links.tsx';
 import { QueryView } from '../parts/query-view.tsx';
 import { useFormat } from '../parts/use-format.ts';
 import { Documents } from './documents.tsx';
@@ -36,6 +37,7 @@ function Review({ driver }: { driver: SupportDriverDetail }) {
           </>
         }
       >
+        {driver.verificationStatus !== 'pending' && <RidesLink person={driver.contact} />}
         <Verdicts driver={driver} version={checkedVersion} />
       </DetailHeader>
       {checkedVersion !== driver.version && (

@@ -113,10 +113,11 @@
   }
 
   .link {
-    flex: 1;
+    flex: auto;
     flex-direction: column;
     justify-content: center;
     gap: 0;
+    min-width: 44px;
     padding: 6px 0;
     font-size: 0.75rem;
   }

@@ -1,6 +1,7 @@
 import type { QueueCounts } from '@homebell/domain';
 import { ActionIcon, Group, Text } from '@mantine/core';
 import {
+  mdiAccountSearchOutline,
   mdiAlarmLightOutline,
   mdiAlertOutline,
   mdiCardAccountDetailsOutline,
@@ -68,6 +69,7 @@ export function Sidebar({ agentName, counts }: { agentName: string; counts?: Que
           label="Drivers"
           count={counts?.drivers.pending}
         />
+        <QueueLink to="/people" icon={mdiAccountSearchOutline} label="People" />
         <QueueLink to="/payments" icon={mdiCreditCardOutline} label="Payments" />
       </nav>
       <Group gap="sm" pl="sm" wrap="nowrap">

@@ -1,6 +1,7 @@
 import { type Contact, formatPhone, type Ride, type Role } from '@homebell/domain';
 import { ActionIcon, Anchor, Box, Group, Paper, Text } from '@mantine/core';
 import { mdiPhone } from '@mdi/js';
+import { Link } from 'react-router';
 import { Avatar, Icon } from '../../common/parts.tsx';
 import { Columns } from './detail.tsx';
 
@@ -10,12 +11,23 @@ export const ROLE_NAMES: Record<Role, string> = {
   agent: 'Agent',
 };
 
+export const describePhone = (phone: Contact['phone']) =>
+  phone ? formatPhone(phone) : 'Account deleted';
+
 export function PhoneLink({ phone }: Pick<Contact, 'phone'>) {
-  if (!phone) return 'Account deleted';
+  if (!phone) return describePhone(phone);
   return (
     <Anchor href={`tel:${phone}`} inherit underline="always" style={{ whiteSpace: 'nowrap' }}>
       {formatPhone(phone)}
     </Anchor>
+  );
+}
+
+export function RoleAndPhone({ contact }: { contact: Contact }) {
+  return (
+    <>
+      {ROLE_NAMES[contact.role]} · <PhoneLink phone={contact.phone} />
+    </>
   );
 }
 
@@ -35,9 +47,11 @@ export function PeopleToCall({ contacts, ride }: PeopleToCallProps) {
           <Group wrap="nowrap">
             <Avatar name={name} />
             <Box flex={1} miw={0}>
-              <Text fw={700}>{name}</Text>
+              <Anchor component={Link} to={`/people/${id}`} fw={700} lh={1.4}>
+                {name}
+              </Anchor>
               <Text size="sm" c="dimmed">
-                {describe(id, role)} · {phone ? formatPhone(phone) : 'Account deleted'}
+                {describe(id, role)} · {describePhone(phone)}
               </Text>
             </Box>
             {phone && (

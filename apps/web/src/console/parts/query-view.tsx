@@ -1,6 +1,7 @@
 import { RequestError } from '@homebell/client';
 import { Button, Skeleton, Stack } from '@mantine/core';
 import { mdiAlertCircleOutline, mdiCloudAlertOutline } from '@mdi/js';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Banner, StateMessage } from '../../common/parts.tsx';
 
@@ -41,6 +42,24 @@ export function LoadFailure({ query }: { query: Readable<unknown> }) {
         Retry
       </Button>
     </StateMessage>
+  );
+}
+
+/** Reads a list's next page, if it has one. */
+export function MoreButton({ query, label }: { query: UseInfiniteQueryResult; label: string }) {
+  if (!query.hasNextPage) return null;
+  return (
+    <>
+      {query.isFetchNextPageError && <Problem error={query.error} />}
+      <Button
+        variant="light"
+        flex="none"
+        loading={query.isFetchingNextPage}
+        onClick={() => void query.fetchNextPage()}
+      >
+        {label}
+      </Button>
+    </>
   );
 }
 

@@ -13,10 +13,10 @@ import { ActionDialog } from '../parts/action-dialog.tsx';
 import { PeopleToCall } from '../parts/contacts.tsx';
 import { Card, DetailHeader, Facts } from '../parts/detail.tsx';
 import { History } from '../parts/history.tsx';
+import { PaymentsLink } from '../parts/person-links.tsx';
 import { QueryView } from '../parts/query-view.tsx';
 import { useFormat } from '../parts/use-format.ts';
 import { BalanceIfErased } from './balance-card.tsx';
-import { PaymentsLink } from './payments-link.tsx';
 import { RefundForm } from './refund-form.tsx';
 
 const REASONS: Record<RefundReason, string> = {
@@ -66,7 +66,7 @@ function Receipt({ payment }: { payment: SupportPaymentDetail }) {
         badges={<Badge color={look.tone}>{look.label}</Badge>}
         subtitle={`${format.money(payment.amountMinor)} · ${format.when(payment.at)}`}
       >
-        <PaymentsLink parent={payment.parent} />
+        <PaymentsLink person={payment.parent} />
         <ActionDialog label="Refund" title="Refund this payment" isOffered={leftMinor > 0} isMain>
           <RefundForm payment={payment} />
         </ActionDialog>

@@ -1,9 +1,9 @@
-import { Box, Button, Group, Text } from '@mantine/core';
+import { Box, Group, Text } from '@mantine/core';
 import { useMediaQuery } from '@mantine/hooks';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Navigate, NavLink, useLocation, useParams } from 'react-router';
-import { QueryView } from '../parts/query-view.tsx';
+import { MoreButton, QueryView } from '../parts/query-view.tsx';
 import classes from './queue.module.css';
 import { useQueuePath } from './use-queue-path.ts';
 
@@ -51,16 +51,7 @@ export function QueueList<Item extends { id: string }>({
               {empty}
             </Text>
           )}
-          {query.hasNextPage && (
-            <Button
-              variant="light"
-              flex="none"
-              loading={query.isFetchingNextPage}
-              onClick={() => void query.fetchNextPage()}
-            >
-              Show more
-            </Button>
-          )}
+          <MoreButton query={query} label="Show more" />
         </>
       )}
     </QueryView>
@@ -72,7 +63,7 @@ interface QueueRowProps {
   title: string;
   subtitle: string;
   /** Its age or state, under the rest. */
-  footnote: string;
+  footnote?: string;
   badge?: ReactNode;
 }
 
@@ -90,9 +81,11 @@ export function QueueRow({ leading, title, subtitle, footnote, badge }: QueueRow
         <Text size="sm" truncate>
           {subtitle}
         </Text>
-        <Text size="xs" c="dimmed" mt={2}>
-          {footnote}
-        </Text>
+        {footnote && (
+          <Text size="xs" c="dimmed" mt={2}>
+            {footnote}
+          </Text>
+        )}
       </Box>
     </>
   );

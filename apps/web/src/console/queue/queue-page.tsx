@@ -34,7 +34,7 @@ export function QueuePage({ title, about, detail, children }: QueuePageProps) {
           leftSection={<Icon path={mdiArrowLeft} />}
           className={classes.back}
         >
-          Back to the queue
+          Back to {title}
         </Button>
         {id ? detail(id) : <StateMessage tone="neutral" {...about} />}
       </section>

@@ -1,32 +1,28 @@
-import { useLiveRide, useRideRating, useSupportRide } from '@homebell/client';
-import type { RideStatus, Stop, SupportRide } from '@homebell/domain';
-import { Badge, Stack, Text } from '@mantine/core';
+import { useLiveRide, useRideRating } from '@homebell/client';
+import type { Stop, SupportRide } from '@homebell/domain';
+import { Stack, Text } from '@mantine/core';
 import { Plate } from '../../common/parts.tsx';
 import { LiveRideMap } from '../../map/live-ride-map.tsx';
 import type { MapPin } from '../../map/map.types.ts';
 import { PeopleToCall } from '../parts/contacts.tsx';
 import { Card, Columns, Facts, MapCard } from '../parts/detail.tsx';
 import { ActionHistory, History } from '../parts/history.tsx';
-import { QueryView } from '../parts/query-view.tsx';
 import { useFormat } from '../parts/use-format.ts';
 import { RideRemedies } from './ride-remedies.tsx';
+import { RideStatusBadge } from './ride-status-badge.tsx';
 import { RIDE_STATUSES, titleOfRide } from './ride-wording.ts';
 
 const nameOfStop = ({ kind, order }: Stop) =>
   ({ pickup: 'From', stop: `Stop ${order}`, dropoff: 'To' })[kind];
 
 /** All that an agent needs about a ride: whom to call, where the car is, and what has happened. */
-export function RidePanel({ rideId }: { rideId: string }) {
+export function RidePanel({ ride }: { ride: SupportRide }) {
   return (
-    <QueryView query={useSupportRide(rideId)}>
-      {(ride) => (
-        <>
-          <PeopleToCall contacts={ride.contacts} ride={ride} />
-          <RideMap ride={ride} />
-          <RideRecord ride={ride} />
-        </>
-      )}
-    </QueryView>
+    <>
+      <PeopleToCall contacts={ride.contacts} ride={ride} />
+      <RideMap ride={ride} />
+      <RideRecord ride={ride} />
+    </>
   );
 }
 
@@ -62,11 +58,6 @@ export function RideRecord({ ride }: { ride: SupportRide }) {
       </Stack>
     </Columns>
   );
-}
-
-export function RideStatusBadge({ status }: { status: RideStatus }) {
-  const { label, tone } = RIDE_STATUSES[status];
-  return <Badge color={tone}>{label}</Badge>;
 }
 
 function RideFacts({ ride }: { ride: SupportRide }) {

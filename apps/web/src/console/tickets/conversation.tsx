@@ -1,8 +1,8 @@
 import type { AgentAction, TicketMessage } from '@homebell/domain';
-import { Button, Divider, Stack, Text } from '@mantine/core';
+import { Divider, Stack, Text } from '@mantine/core';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { describeAction } from '../parts/history.tsx';
-import { QueryView } from '../parts/query-view.tsx';
+import { MoreButton, QueryView } from '../parts/query-view.tsx';
 import { useFormat } from '../parts/use-format.ts';
 import classes from './conversation.module.css';
 
@@ -27,15 +27,7 @@ export function Conversation({ query, actions }: ConversationProps) {
       <QueryView query={query}>
         {(messages) => (
           <Stack>
-            {query.hasNextPage && (
-              <Button
-                variant="subtle"
-                loading={query.isFetchingNextPage}
-                onClick={() => void query.fetchNextPage()}
-              >
-                Show earlier messages
-              </Button>
-            )}
+            <MoreButton query={query} label="Show earlier messages" />
             {interleave(messages, actions).map((entry) =>
               'text' in entry ? (
                 <div key={entry.id} data-from={entry.authorRole} className={classes.message}>

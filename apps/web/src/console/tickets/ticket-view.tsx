@@ -1,16 +1,12 @@
 import { useCloseTicket, useTicket, useTicketMessages } from '@homebell/client';
-import type { Ride } from '@homebell/domain';
-import { Anchor, Badge, Button, Group, Paper, Stack } from '@mantine/core';
-import { Link } from 'react-router';
+import { Badge, Button, Paper } from '@mantine/core';
 import { Avatar } from '../../common/parts.tsx';
-import { PhoneLink, ROLE_NAMES } from '../parts/contacts.tsx';
+import { RoleAndPhone } from '../parts/contacts.tsx';
 import { Card, DetailHeader } from '../parts/detail.tsx';
+import { PaymentsLink, RidesLink } from '../parts/person-links.tsx';
 import { Problem, QueryView } from '../parts/query-view.tsx';
-import { useFormat } from '../parts/use-format.ts';
 import { BalanceIfErased } from '../payments/balance-card.tsx';
-import { PaymentsLink } from '../payments/payments-link.tsx';
-import { RideStatusBadge } from '../rides/ride-panel.tsx';
-import { titleOfRide } from '../rides/ride-wording.ts';
+import { RideLinks } from '../rides/ride-links.tsx';
 import { Conversation } from './conversation.tsx';
 import classes from './conversation.module.css';
 import { ReplyBox } from './reply-box.tsx';
@@ -29,13 +25,10 @@ export function TicketView({ id }: { id: string }) {
             leading={<Avatar name={owner.name} size={48} />}
             title={owner.name}
             badges={<Badge color={TICKET_LOOKS[status].tone}>{TICKET_LOOKS[status].label}</Badge>}
-            subtitle={
-              <>
-                {ROLE_NAMES[owner.role]} · <PhoneLink phone={owner.phone} />
-              </>
-            }
+            subtitle={<RoleAndPhone contact={owner} />}
           >
-            {owner.role === 'parent' && <PaymentsLink parent={owner} />}
+            <RidesLink person={owner} />
+            <PaymentsLink person={owner} />
             {last && status !== 'closed' && (
               <Button
                 variant="light"
@@ -48,7 +41,11 @@ export function TicketView({ id }: { id: string }) {
           </DetailHeader>
           <Problem error={close.error} />
           <BalanceIfErased owner={owner} />
-          {nextRides.length > 0 && <NextRides rides={nextRides} />}
+          {nextRides.length > 0 && (
+            <Card title="Next rides">
+              <RideLinks rides={nextRides} />
+            </Card>
+          )}
           <Paper className={classes.chat}>
             <Conversation query={messages} actions={actions} />
             <ReplyBox ticketId={id} />
@@ -56,23 +53,5 @@ export function TicketView({ id }: { id: string }) {
         </>
       )}
     </QueryView>
-  );
-}
-
-function NextRides({ rides }: { rides: Ride[] }) {
-  const format = useFormat();
-  return (
-    <Card title="Next rides">
-      <Stack gap="sm">
-        {rides.map((ride) => (
-          <Group key={ride.id} justify="space-between" wrap="nowrap">
-            <Anchor component={Link} to={`/rides/${ride.id}`} fw={700} miw={0}>
-              {titleOfRide(ride)}, {format.when(ride.scheduledAt)}
-            </Anchor>
-            <RideStatusBadge status={ride.status} />
-          </Group>
-        ))}
-      </Stack>
-    </Card>
   );
 }

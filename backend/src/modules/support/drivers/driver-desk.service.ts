@@ -9,6 +9,7 @@ import { Drivers } from '../../drivers/drivers.service.ts';
 import { FileLinks } from '../../files/file-links.service.ts';
 import { AgentActions } from '../agent-actions.service.ts';
 import { presentContact } from '../contact.view.ts';
+import { containing } from '../containing.ts';
 import type { DriverFilterDto } from '../support.dto.ts';
 import { VERDICT_ACTIONS } from './verdicts.service.ts';
 import { versionOf } from './version-of.ts';
@@ -19,8 +20,6 @@ const MATCHES_SEARCH = `driver.id = ANY(ARRAY(
   UNION SELECT id FROM users WHERE role = 'driver' AND folded(name) LIKE folded(:pattern)
   UNION SELECT id FROM drivers WHERE folded(vehicle ->> 'plate') LIKE folded(:pattern)
 ))`;
-
-const containing = (text: string) => `%${text.replace(/[%_\\]/g, '\\$&')}%`;
 
 @Injectable()
 export class DriverDesk {
