@@ -27,6 +27,11 @@ interface Sent {
   isResend: boolean;
 }
 
+async function timesInLastMinute(tx: EntityManager, thread: Thread, now: Date): Promise<Date[]> {
+  const { items } = await readThread(tx, thread, { limit: MAX_MESSAGES_PER_MINUTE });
+  return items.map(({ sentAt }) => sentAt).filter((sentAt) => sentAt > subMinutes(now, 1));
+}
+
 /** Stores each message once, in order, and passes it to both ends' sockets. */
 @Injectable()
 export class ChatWriter {
@@ -87,25 +92,20 @@ export class ChatWriter {
 
   private async append(tx: EntityManager, addressed: Addressed): Promise<ChatMessageEntity> {
     await lockThread(tx, addressed);
-    const noticeAt = addSeconds(this.clock.now(), NOTICE_DELAY_SECONDS);
+    const now = this.clock.now();
+    const recent = await timesInLastMinute(tx, addressed, now);
+    if (recent.length === MAX_MESSAGES_PER_MINUTE) {
+      throw tooOften('That is a lot of messages. Wait a minute, then send it again.');
+    }
+
     const message = {
       ...addressed,
-      sentAt: await this.nextSlotIn(tx, addressed),
-      noticeDueAt: addressed.recipientId ? noticeAt : null,
+      // Later than the chat's last message, even if that came through a server with a faster clock.
+      sentAt: max([now, ...recent.map((sentAt) => addMilliseconds(sentAt, 1))]),
+      noticeDueAt: addressed.recipientId ? addSeconds(now, NOTICE_DELAY_SECONDS) : null,
     };
     await tx.insert(ChatMessageEntity, message);
     return message;
-  }
-
-  /** Later than the chat's last message, even if that came through a server with a faster clock. */
-  private async nextSlotIn(tx: EntityManager, thread: Thread): Promise<Date> {
-    const now = this.clock.now();
-    const { items } = await readThread(tx, thread, { limit: MAX_MESSAGES_PER_MINUTE });
-    const lastMinute = items.filter(({ sentAt }) => sentAt > subMinutes(now, 1));
-    if (lastMinute.length === MAX_MESSAGES_PER_MINUTE) {
-      throw tooOften('That is a lot of messages. Wait a minute, then send it again.');
-    }
-    return max([now, ...lastMinute.map(({ sentAt }) => addMilliseconds(sentAt, 1))]);
   }
 
   /** A second question doesn't cost a waiting ticket its place in the queue. */

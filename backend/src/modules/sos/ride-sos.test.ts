@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { addAgent, itemsOf } from '../../../../test/harness/people.ts';
+import { itemsOf } from '../../../../test/harness/people.ts';
 import { pressSos, rideWithSupport } from '../../../../test/harness/support.ts';
 import { useTestServer } from '../../../../test/harness/use-test-server.ts';
 
@@ -16,9 +16,8 @@ it("a parent can read the driver's SOS, without its position", async () => {
 });
 
 it('a resolved SOS is left out', async () => {
-  const { parent, driver, ride } = await rideWithSupport(server);
+  const { agent, parent, driver, ride } = await rideWithSupport(server);
   const { id } = await pressSos(driver, { rideId: ride.id });
-  const agent = await addAgent(server);
 
   await agent.post(`/support/sos/${id}/resolve`, { note: 'A flat tyre.' });
 
