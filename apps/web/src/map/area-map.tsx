@@ -2,12 +2,13 @@ import { MAP_CREDIT } from '@homebell/ui/map-style';
 import { lazy, Suspense } from 'react';
 import classes from './map.module.css';
 import type { MapContent } from './map.types.ts';
+import { NoMap } from './no-map.tsx';
 
 /** A map that fails to download must not take the rest of the page with it. */
 const MapCanvas = lazy(() =>
   import('./map-canvas.tsx').then(
     (canvas) => ({ default: canvas.MapCanvas }),
-    () => ({ default: () => <></> }),
+    () => ({ default: NoMap }),
   ),
 );
 

@@ -14,6 +14,7 @@ import { Icon } from '../common/parts.tsx';
 import { MovingCar, Pin, Route } from './map-parts.tsx';
 import classes from './map.module.css';
 import type { MapContent } from './map.types.ts';
+import { NoMap } from './no-map.tsx';
 
 setWorkerUrl(workerUrl);
 addProtocol('pmtiles', new Protocol().tile);
@@ -35,6 +36,7 @@ export function MapCanvas({ pins, route, car, fillsPage }: MapContent) {
 
   const [map, setMap] = useState<MapRef | null>(null);
   const [isFollowing, setIsFollowing] = useState(true);
+  const [isBroken, setIsBroken] = useState(false);
   const bounds = boundsAround([...pins, ...(line?.slice(0) ?? []), ...(car ? [car] : [])]);
   const [west, south, east, north] = bounds;
   const follow = useCallback(() => {
@@ -43,6 +45,7 @@ export function MapCanvas({ pins, route, car, fillsPage }: MapContent) {
   }, [map, isFollowing, west, south, east, north]);
   useEffect(follow, [follow]);
 
+  if (isBroken) return <NoMap />;
   return (
     <Map
       ref={setMap}
@@ -53,13 +56,15 @@ export function MapCanvas({ pins, route, car, fillsPage }: MapContent) {
       cooperativeGestures={!fillsPage}
       dragRotate={false}
       touchPitch={false}
+      // An error with no map behind it means that none could be made, as happens without WebGL.
+      onError={({ target, error }) => (target ? console.error(error) : setIsBroken(true))}
       onResize={follow}
       onMoveStart={({ originalEvent }) => originalEvent && setIsFollowing(false)}
     >
       <Route id="route" line={line} fromMetres={0} color={color} opacity={0.25} />
       {car && <MovingCar car={car} line={line} routeColor={color} />}
       {pins.map((pin, index) => (
-        <Pin key={index} {...pin} />
+        <Pin key={index} pin={pin} middleLng={(west + east) / 2} />
       ))}
       {!isFollowing && (
         <button

@@ -28,11 +28,18 @@ export const Route = memo(function Route({ line, fromMetres, ...look }: RoutePro
   );
 });
 
-export function Pin({ lat, lng, label, tone, isFilled, side = 'above' }: MapPin) {
+/** A label beside its pin lies towards the map's middle, where there is room for it. */
+export function Pin({ pin, middleLng }: { pin: MapPin; middleLng: number }) {
+  const { lat, lng, label, tone, isFilled, side = 'above' } = pin;
+  const inwards = lng > middleLng ? 'left' : 'right';
   return (
     <Marker latitude={lat} longitude={lng}>
       <div data-tone={tone} className={classes.pin}>
-        <span data-side={side} data-filled={isFilled} className={classes.label}>
+        <span
+          data-side={side === 'beside' ? inwards : side}
+          data-filled={isFilled}
+          className={classes.label}
+        >
           {label}
         </span>
       </div>

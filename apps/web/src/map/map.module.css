@@ -5,6 +5,16 @@
   isolation: isolate;
 }
 
+.noMap {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  margin: 0 48px;
+  color: var(--quiet);
+  text-align: center;
+}
+
 .credit {
   position: absolute;
   bottom: calc(var(--map-covered, 0px) + 4px);
@@ -46,15 +56,12 @@
   position: absolute;
   left: 50%;
   width: max-content;
-  max-width: 8rem;
   padding: 3px 9px;
   border: 1.5px solid var(--strong);
   border-radius: var(--control-corner);
   background: var(--card);
   box-shadow: var(--card-shadow);
   font: 700 0.75rem/1rem var(--font);
-  text-align: center;
-  overflow-wrap: anywhere;
   translate: -50%;
 
   &[data-filled='true'] {
@@ -68,6 +75,12 @@
 
   &[data-side='below'] {
     top: 24px;
+  }
+
+  &[data-side='left'] {
+    top: 50%;
+    left: -26px;
+    translate: -100% -50%;
   }
 
   &[data-side='right'] {

@@ -6,7 +6,7 @@ export interface MapPin extends LatLng {
   tone: Tone;
   isFilled?: boolean;
   /** Which way the label lies from its point, so that pins on one spot can all be read. */
-  side?: 'above' | 'below' | 'right';
+  side?: 'above' | 'below' | 'beside';
 }
 
 export interface MapContent {

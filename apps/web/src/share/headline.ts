@@ -4,7 +4,7 @@ export function headlineFor(status: RideStatus, childFirstName: string | null): 
   const child = childFirstName ?? 'the child';
   const headline = {
     pendingPayment: `${child}'s ride isn't booked yet`,
-    scheduled: `${child}'s ride is booked`,
+    scheduled: `${child}'s ride is coming up`,
     searching: `We're finding a driver for ${child}`,
     assigned: `${child}'s driver will set off soon`,
     driverArriving: `The driver is on the way to ${child}`,

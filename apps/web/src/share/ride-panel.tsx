@@ -56,14 +56,16 @@ function Timing({ ride, timeZone }: RideProps) {
   const now = useNow();
   const { status, etaAt, signalLost, connection } = useLiveRide(ride, (live) => live);
   const isAboard = status === 'onboard';
+  const booked = dayAndTime(ride.scheduledAt, now, timeZone);
 
-  if (ride.endedAt) return <p>The ride ended at {toWallTime(ride.endedAt, timeZone).time}</p>;
-  if (etaAt && status === 'assigned') return <p>Pickup {dayAndTime(etaAt, now, timeZone)}</p>;
-  if (!etaAt || status === 'arrived') {
-    return !isAboard && <p>Pickup {dayAndTime(ride.scheduledAt, now, timeZone)}</p>;
+  if (status === 'completed') {
+    return ride.endedAt && <p>The ride ended at {toWallTime(ride.endedAt, timeZone).time}</p>;
   }
+  if (!isOpenStatus(status)) return <p>It was booked for {booked}</p>;
+  if (etaAt && status === 'assigned') return <p>Pickup {dayAndTime(etaAt, now, timeZone)}</p>;
+  if (!etaAt || status === 'arrived') return !isAboard && <p>Booked for {booked}</p>;
 
-  const arrival = `${isAboard ? 'Drop-off' : 'Pickup'} at ${toWallTime(etaAt, timeZone).time}`;
+  const arrival = `${isAboard ? 'Drop-off' : 'Car arrives'} at ${toWallTime(etaAt, timeZone).time}`;
   if (signalLost || connection === 'reconnecting') return <p>{arrival}, by the last estimate</p>;
   return (
     <p className={classes.eta}>
@@ -77,19 +79,25 @@ function Driver({ name, photoUrl, vehicle, ratingAvg }: DriverCard) {
   return (
     <div className={classes.driver}>
       <Avatar name={name} photoUrl={photoUrl} size={48} />
-      <div>
-        <b>{name}</b>
-        <p>
-          {ratingAvg !== null && (
-            <span role="img" aria-label={`Rated ${ratingAvg} out of 5`} className={classes.rating}>
-              <Icon path={mdiStar} size={16} />
-              {ratingAvg.toFixed(1)}
-            </span>
-          )}
-          {vehicle.make} {vehicle.model}
-        </p>
+      <div className={classes.nameAndPlate}>
+        <div>
+          <b>{name}</b>
+          <p>
+            {ratingAvg !== null && (
+              <span
+                role="img"
+                aria-label={`Rated ${ratingAvg} out of 5`}
+                className={classes.rating}
+              >
+                <Icon path={mdiStar} size={16} />
+                {ratingAvg.toFixed(1)}
+              </span>
+            )}
+            {vehicle.make} {vehicle.model}
+          </p>
+        </div>
+        <Plate plate={vehicle.plate} />
       </div>
-      <Plate plate={vehicle.plate} />
     </div>
   );
 }

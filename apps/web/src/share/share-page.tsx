@@ -1,16 +1,10 @@
 import { useServiceInfo, useSharedRide } from '@homebell/client';
-import type { SharedStop } from '@homebell/domain';
 import { mdiCloudAlertOutline, mdiFlagCheckered } from '@mdi/js';
 import { Mark, StateMessage } from '../common/parts.tsx';
 import { LiveRideMap } from '../map/live-ride-map.tsx';
-import type { MapPin } from '../map/map.types.ts';
+import { pinOfStop } from '../map/stop-pins.ts';
 import { RidePanel } from './ride-panel.tsx';
 import classes from './share.module.css';
-
-function pinFor({ lat, lng, kind, order }: SharedStop): MapPin {
-  const label = { pickup: 'Pickup', stop: `Stop ${order}`, dropoff: 'Drop-off' }[kind];
-  return { lat, lng, label, tone: 'action', isFilled: kind === 'dropoff' };
-}
 
 export function SharePage({ token }: { token: string }) {
   return (
@@ -47,7 +41,7 @@ function SharedRideView({ token }: { token: string }) {
     return (
       <>
         <div className={classes.map}>
-          <LiveRideMap ride={ride} pins={ride.stops.map(pinFor)} fillsPage />
+          <LiveRideMap ride={ride} pins={ride.stops.map(pinOfStop)} fillsPage />
         </div>
         <RidePanel ride={ride} timeZone={area.data.timeZone} />
       </>

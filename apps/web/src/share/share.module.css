@@ -65,7 +65,7 @@
 
 .driver {
   display: grid;
-  grid-template-columns: auto minmax(0, 1fr) auto;
+  grid-template-columns: auto minmax(0, 1fr);
   align-items: center;
   gap: 12px;
   padding-top: 16px;
@@ -74,6 +74,15 @@
   p {
     font-size: 0.875rem;
   }
+}
+
+.nameAndPlate {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 4px 12px;
+  overflow-wrap: anywhere;
 }
 
 .rating {

@@ -34,6 +34,16 @@
     font-weight: 700;
     text-align: right;
   }
+
+  /* Someone's own words may run long, so they get the whole width. */
+  > div:has(q) {
+    display: block;
+
+    dd {
+      font-weight: inherit;
+      text-align: left;
+    }
+  }
 }
 
 .history {

@@ -43,7 +43,7 @@ export function RideRemedies({ ride }: { ride: SupportRide }) {
             {ride.status === 'onboard' && (
               <Banner>The child is in the car, and tracking will stop.</Banner>
             )}
-            {ride.strandsChild && (
+            {ride.strandsChild && ride.status !== 'onboard' && (
               <Banner>
                 This is today's ride home for a child whom we took to school. Agree with the parent
                 who will collect them.

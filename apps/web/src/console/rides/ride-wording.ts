@@ -1,4 +1,4 @@
-import type { Ride, RideStatus } from '@homebell/domain';
+import { type CancelReason, firstName, type Ride, type RideStatus } from '@homebell/domain';
 import type { Tone } from '@homebell/ui/tokens';
 
 export const RIDE_STATUSES: Record<RideStatus, { label: string; tone: Tone }> = {
@@ -14,7 +14,17 @@ export const RIDE_STATUSES: Record<RideStatus, { label: string; tone: Tone }> = 
   noDriver: { label: 'No driver found', tone: 'attention' },
 };
 
+export const CANCEL_REASONS: Record<CancelReason, string> = {
+  parentChoice: 'The parent cancelled',
+  dayOff: 'A day off',
+  packageCancelled: 'Its package was cancelled',
+  childAbsent: "The child didn't come",
+  support: 'Support cancelled',
+  accountDeletion: 'The parent asked to delete their account',
+  unpaid: "It wasn't paid for",
+};
+
 export function titleOfRide({ child, type }: Ride): string {
   const ride = { schoolAm: 'ride to school', schoolPm: 'ride home', quick: 'quick ride' }[type];
-  return `${child?.name ?? 'A child'}'s ${ride}`;
+  return `${child ? firstName(child.name) : 'A child'}'s ${ride}`;
 }

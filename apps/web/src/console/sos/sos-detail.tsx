@@ -24,7 +24,7 @@ const coordinatesOf = (point: LatLng | null) =>
 function pinsOf(sos: SupportSos): MapPin[] {
   const { phonePosition: phone, carPosition: car } = sos;
   const pins: MapPin[] = [];
-  if (car) pins.push({ ...car, label: CAR_LABEL, tone: 'danger', side: 'right' });
+  if (car) pins.push({ ...car, label: CAR_LABEL, tone: 'danger', side: 'beside' });
   if (phone)
     pins.push({ ...phone, label: phoneLabel(sos), tone: 'danger', side: 'below', isFilled: true });
   return pins;
@@ -93,10 +93,10 @@ function OnRide({ sos, rideId }: { sos: SupportSosDetail; rideId: string }) {
   const others = query.data?.contacts.filter(({ id }) => id !== sos.raisedBy) ?? [];
   return (
     <>
-      <PeopleToCall contacts={[sos.raiser, ...others]} ride={query.data} />
       {sos.raiser.role === 'parent' && others.length > 0 && sos.status !== 'resolved' && (
         <Banner>The driver hasn't been told, and may be the reason. Call the parent first.</Banner>
       )}
+      <PeopleToCall contacts={[sos.raiser, ...others]} ride={query.data} />
       {query.data && <RideMap ride={query.data} morePins={pinsOf(sos)} />}
       <SosRecord sos={sos} />
       <QueryView query={query}>{(ride) => <RideRecord ride={ride} />}</QueryView>
@@ -109,11 +109,12 @@ function WithoutRide({ sos }: { sos: SupportSosDetail }) {
   return (
     <>
       <PeopleToCall contacts={[sos.raiser]} />
-      {pins.length > 0 ? (
+      {pins.length > 0 && (
         <MapCard>
           <AreaMap pins={pins} />
         </MapCard>
-      ) : (
+      )}
+      {pins.length === 0 && sos.status !== 'resolved' && (
         <Banner icon={mdiMapMarkerOffOutline}>
           We have no position for this SOS. Ask where they are when you call.
         </Banner>
