@@ -39,6 +39,7 @@
   color: var(--strong);
   font-size: 0.875rem;
   line-height: 1.25rem;
+  overflow-wrap: anywhere;
 }
 
 .state {

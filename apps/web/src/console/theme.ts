@@ -48,7 +48,7 @@ export const theme = createTheme({
         centered: true,
         radius: 'var(--card-corner)',
         padding: 'xl',
-        closeButtonProps: { 'aria-label': 'Close' },
+        closeButtonProps: { 'aria-label': 'Close', size: 44, iconSize: 20, m: -8 },
       },
       styles: {
         title: { fontSize: rem(20), fontWeight: 800 },
@@ -71,6 +71,8 @@ const FROM_TOKENS = {
   '--mantine-color-error': 'var(--danger)',
   '--mantine-color-anchor': 'var(--action)',
   '--mantine-primary-color-filled': 'var(--action)',
+  '--mantine-color-disabled': 'var(--neutral-tint)',
+  '--mantine-color-disabled-color': 'var(--quiet)',
   // Mantine draws fields and skeletons with these greys.
   '--mantine-color-gray-3': 'var(--border)',
   '--mantine-color-gray-4': 'var(--outline)',

@@ -83,6 +83,7 @@ function ClosureForm({ alert }: { alert: RideAlert }) {
       <Checkbox
         size="md"
         radius="sm"
+        color="var(--action)"
         iconColor="var(--on-strong)"
         label="I have spoken to the parent"
         {...form.getInputProps('reachedParent', { type: 'checkbox' })}

@@ -1,5 +1,5 @@
 import { useSupportDriver } from '@homebell/client';
-import type { SupportDriverDetail } from '@homebell/domain';
+import { MAX_STARS, type SupportDriverDetail } from '@homebell/domain';
 import { Anchor, Badge } from '@mantine/core';
 import { useState } from 'react';
 import { Avatar, Banner, Plate } from '../../common/parts.tsx';
@@ -75,7 +75,8 @@ function DriverFacts({ driver }: { driver: SupportDriverDetail }) {
             [licenceExpiry > format.today ? 'Licence expires' : 'Licence expired']:
               format.date(licenceExpiry),
             'Background check': backgroundCheckDate ? format.date(backgroundCheckDate) : 'Not yet',
-            Rating: ratingAvg !== null && `${ratingAvg.toFixed(1)} (${ratingCount})`,
+            Rating: ratingAvg !== null && `${ratingAvg.toFixed(1)} out of ${MAX_STARS}`,
+            'Rides rated': ratingCount,
           }}
         />
       </Card>

@@ -99,7 +99,7 @@
 
   .sidebar {
     display: grid;
-    grid-template-columns: auto minmax(0, auto);
+    grid-template-columns: max-content minmax(0, max-content);
     justify-content: space-between;
     gap: 4px;
     padding: 8px;
@@ -109,6 +109,7 @@
     nav {
       flex-direction: row;
       grid-area: 2 / span 2;
+      contain: inline-size;
     }
   }
 

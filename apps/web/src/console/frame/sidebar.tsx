@@ -1,4 +1,4 @@
-import type { QueueCounts } from '@homebell/domain';
+import { firstName, type QueueCounts } from '@homebell/domain';
 import { ActionIcon, Group, Text } from '@mantine/core';
 import {
   mdiAccountSearchOutline,
@@ -75,7 +75,7 @@ export function Sidebar({ agentName, counts }: { agentName: string; counts?: Que
       <Group gap="sm" pl="sm" wrap="nowrap">
         <Avatar name={agentName} size={32} />
         <Text size="sm" fw={700} flex={1} truncate>
-          {agentName}
+          {firstName(agentName)}
         </Text>
         <ActionIcon
           aria-label="Sign out"

@@ -11,13 +11,14 @@ export const ROLE_NAMES: Record<Role, string> = {
   agent: 'Agent',
 };
 
+/** Its spaces don't break, since a number split over two lines is easily misread. */
 export const describePhone = (phone: Contact['phone']) =>
-  phone ? formatPhone(phone) : 'Account deleted';
+  phone ? formatPhone(phone).replaceAll(' ', '\u00a0') : 'No phone';
 
 export function PhoneLink({ phone }: Pick<Contact, 'phone'>) {
   if (!phone) return describePhone(phone);
   return (
-    <Anchor href={`tel:${phone}`} inherit underline="always" style={{ whiteSpace: 'nowrap' }}>
+    <Anchor href={`tel:${phone}`} inherit underline="always">
       {formatPhone(phone)}
     </Anchor>
   );

@@ -14,7 +14,7 @@ interface DetailHeaderProps {
 export function DetailHeader({ leading, title, badges, subtitle, children }: DetailHeaderProps) {
   return (
     <Group gap="md">
-      <Group flex="1 1 18rem" miw={0} wrap="nowrap">
+      <Group flex="1 1 16rem" miw={0} wrap="nowrap">
         {leading}
         <Box miw={0}>
           <Group style={{ gap: '0 8px' }}>

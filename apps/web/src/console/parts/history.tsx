@@ -16,11 +16,11 @@ export function Happenings({ entries }: { entries: Happening[] }) {
     <ol className={classes.history}>
       {entries.map((entry, index) => (
         <li key={index}>
-          <Group justify="space-between" align="baseline" wrap="nowrap">
+          <Group justify="space-between" align="baseline" style={{ gap: '0 12px' }}>
             <Text fw={700} miw={0}>
               {entry.title}
             </Text>
-            <Text size="sm" c="dimmed" flex="none">
+            <Text size="sm" c="dimmed">
               {format.when(entry.at)}
             </Text>
           </Group>

@@ -1,6 +1,6 @@
 import { RequestError } from '@homebell/client';
 import { Button, Skeleton, Stack } from '@mantine/core';
-import { mdiAlertCircleOutline, mdiCloudAlertOutline } from '@mdi/js';
+import { mdiAlertCircleOutline, mdiCloudAlertOutline, mdiMagnifyClose } from '@mdi/js';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Banner, StateMessage } from '../../common/parts.tsx';
@@ -31,12 +31,18 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
 }
 
 export function LoadFailure({ query }: { query: Readable<unknown> }) {
+  const message = query.error?.message ?? '';
+  if (RequestError.hasCode(query.error, 'notFound')) {
+    return (
+      <StateMessage icon={mdiMagnifyClose} tone="neutral" title="Nothing here" message={message} />
+    );
+  }
   return (
     <StateMessage
       icon={mdiCloudAlertOutline}
       tone="danger"
       title="That didn't load"
-      message={query.error?.message ?? ''}
+      message={message}
     >
       <Button variant="light" onClick={() => void query.refetch()}>
         Retry

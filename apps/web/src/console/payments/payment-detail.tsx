@@ -1,14 +1,8 @@
-import { useSupportPayment } from '@homebell/client';
-import {
-  type Payment,
-  refundableMinor,
-  type RefundReason,
-  type SupportPaymentDetail,
-} from '@homebell/domain';
+import { useParentWithPhone, useSupportPayment } from '@homebell/client';
+import { refundableMinor, type RefundReason, type SupportPaymentDetail } from '@homebell/domain';
 import { Anchor, Badge } from '@mantine/core';
-import { mdiCashRefund, mdiReceiptTextOutline } from '@mdi/js';
 import { Link } from 'react-router';
-import { IconTile, type Look } from '../../common/parts.tsx';
+import { IconTile } from '../../common/parts.tsx';
 import { ActionDialog } from '../parts/action-dialog.tsx';
 import { PeopleToCall } from '../parts/contacts.tsx';
 import { Card, DetailHeader, Facts } from '../parts/detail.tsx';
@@ -16,7 +10,9 @@ import { History } from '../parts/history.tsx';
 import { PaymentsLink } from '../parts/person-links.tsx';
 import { QueryView } from '../parts/query-view.tsx';
 import { useFormat } from '../parts/use-format.ts';
+import { useSearchText } from '../queue/queue-search.tsx';
 import { BalanceIfErased } from './balance-card.tsx';
+import { lookOfPayment } from './payment-looks.ts';
 import { RefundForm } from './refund-form.tsx';
 
 const REASONS: Record<RefundReason, string> = {
@@ -28,13 +24,6 @@ const REASONS: Record<RefundReason, string> = {
   support: 'Given by support',
 };
 
-export function lookOfPayment({ status, refundedMinor }: Payment): Look & { label: string } {
-  if (status === 'refunded') return { label: 'Refunded', icon: mdiCashRefund, tone: 'neutral' };
-  if (refundedMinor > 0) return { label: 'Partly refunded', icon: mdiCashRefund, tone: 'action' };
-  if (status === 'paid') return { label: 'Paid', icon: mdiReceiptTextOutline, tone: 'done' };
-  return { label: 'Not paid', icon: mdiReceiptTextOutline, tone: 'attention' };
-}
-
 export function PaymentDetail({ id }: { id: string }) {
   return (
     <QueryView query={useSupportPayment(id)}>
@@ -45,6 +34,7 @@ export function PaymentDetail({ id }: { id: string }) {
 
 function Receipt({ payment }: { payment: SupportPaymentDetail }) {
   const format = useFormat();
+  const listedParent = useParentWithPhone(useSearchText()).data;
   const look = lookOfPayment(payment);
   const leftMinor = refundableMinor(payment);
   const refunds = payment.refunds.map(({ amountMinor, agentName, note, reason, at }) => ({
@@ -66,7 +56,7 @@ function Receipt({ payment }: { payment: SupportPaymentDetail }) {
         badges={<Badge color={look.tone}>{look.label}</Badge>}
         subtitle={`${format.money(payment.amountMinor)} · ${format.when(payment.at)}`}
       >
-        <PaymentsLink person={payment.parent} />
+        {!listedParent && <PaymentsLink person={payment.parent} />}
         <ActionDialog label="Refund" title="Refund this payment" isOffered={leftMinor > 0} isMain>
           <RefundForm payment={payment} />
         </ActionDialog>

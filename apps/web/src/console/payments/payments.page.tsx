@@ -6,7 +6,8 @@ import { QueueList, QueueRow } from '../queue/queue-list.tsx';
 import { QueuePage } from '../queue/queue-page.tsx';
 import { QueueSearch, useSearchText } from '../queue/queue-search.tsx';
 import { BalanceCard } from './balance-card.tsx';
-import { lookOfPayment, PaymentDetail } from './payment-detail.tsx';
+import { PaymentDetail } from './payment-detail.tsx';
+import { lookOfPayment } from './payment-looks.ts';
 
 const ABOUT = {
   icon: mdiReceiptTextOutline,
@@ -32,7 +33,7 @@ export function PaymentsPage() {
           <QueueRow
             leading={<IconTile {...lookOfPayment(payment)} />}
             title={payment.parent.name}
-            subtitle={payment.description}
+            subtitle={`${lookOfPayment(payment).label} · ${payment.description}`}
             footnote={`${payment.receiptNo} · ${format.when(payment.at)}`}
             badge={<b>{format.money(payment.amountMinor)}</b>}
           />

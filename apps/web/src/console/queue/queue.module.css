@@ -1,6 +1,6 @@
 .page {
   display: grid;
-  grid-template-columns: clamp(21rem, 32%, 26rem) minmax(0, 1fr);
+  grid-template-columns: clamp(23rem, 32%, 26rem) minmax(0, 1fr);
   height: 100%;
 }
 

@@ -19,10 +19,9 @@ export function SignInPage() {
           <Mark size={64} />
           <Title mt="sm">Homebell support</Title>
           <Text c="dimmed" ta="center">
-            {textedPhone
-              ? `We've texted a code to ${textedPhone}.`
-              : 'Sign in to start your shift.'}
+            {textedPhone ? "We've texted a code to" : 'Sign in to start your shift.'}
           </Text>
+          {textedPhone && <Text fw={700}>{textedPhone}</Text>}
         </Stack>
         {textedPhone ? (
           <CodeForm phone={textedPhone} onBack={() => setTextedPhone(null)} />

@@ -12,7 +12,10 @@
   flex-direction: column-reverse;
   padding: 16px;
   overflow-y: auto;
-  border-bottom: 1px solid var(--border);
+
+  &:not(:last-child) {
+    border-bottom: 1px solid var(--border);
+  }
 }
 
 .message {

@@ -1,5 +1,5 @@
-import type { AgentAction, TicketMessage } from '@homebell/domain';
-import { Divider, Stack, Text } from '@mantine/core';
+import { type AgentAction, firstName, type TicketMessage } from '@homebell/domain';
+import { Stack, Text } from '@mantine/core';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { describeAction } from '../parts/history.tsx';
 import { MoreButton, QueryView } from '../parts/query-view.tsx';
@@ -35,15 +35,13 @@ export function Conversation({ query, actions }: ConversationProps) {
                     {entry.text}
                   </p>
                   <Text size="xs" c="dimmed">
-                    {entry.authorName} · {format.when(entry.at)}
+                    {firstName(entry.authorName)} · {format.when(entry.at)}
                   </Text>
                 </div>
               ) : (
-                <Divider
-                  key={entry.id}
-                  role="none"
-                  label={`${describeAction(entry)} · ${format.when(entry.at)}`}
-                />
+                <Text key={entry.id} size="xs" fw={700} c="dimmed" ta="center">
+                  {describeAction(entry)} · {format.when(entry.at)}
+                </Text>
               ),
             )}
           </Stack>

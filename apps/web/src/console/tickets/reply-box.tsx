@@ -16,9 +16,10 @@ export function ReplyBox({ ticketId }: { ticketId: string }) {
   const keep = (next?: ChatInput) => useDrafts.setState({ [ticketId]: next });
   const isBlank = !draft?.text.trim();
   const problem = draft && !isBlank ? obeying(CHAT_TEXT_RULE)(draft.text) : null;
+  const canSend = !isBlank && !problem;
 
   function send() {
-    if (!draft || isBlank || problem || reply.isPending) return;
+    if (!draft || !canSend || reply.isPending) return;
     reply.mutate(draft, { onSuccess: () => keep(undefined) });
   }
 
@@ -37,7 +38,7 @@ export function ReplyBox({ ticketId }: { ticketId: string }) {
         onChange={({ target }) => keep({ id: crypto.randomUUID(), text: target.value })}
         onKeyDown={getHotkeyHandler([['mod+Enter', send]])}
       />
-      <Button loading={reply.isPending} onClick={send}>
+      <Button disabled={!canSend} loading={reply.isPending} onClick={send}>
         Send
       </Button>
     </Group>

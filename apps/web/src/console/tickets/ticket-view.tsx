@@ -48,7 +48,7 @@ export function TicketView({ id }: { id: string }) {
           )}
           <Paper className={classes.chat}>
             <Conversation query={messages} actions={actions} />
-            <ReplyBox ticketId={id} />
+            {owner.phone && <ReplyBox ticketId={id} />}
           </Paper>
         </>
       )}
