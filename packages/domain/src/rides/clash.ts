@@ -1,4 +1,3 @@
-import { areIntervalsOverlapping } from 'date-fns';
 import type { Refusal } from '../api/api.types.ts';
 import { firstName } from '../text/text-rules.ts';
 import { formatWallTime, type Instant, toWallTime } from '../time/local-time.ts';
@@ -10,11 +9,12 @@ export interface PlannedSpan {
   plannedEndAt: Date | Instant;
 }
 
-const intervalOf = (span: PlannedSpan) => ({ start: span.scheduledAt, end: span.plannedEndAt });
+const startsBeforeEndOf = (one: PlannedSpan, other: PlannedSpan) =>
+  new Date(one.scheduledAt).getTime() < new Date(other.plannedEndAt).getTime();
 
 /** One ride may start at the very moment that another is planned to end. */
 export function overlaps(one: PlannedSpan, other: PlannedSpan): boolean {
-  return areIntervalsOverlapping(intervalOf(one), intervalOf(other));
+  return startsBeforeEndOf(one, other) && startsBeforeEndOf(other, one);
 }
 
 export function checkClash(
