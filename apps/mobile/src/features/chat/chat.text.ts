@@ -20,6 +20,5 @@ export const chat = {
     emptyTitle: 'How can we help?',
     empty:
       "Write at any hour, and we'll notify you when we reply. If it can't wait, please give us a call.",
-    call: 'Call support',
   },
 } as const;

@@ -1,11 +1,15 @@
-import { Button, StateMessage } from '@homebell/ui';
+import { IconButton, StateMessage } from '@homebell/ui';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../common/index.ts';
+import { CallSupport } from '../sos/call-support.tsx';
 import { useCallSupport } from '../sos/use-dial.ts';
 import { Conversation } from './conversation.tsx';
 
-export function SupportChatScreen() {
+export function SupportChatScreen({ navigation }: ScreenProps<'SupportChat'>) {
   const { t } = useTranslation();
-  const callSupport = useCallSupport();
+  useEffect(() => navigation.setOptions({ headerRight: () => <CallButton /> }), [navigation]);
+
   return (
     <Conversation
       rideId={null}
@@ -16,9 +20,22 @@ export function SupportChatScreen() {
           title={t('chat.support.emptyTitle')}
           message={t('chat.support.empty')}
         >
-          <Button kind="tinted" icon="phone" label={t('chat.support.call')} onPress={callSupport} />
+          <CallSupport kind="tinted" />
         </StateMessage>
       }
+    />
+  );
+}
+
+function CallButton() {
+  const { t } = useTranslation();
+  const callSupport = useCallSupport();
+  return (
+    <IconButton
+      icon="phone-outline"
+      ink="action"
+      label={t('sos.callSupport')}
+      onPress={callSupport}
     />
   );
 }

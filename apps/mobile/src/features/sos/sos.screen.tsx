@@ -27,16 +27,14 @@ export function SosScreen({ route }: ScreenProps<'Sos'>) {
         />
         <ListRow
           icon="headset"
-          title={t('sos.callSupport')}
+          title={t('sos.callHomebell')}
           subtitle={formatPhone(supportPhone)}
           onPress={() => dial(supportPhone)}
         />
       </RowGroup>
-      {role === 'parent' && (
-        <Text variant="caption" ink="quiet" align="center">
-          {t('sos.driverNotTold')}
-        </Text>
-      )}
+      <Text variant="caption" ink="quiet" align="center">
+        {t(`sos.whoIsTold.${role}`)}
+      </Text>
     </Screen>
   );
 }

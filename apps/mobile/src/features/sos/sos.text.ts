@@ -10,9 +10,13 @@ export const sos = {
     sendNow: 'Send SOS without holding',
   },
   callEmergency: 'Call emergency services',
-  callSupport: 'Call Homebell support',
+  callHomebell: 'Call Homebell support',
+  callSupport: 'Call support',
   cannotCall: "This device can't make calls. Dial {{phone}} on another phone.",
-  driverNotTold: "Drivers aren't told about your SOS.",
+  whoIsTold: {
+    parent: "Drivers aren't told about your SOS.",
+    driver: "During a ride, the child's parent is told too.",
+  },
   progress: {
     sending: {
       title: 'Alerting support…',
