@@ -1,4 +1,4 @@
-import { fonts, MOTION_MS, usePalette } from '@homebell/ui';
+import { fonts, MOTION_MS, palettes, usePalette } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, Text } from 'react-native';
 import Animated, { useAnimatedProps, useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -12,6 +12,8 @@ const HELD_SIZE = 80;
 const RISE_POINTS = 56;
 /** How far a finger may slip off the dial before the hold ends. */
 const SLIP_POINTS = 48;
+/** The disc is red by night too, when the palette's danger colour is a pale pink. */
+const DISC_COLOR = palettes.light.danger.strong;
 
 interface HoldDialProps {
   size: number;
@@ -22,7 +24,7 @@ interface HoldDialProps {
 /** A red disc in a ring, which fills while it is held. */
 export function HoldDial({ size, ...outcomes }: HoldDialProps) {
   const { t } = useTranslation();
-  const { danger, onStrong } = usePalette();
+  const { danger } = usePalette();
   const { progress, isHolding, handlers } = useHold(outcomes);
 
   const middle = size / 2;
@@ -51,7 +53,7 @@ export function HoldDial({ size, ...outcomes }: HoldDialProps) {
       <Animated.View style={[styles.dial, { width: size, height: size }, raised]}>
         <Svg width={size} height={size} style={styles.drawing}>
           <Circle cx={middle} cy={middle} r={middle} fill={danger.tint} />
-          <Circle cx={middle} cy={middle} r={middle - ringWidth * 1.5} fill={danger.strong} />
+          <Circle cx={middle} cy={middle} r={middle - ringWidth * 1.5} fill={DISC_COLOR} />
           <AnimatedCircle
             cx={middle}
             cy={middle}
@@ -63,10 +65,7 @@ export function HoldDial({ size, ...outcomes }: HoldDialProps) {
             animatedProps={filled}
           />
         </Svg>
-        <Text
-          allowFontScaling={false}
-          style={[styles.label, { color: onStrong, fontSize: size * 0.27 }]}
-        >
+        <Text allowFontScaling={false} style={[styles.label, { fontSize: size * 0.27 }]}>
           {t('sos.label')}
         </Text>
       </Animated.View>
@@ -78,5 +77,5 @@ const styles = StyleSheet.create({
   dial: { alignItems: 'center', justifyContent: 'center' },
   // A circle's stroke starts at three o'clock, and the ring should start at twelve.
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-  label: { fontFamily: fonts.extraBold, userSelect: 'none' },
+  label: { color: palettes.light.onStrong, fontFamily: fonts.extraBold, userSelect: 'none' },
 });
