@@ -60,11 +60,17 @@ export function SentBubble({ message, earlier }: { message: ChatMessage; earlier
   );
 }
 
-export function UnsentBubble(props: { message: UnsentMessage; isConnected: boolean }) {
+interface UnsentBubbleProps {
+  message: UnsentMessage;
+  isConnected: boolean;
+  canRetry: boolean;
+}
+
+export function UnsentBubble({ message, isConnected, canRetry }: UnsentBubbleProps) {
   const { t } = useTranslation();
-  const { id, text, refusal } = props.message;
+  const { id, text, refusal } = message;
   if (!refusal) {
-    const footnote = t(props.isConnected ? 'chat.sending' : 'chat.waiting');
+    const footnote = t(isConnected ? 'chat.sending' : 'chat.waiting');
     return <Bubble author="own" text={text} footnote={footnote} />;
   }
   return (
@@ -75,11 +81,13 @@ export function UnsentBubble(props: { message: UnsentMessage; isConnected: boole
       </Text>
       <Row gap="none" justify="flex-end">
         <Button kind="text" label={t('chat.remove')} onPress={() => chatOutbox.remove(id)} />
-        <Button
-          kind="text"
-          label={t('common.retry')}
-          onPress={() => chatOutbox.setRefusal(id, null)}
-        />
+        {canRetry && (
+          <Button
+            kind="text"
+            label={t('common.retry')}
+            onPress={() => chatOutbox.setRefusal(id, null)}
+          />
+        )}
       </Row>
     </Column>
   );

@@ -12,6 +12,7 @@ import {
   UNREACHABLE,
   wait,
 } from '../../../../../test/phone/index.ts';
+import { queryClient } from '../../common/session/session.ts';
 import { ChatCourier } from './chat-courier.tsx';
 import { RideChatScreen } from './ride-chat.screen.tsx';
 import { SupportChatScreen } from './support-chat.screen.tsx';
@@ -57,10 +58,17 @@ async function send(text) {
   return sockets.received('chat.send').at(-1);
 }
 
-it('a message is "Sending…" until it comes back, and then shows once', async () => {
+it('a message is "Sending…" until it comes back', async () => {
   await openRideChat();
-  const sent = await send(' On our way ');
+
+  await send(' On our way ');
+
   expect(screen.getByLabelText('You: On our way. Sending…')).toBeOnTheScreen();
+});
+
+it('a message that has come back shows once, with its time', async () => {
+  await openRideChat();
+  const sent = await send('On our way');
 
   await sockets.send(RIDE_SOCKET, 'chat.message', {
     ...FROM_DRIVER,
@@ -83,15 +91,41 @@ it('unconfirmed messages go again on the next connection, in order and under the
   expect(sockets.received('chat.send')).toMatchObject([first, first, { text: 'two' }]);
 });
 
-it('a refused message says why, and can be sent again', async () => {
-  await openRideChat();
-  const sent = await send('Hello');
-  await sockets.send(RIDE_SOCKET, 'error', { about: sent.id, message: 'Wait a minute.' });
-  expect(screen.getByText('Not sent. Wait a minute.')).toBeOnTheScreen();
+describe('a refused message', () => {
+  let chat, sent;
 
-  await tap('Retry');
+  beforeEach(async () => {
+    chat = await openRideChat();
+    sent = await send('Hello');
+    await sockets.send(RIDE_SOCKET, 'error', { about: sent.id, message: 'Wait a minute.' });
+  });
 
-  expect(sockets.received('chat.send')).toEqual([sent, sent]);
+  it('says why', () => {
+    expect(screen.getByText('Not sent. Wait a minute.')).toBeOnTheScreen();
+  });
+
+  it('can be sent again', async () => {
+    await tap('Retry');
+
+    expect(sockets.received('chat.send')).toEqual([sent, sent]);
+  });
+
+  it('can only be removed once the ride has ended', async () => {
+    chat.server.reply({ 'GET /rides/ride-1': aRide({ status: 'completed' }) });
+
+    await act(() => queryClient.invalidateQueries({ queryKey: ['rides'] }));
+    await wait();
+
+    expect(screen.getByRole('button')).toHaveAccessibleName('Remove');
+  });
+});
+
+it("writing doesn't hide that the earlier messages failed to load", async () => {
+  await openRideChat({ history: UNREACHABLE });
+
+  await send('Hello');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 it('a message that is both in the history and on the socket shows once', async () => {
@@ -110,7 +144,7 @@ it('a message that arrives on screen is reported as seen', async () => {
   expect(server.sent('POST /messages/message-1/seen')).toHaveLength(1);
 });
 
-it('a message that arrives on a locked phone is not', async () => {
+it('a message that arrives on a locked phone is not reported as seen', async () => {
   const { server } = await openRideChat();
   act(() => focusManager.setFocused(false));
 

@@ -34,6 +34,11 @@ export function Conversation({ rideId, driverId, empty, closedNote }: Conversati
   const readEarlier = () => {
     if (history.hasNextPage) void history.fetchNextPage({ cancelRefetch: false });
   };
+  const historyProblem = history.isLoadingError ? (
+    <Problem error={history.error} onRetry={() => void history.refetch()} />
+  ) : (
+    <Problem error={history.isFetchNextPageError ? history.error : null} onRetry={readEarlier} />
+  );
 
   return (
     <Screen scroll={rows.length === 0} footer={footer}>
@@ -44,17 +49,16 @@ export function Conversation({ rideId, driverId, empty, closedNote }: Conversati
           inverted
           data={rows}
           onEndReached={history.isFetchNextPageError ? undefined : readEarlier}
-          ListFooterComponent={
-            <Problem
-              error={history.isFetchNextPageError ? history.error : null}
-              onRetry={readEarlier}
-            />
-          }
+          ListFooterComponent={historyProblem}
           renderItem={({ item, index }) =>
             'sentAt' in item ? (
               <SentBubble message={item} earlier={messages[index - unsent.length + 1]} />
             ) : (
-              <UnsentBubble message={item} isConnected={connection === 'open'} />
+              <UnsentBubble
+                message={item}
+                isConnected={connection === 'open'}
+                canRetry={!closedNote}
+              />
             )
           }
         />
