@@ -1,6 +1,6 @@
 import { useRide } from '@homebell/client';
 import { cancellationFee, isOpenStatus, type RideDetail, searchWindowFor } from '@homebell/domain';
-import { Button, Column, Screen, StateMessage, Text } from '@homebell/ui';
+import { Button, Column, ListRow, RowGroup, Screen, StateMessage, Text } from '@homebell/ui';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,10 +16,15 @@ import { describeRide } from '../../common/rides/describe-ride.ts';
 import { sameRideAgain } from '../../common/rides/same-ride-again.ts';
 import { useDeadline } from '../../common/time/use-deadline.ts';
 import { CancelRide } from '../ride/cancel-ride.tsx';
-import { RidePlan } from '../ride/ride-plan.tsx';
 import { RideTerms } from '../ride/ride-terms.tsx';
-import { useCallSupport } from '../sos/use-dial.ts';
+import { CallSupport } from '../sos/call-support.tsx';
 import { Beacon } from './beacon.tsx';
+
+const STOP_ICONS = {
+  pickup: 'record-circle-outline',
+  stop: 'circle-medium',
+  dropoff: 'map-marker',
+} as const;
 
 /** Live Ride takes over from the first driver on, even if that one has handed the ride back. */
 const hasFoundDriver = ({ status, timeline }: RideDetail) =>
@@ -66,7 +71,11 @@ function Search({ ride }: { ride: RideDetail }) {
           {t('searching.answerBy', { deadline })}
         </Text>
       </Column>
-      <RidePlan ride={ride} />
+      <RowGroup>
+        {ride.stops.map(({ order, kind, label, addressText }) => (
+          <ListRow key={order} icon={STOP_ICONS[kind]} title={label} subtitle={addressText} />
+        ))}
+      </RowGroup>
     </>
   );
 }
@@ -125,7 +134,6 @@ function CostOfCancelling({ ride }: { ride: RideDetail }) {
 function NextSteps({ ride }: { ride: RideDetail }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const callSupport = useCallSupport();
 
   return (
     <>
@@ -133,12 +141,7 @@ function NextSteps({ ride }: { ride: RideDetail }) {
         label={t('searching.tryAgain')}
         onPress={() => navigation.replace('QuickRide', sameRideAgain(ride))}
       />
-      <Button
-        kind="tinted"
-        icon="phone-outline"
-        label={t('liveRide.callSupport')}
-        onPress={callSupport}
-      />
+      <CallSupport kind="tinted" />
     </>
   );
 }
