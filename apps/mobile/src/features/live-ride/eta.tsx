@@ -20,8 +20,7 @@ export function Eta({ ride }: { ride: Ride }) {
 
   if (!isOpenStatus(status)) return null;
   if (!isLiveStatus(status)) {
-    const pickupAt = time(ride.promisedAt ?? ride.scheduledAt);
-    return <Reading ink="plain" large={pickupAt} caption={t('pickupAt')} />;
+    return <FixedTime clock={time(ride.promisedAt ?? ride.scheduledAt)} caption={t('pickup')} />;
   }
   if (status === 'arrived') {
     const since = time(pickupOf(ride).arrivedAt ?? now);
@@ -29,36 +28,46 @@ export function Eta({ ride }: { ride: Ride }) {
   }
   if (!etaAt) return <Text ink="quiet">{t('unknown')}</Text>;
   // With no news, a countdown would run on to an arrival that nobody has seen.
-  if (isStale) return <Reading ink="quiet" large={time(etaAt)} caption={t('lastEstimate')} />;
+  if (isStale) return <FixedTime ink="quiet" clock={time(etaAt)} caption={t('lastEstimate')} />;
 
   const minutes = minutesUntil(etaAt, now);
-  const caption = t(status === 'onboard' ? 'dropOffAt' : 'pickupAt');
+  const caption = t(status === 'onboard' ? 'dropOffAt' : 'arrivesAt');
   return <Reading large={t('minutes', { minutes })} caption={caption} clock={time(etaAt)} />;
 }
 
 interface ReadingProps {
   large: string;
   caption: string;
-  clock?: string;
-  ink?: Ink;
+  clock: string;
 }
 
-function Reading({ large, caption, clock, ink = 'live' }: ReadingProps) {
+/** What is happening now, and across from it the time of day. */
+function Reading({ large, caption, clock }: ReadingProps) {
   return (
     <Row accessible justify="space-between" wrap>
-      <Text variant="display" ink={ink}>
+      <Text variant="display" ink="live">
         {large}
       </Text>
       <Column gap="none" align="flex-end">
         <Text variant="caption" ink="quiet">
           {caption}
         </Text>
-        {!!clock && (
-          <Text variant="heading" role={undefined}>
-            {clock}
-          </Text>
-        )}
+        <Text variant="heading" role={undefined}>
+          {clock}
+        </Text>
       </Column>
+    </Row>
+  );
+}
+
+/** A time of day with no countdown. */
+function FixedTime({ clock, caption, ink }: { clock: string; caption: string; ink?: Ink }) {
+  return (
+    <Row accessible gap="sm" align="baseline" wrap>
+      <Text variant="display" ink={ink}>
+        {clock}
+      </Text>
+      <Text ink="quiet">{caption}</Text>
     </Row>
   );
 }

@@ -24,6 +24,14 @@ it.each(['Ari is on the way to school', '6 min', '07:06', 'Sam Okafor', '4.8 (52
   },
 );
 
+it("the timeline's latest step shows while the rest is put away", async () => {
+  await openLiveRide({ timeline: [entry('arrived', '06:55'), entry('onboard', '06:58')] });
+
+  expect(screen.getByRole('button', { name: /Timeline/, expanded: false })).toHaveTextContent(
+    /Picked up · 06:58/,
+  );
+});
+
 it('a ping moves the car', async () => {
   const { hear } = await openLiveRide();
 
@@ -83,7 +91,7 @@ it("the driver's lost signal stops the countdown", async () => {
   await hear('status', { status: 'onboard', signalLost: true });
 
   expect(screen.getByText('Signal lost')).toBeOnTheScreen();
-  expect(screen.getByText('Last estimate')).toBeOnTheScreen();
+  expect(screen.getByText('last estimate')).toBeOnTheScreen();
   expect(screen.queryByText('6 min')).toBeNull();
 });
 
@@ -118,14 +126,32 @@ describe("the driver's SOS", () => {
   });
 });
 
-it('the drop-off takes the car off the map and asks for a rating', async () => {
-  const { hear, changeOnServer } = await openLiveRide();
+describe('after the drop-off', () => {
+  async function dropOff({ rating = null } = {}) {
+    const { hear, changeOnServer, server, ride } = await openLiveRide();
+    server.reply({ [`GET /rides/${ride.id}/rating`]: { rating } });
+    changeOnServer({ status: 'completed', endedAt: at('07:06') });
+    await hear('status', { status: 'completed', signalLost: false });
+    await wait();
+  }
 
-  changeOnServer({ status: 'completed', endedAt: at('07:06') });
-  await hear('status', { status: 'completed', signalLost: false });
+  it('the car leaves the map', async () => {
+    await dropOff();
 
-  expect(screen.queryByLabelText('The car')).toBeNull();
-  expect(screen.getByRole('button', { name: 'Rate Sam' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('The car')).toBeNull();
+  });
+
+  it('the parent is asked for a rating', async () => {
+    await dropOff();
+
+    expect(screen.getByRole('button', { name: 'Rate Sam' })).toBeOnTheScreen();
+  });
+
+  it("a parent who has rated the ride isn't asked again", async () => {
+    await dropOff({ rating: { stars: 4, comment: null } });
+
+    expect(screen.queryByRole('button', { name: 'Rate Sam' })).toBeNull();
+  });
 });
 
 it("a distant drop-off shows the driver's reason", async () => {
@@ -162,7 +188,7 @@ it('one tap tells the driver that the child is running late', async () => {
 
   await tap("Tell Sam we're running late");
 
-  expect(screen.getByText('Sam has been told that Ari is running late.')).toBeOnTheScreen();
+  expect(screen.getByText("We've told Sam you're running late.")).toBeOnTheScreen();
 });
 
 it("a ride that can't be read offers Retry and the way back", async () => {

@@ -1,19 +1,17 @@
 import { useRide, useRideFrames } from '@homebell/client';
 import { isOpenStatus, type RideDetail } from '@homebell/domain';
-import { Column, corners, Row, Screen, space } from '@homebell/ui';
+import { Column, Row, Screen, space } from '@homebell/ui';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryView, type ScreenProps } from '../../common/index.ts';
 import { BackButton } from '../../navigation/back-button.tsx';
 import { EndedRideMap, OpenRideMap } from './ride-maps.tsx';
 import { EndedRidePanel, OpenRidePanel } from './ride-panels.tsx';
 import { SignalBanner } from './signal-banner.tsx';
-import { SosBanner } from './sos-banner.tsx';
 
-const PANEL_SHARE_OF_SCREEN = 0.44;
-/** Enough for the minutes, the driver, the four actions and one more button. */
-const LEAST_PANEL_HEIGHT = 320;
+/** The camera allows for this much until the panel has been measured. */
+const USUAL_PANEL_HEIGHT = 300;
 
 /** Pings never redraw this. The map and the ETA each listen for their own part of them. */
 export function LiveRideScreen({ route }: ScreenProps<'LiveRide'>) {
@@ -34,48 +32,25 @@ export function LiveRideScreen({ route }: ScreenProps<'LiveRide'>) {
 }
 
 function MapAndPanel({ ride }: { ride: RideDetail }) {
-  const safeArea = useSafeAreaInsets();
-  const { height } = useSafeAreaFrame();
-  const [topBarHeight, setTopBarHeight] = useState(0);
-  const panelHeight = Math.max(
-    LEAST_PANEL_HEIGHT + safeArea.bottom,
-    height * PANEL_SHARE_OF_SCREEN,
-  );
+  const top = useSafeAreaInsets().top + space.md;
+  const [panelHeight, setPanelHeight] = useState(USUAL_PANEL_HEIGHT);
   const isOpen = isOpenStatus(ride.status);
   const RideMap = isOpen ? OpenRideMap : EndedRideMap;
   const RidePanel = isOpen ? OpenRidePanel : EndedRidePanel;
 
   return (
     <View style={styles.fill}>
-      <View style={[styles.fill, { marginBottom: panelHeight - corners.sheet }]}>
-        <RideMap ride={ride} insets={{ top: topBarHeight, bottom: corners.sheet }} />
-      </View>
-      <Row
-        align="flex-start"
-        gap="sm"
-        onLayout={({ nativeEvent }) => setTopBarHeight(nativeEvent.layout.height)}
-        style={[styles.topBar, { paddingTop: safeArea.top + space.md }]}
-      >
+      <RideMap ride={ride} insets={{ top: top + space.xl, bottom: panelHeight }} />
+      <Row align="flex-start" gap="sm" style={[styles.topBar, { top }]}>
         <BackButton />
-        {isOpen && (
-          <Column gap="sm" grow>
-            <SosBanner ride={ride} />
-            <SignalBanner ride={ride} />
-          </Column>
-        )}
+        <Column grow>{isOpen && <SignalBanner ride={ride} />}</Column>
       </Row>
-      <RidePanel ride={ride} restingHeight={panelHeight} />
+      <RidePanel ride={ride} onCover={setPanelHeight} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  topBar: {
-    position: 'absolute',
-    top: 0,
-    left: space.md,
-    right: space.md,
-    pointerEvents: 'box-none',
-  },
+  topBar: { position: 'absolute', left: space.md, right: space.md, pointerEvents: 'box-none' },
 });

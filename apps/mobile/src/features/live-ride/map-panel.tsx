@@ -1,58 +1,72 @@
-import { corners, MOTION_MS, shadows, space, themedStyles } from '@homebell/ui';
-import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import type { RideDetail } from '@homebell/domain';
+import { Column, corners, MOTION_MS, shadows, space, themedStyles } from '@homebell/ui';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PanelTimeline, TimelineToggle } from './panel-timeline.tsx';
 
-const RAISED_SHARE_OF_SCREEN = 0.8;
+const RESTING_SHARE_OF_SCREEN = 0.6;
+const RAISED_SHARE_OF_SCREEN = 0.85;
+const SWIPE_POINTS = 12;
 const SLIDE = { transitionProperty: 'maxHeight', transitionDuration: MOTION_MS } as const;
 
-interface MapPanelProps {
-  restingHeight: number;
+export interface PanelProps {
+  ride: RideDetail;
+  /** Hears how much of the map's foot the camera should keep clear of. */
+  onCover: (height: number) => void;
+}
+
+interface MapPanelProps extends PanelProps {
   /** These two stay in view while the rest scrolls. */
   header: ReactNode;
-  footer?: ReactNode;
+  footer: ReactNode;
   children: ReactNode;
 }
 
-/** Rests over the foot of the map, and rises when it is scrolled or its grip is tapped. */
-export function MapPanel({ restingHeight, header, footer, children }: MapPanelProps) {
-  const { t } = useTranslation();
+/** Rests over the foot of the map, as tall as its children need, and rises to show the timeline. */
+export function MapPanel({ ride, onCover, header, footer, children }: MapPanelProps) {
   const styles = useStyles();
+  const slide = !useReducedMotion() && SLIDE;
   const { bottom } = useSafeAreaInsets();
-  const raisedHeight = useSafeAreaFrame().height * RAISED_SHARE_OF_SCREEN;
+  const { height } = useSafeAreaFrame();
+  const scroller = useRef<ScrollView>(null);
   const [isRaised, setRaised] = useState(false);
-  const size = { minHeight: restingHeight, maxHeight: isRaised ? raisedHeight : restingHeight };
-  const content = useRef<ScrollView>(null);
+  const [summaryHeight, setSummaryHeight] = useState(0);
+  const restingLimit = height * RESTING_SHARE_OF_SCREEN;
+  const limit = isRaised ? height * RAISED_SHARE_OF_SCREEN : restingLimit;
 
-  function toggle() {
-    setRaised(!isRaised);
-    content.current?.scrollTo({ y: 0, animated: false });
-  }
+  useEffect(() => {
+    if (!isRaised) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [isRaised]);
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY([-SWIPE_POINTS, SWIPE_POINTS])
+    .onEnd(({ translationY }) => setRaised(translationY < 0));
 
   return (
     <Animated.View
-      style={[styles.panel, size, { paddingBottom: bottom }, !useReducedMotion() && SLIDE]}
+      onLayout={({ nativeEvent }) => onCover(Math.min(nativeEvent.layout.height, restingLimit))}
+      style={[styles.panel, { maxHeight: limit, paddingBottom: bottom }, slide]}
     >
-      <Pressable
-        role="button"
-        aria-label={t(isRaised ? 'liveRide.showLess' : 'liveRide.showMore')}
-        hitSlop={{ bottom: space.xl }}
-        onPress={toggle}
-        style={styles.gripTarget}
-      >
-        <View style={styles.grip} />
-      </Pressable>
-      <View style={styles.header}>{header}</View>
-      <ScrollView
-        ref={content}
-        onScrollBeginDrag={() => setRaised(true)}
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
-      {!!footer && <View style={styles.footer}>{footer}</View>}
+      <GestureDetector gesture={swipe}>
+        <View collapsable={false} style={styles.header}>
+          <View style={styles.grip} />
+          {header}
+        </View>
+      </GestureDetector>
+      <Animated.View style={[styles.body, { maxHeight: isRaised ? limit : summaryHeight }, slide]}>
+        <ScrollView ref={scroller} onScrollBeginDrag={() => setRaised(true)}>
+          <View onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}>
+            <Column style={styles.summary}>{children}</Column>
+            <TimelineToggle ride={ride} isOpen={isRaised} onPress={() => setRaised(!isRaised)} />
+          </View>
+          <PanelTimeline ride={ride} />
+        </ScrollView>
+      </Animated.View>
+      <View style={styles.footer}>{footer}</View>
     </Animated.View>
   );
 }
@@ -68,15 +82,22 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: shadows.floating,
   },
-  gripTarget: { height: space.xl, alignItems: 'center', justifyContent: 'center', zIndex: 1 },
-  grip: { width: 40, height: 4, borderRadius: corners.round, backgroundColor: palette.outline },
+  grip: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: space.sm,
+    borderRadius: corners.round,
+    backgroundColor: palette.outline,
+  },
   header: {
     marginHorizontal: space.lg,
     paddingBottom: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: palette.border,
   },
-  content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  body: { flexShrink: 1 },
+  summary: { paddingHorizontal: space.lg, paddingTop: space.md },
   footer: {
     marginHorizontal: space.lg,
     paddingVertical: space.xs,

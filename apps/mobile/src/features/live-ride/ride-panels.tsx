@@ -1,21 +1,18 @@
+import { useRideRating } from '@homebell/client';
 import { chatDriverOf, type RideDetail } from '@homebell/domain';
-import { ActionTile, Button, Column, IconTile, Row, Section, Text } from '@homebell/ui';
+import { ActionTile, Button, Column, IconTile, Row, space, Text } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAppNavigation, useFormat, useNow } from '../../common/index.ts';
 import { describeRide, namesIn } from '../../common/rides/describe-ride.ts';
 import { DriverRow } from '../../common/rides/driver-row.tsx';
-import { RideTimeline } from '../../common/rides/ride-timeline.tsx';
 import { SosTile } from '../sos/sos-button.tsx';
 import { useCallSupport } from '../sos/use-dial.ts';
 import { Eta } from './eta.tsx';
-import { MapPanel } from './map-panel.tsx';
+import { MapPanel, type PanelProps } from './map-panel.tsx';
 import { RideProblems } from './ride-problems.tsx';
 import { RunningLate } from './running-late.tsx';
-
-interface RidePanelProps {
-  ride: RideDetail;
-  restingHeight: number;
-}
+import { SosBanner } from './sos-banner.tsx';
 
 function Headline({ ride }: { ride: RideDetail }) {
   return (
@@ -40,7 +37,7 @@ function Actions({ ride }: { ride: RideDetail }) {
         label={t('liveRide.share')}
         onPress={() => navigation.navigate('ShareRide', params)}
       />
-      <ActionTile icon="headset" label={t('liveRide.callSupport')} onPress={callSupport} />
+      <ActionTile icon="headset" label={t('sos.callSupport')} onPress={callSupport} />
       <ActionTile
         icon="message-text-outline"
         label={t('liveRide.chat')}
@@ -51,9 +48,7 @@ function Actions({ ride }: { ride: RideDetail }) {
   );
 }
 
-export function OpenRidePanel({ ride, restingHeight }: RidePanelProps) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
+export function OpenRidePanel({ ride, onCover }: PanelProps) {
   const header = (
     <>
       <Headline ride={ride} />
@@ -62,26 +57,17 @@ export function OpenRidePanel({ ride, restingHeight }: RidePanelProps) {
   );
 
   return (
-    <MapPanel restingHeight={restingHeight} header={header} footer={<Actions ride={ride} />}>
-      {ride.driver && <DriverRow driver={ride.driver} />}
+    <MapPanel ride={ride} onCover={onCover} header={header} footer={<Actions ride={ride} />}>
+      <SosBanner ride={ride} />
       <RideProblems ride={ride} timeline={ride.timeline} />
+      {ride.driver && <DriverRow driver={ride.driver} />}
       <RunningLate ride={ride} />
-      <Section title={t('liveRide.timeline')}>
-        <RideTimeline ride={ride} />
-      </Section>
-      <Button
-        kind="text"
-        label={t('liveRide.details')}
-        onPress={() => navigation.navigate('Ride', { rideId: ride.id })}
-      />
     </MapPanel>
   );
 }
 
-export function EndedRidePanel({ ride, restingHeight }: RidePanelProps) {
-  const { t } = useTranslation();
+export function EndedRidePanel({ ride, onCover }: PanelProps) {
   const format = useFormat();
-  const navigation = useAppNavigation();
   const isCompleted = ride.status === 'completed';
   const header = (
     <Row>
@@ -98,17 +84,30 @@ export function EndedRidePanel({ ride, restingHeight }: RidePanelProps) {
   );
 
   return (
-    <MapPanel restingHeight={restingHeight} header={header}>
+    <MapPanel ride={ride} onCover={onCover} header={header} footer={<OpenPastRide ride={ride} />}>
       <RideProblems ride={ride} timeline={ride.timeline} />
       {isCompleted && ride.driver && <DriverRow driver={ride.driver} />}
-      <Button
-        kind={isCompleted ? 'filled' : 'tinted'}
-        label={isCompleted ? t('liveRide.rate', namesIn(ride)) : t('liveRide.details')}
-        onPress={() => navigation.replace('PastRide', { rideId: ride.id })}
-      />
-      <Section title={t('liveRide.timeline')}>
-        <RideTimeline ride={ride} />
-      </Section>
     </MapPanel>
   );
 }
+
+function OpenPastRide({ ride }: { ride: RideDetail }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isRated = !!useRideRating(ride.id).data?.rating;
+  const canRate = ride.status === 'completed' && !!ride.driver && !isRated;
+
+  return (
+    <View style={styles.loneButton}>
+      <Button
+        kind={canRate ? 'filled' : 'tinted'}
+        label={canRate ? t('liveRide.rate', namesIn(ride)) : t('liveRide.details')}
+        onPress={() => navigation.replace('PastRide', { rideId: ride.id })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  loneButton: { paddingVertical: space.sm },
+});

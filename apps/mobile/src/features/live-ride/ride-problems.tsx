@@ -1,10 +1,10 @@
-import { destinationOf, type Ride, type TimelineEntry } from '@homebell/domain';
+import { type Ride, type TimelineEntry } from '@homebell/domain';
 import { Banner, Button, Column } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useFormat, useNow } from '../../common/index.ts';
 import { namesIn } from '../../common/rides/describe-ride.ts';
 import { sameRideAgain } from '../../common/rides/same-ride-again.ts';
-import { useCallSupport } from '../sos/use-dial.ts';
+import { CallSupport } from '../sos/call-support.tsx';
 import { dropOffReason, findRideProblems, type RideProblem } from './find-ride-problems.ts';
 
 /** Whatever has gone wrong with a ride, each with its next step. */
@@ -62,9 +62,11 @@ function ProblemBanner({ problem, ride, timeline }: ProblemBannerProps) {
     case 'distantDropOff':
       return (
         <Banner
-          title={t('problems.distantDropOff', { ...names, place: destinationOf(ride).label })}
+          title={t('problems.distantDropOff')}
           message={t('problems.driverSaid', { ...names, reason: dropOffReason(timeline) })}
-        />
+        >
+          <CallSupport kind="tinted" tone="attention" />
+        </Banner>
       );
     case 'noDriver':
       return (
@@ -77,10 +79,7 @@ function ProblemBanner({ problem, ride, timeline }: ProblemBannerProps) {
       );
     case 'childAbsent':
       return (
-        <Banner
-          title={t('problems.childAbsent', names)}
-          message={t('problems.checkOnChild', names)}
-        >
+        <Banner title={t('problems.childAbsent', names)} message={t('problems.driverLeft')}>
           <WaysForward ride={ride} />
         </Banner>
       );
@@ -91,7 +90,6 @@ function ProblemBanner({ problem, ride, timeline }: ProblemBannerProps) {
 function WaysForward({ ride }: { ride: Ride }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const callSupport = useCallSupport();
   return (
     <Column gap="sm">
       <Button
@@ -101,13 +99,7 @@ function WaysForward({ ride }: { ride: Ride }) {
         label={t('liveRide.problems.bookAgain')}
         onPress={() => navigation.navigate('QuickRide', sameRideAgain(ride))}
       />
-      <Button
-        kind="tinted"
-        tone="attention"
-        icon="phone-outline"
-        label={t('liveRide.callSupport')}
-        onPress={callSupport}
-      />
+      <CallSupport kind="tinted" tone="attention" />
     </Column>
   );
 }

@@ -15,6 +15,7 @@ export function RunningLate({ ride }: { ride: Ride }) {
   }
   return (
     <>
+      <Problem error={say.error} />
       <Button
         kind="tinted"
         icon="clock-alert-outline"
@@ -22,7 +23,6 @@ export function RunningLate({ ride }: { ride: Ride }) {
         busy={say.isPending}
         onPress={() => say.mutate(ride.id, { onSuccess: haptics.success })}
       />
-      <Problem error={say.error} />
     </>
   );
 }
