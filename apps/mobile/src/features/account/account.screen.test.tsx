@@ -35,12 +35,12 @@ it('a driver has documents in place of children', async () => {
   expect(screen.queryByText('Children')).toBeNull();
 });
 
-it('a pending deletion shows the day it was asked for', async () => {
+it('a pending deletion says how long the account can be kept', async () => {
   const user = aUser({ deletionRequestedAt: '2027-03-12T10:00:00.000Z' });
 
   await renderScreen(AccountScreen, { user });
 
-  expect(screen.getByText(/You asked for this on Fri 12 Mar/)).toBeOnTheScreen();
+  expect(screen.getByText(/keep it until 10:00 on Fri 26 Mar/)).toBeOnTheScreen();
 });
 
 it('signing out forgets the token', async () => {

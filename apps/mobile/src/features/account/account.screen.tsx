@@ -1,17 +1,9 @@
 import { useProfile } from '@homebell/client';
-import { formatLocalDate, formatPhone, type Instant, toWallTime } from '@homebell/domain';
-import {
-  Avatar,
-  Banner,
-  type IconName,
-  ListRow,
-  RowGroup,
-  Screen,
-  Section,
-  type Tone,
-} from '@homebell/ui';
+import { formatPhone } from '@homebell/domain';
+import { Avatar, type IconName, ListRow, RowGroup, Screen, Section, type Tone } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, useArea, useUser } from '../../common/index.ts';
+import { useAppNavigation, useUser } from '../../common/index.ts';
+import { DeletionReminder } from '../delete-account/deletion-reminder.tsx';
 import type { account } from './account.text.ts';
 import { SignOutRow } from './sign-out-row.tsx';
 
@@ -24,7 +16,7 @@ export function AccountScreen() {
   return (
     <Screen title={t('account.title')} onRefresh={refetch}>
       {user.deletionRequestedAt !== null && (
-        <PendingDeletion requestedAt={user.deletionRequestedAt} />
+        <DeletionReminder requestedAt={user.deletionRequestedAt} />
       )}
       <RowGroup>
         <ListRow
@@ -74,21 +66,5 @@ function LinkRow({ to, ...look }: LinkRowProps) {
   const navigation = useAppNavigation();
   return (
     <ListRow {...look} title={t(`account.rows.${to}`)} onPress={() => navigation.navigate(to)} />
-  );
-}
-
-function PendingDeletion({ requestedAt }: { requestedAt: Instant }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { date } = toWallTime(requestedAt, useArea().timeZone);
-  return (
-    <Banner
-      title={t('account.deletion.title')}
-      message={t('account.deletion.message', { date: formatLocalDate(date) })}
-      action={{
-        label: t('account.deletion.review'),
-        onPress: () => navigation.navigate('DeleteAccount'),
-      }}
-    />
   );
 }

@@ -12,11 +12,6 @@ export const account = {
     SupportChat: 'Chat with support',
     DeleteAccount: 'Delete my account',
   },
-  deletion: {
-    title: 'Your account is due to be deleted',
-    message: 'You asked for this on {{date}}. You can still change your mind.',
-    review: 'Review',
-  },
   signOut: {
     action: 'Sign out',
     title: 'Sign out of Homebell?',

@@ -14,6 +14,7 @@ export function DeleteAccountScreen() {
   const navigation = useAppNavigation();
   const { deletionRequestedAt } = useUser();
   const preview = useDeletionPreview();
+  // Success unmounts `PendingDeletion`, so a write held there would never call back.
   const withdrawal = useWithdrawDeletion();
   const [isAsking, setAsking] = useState(false);
 

@@ -43,6 +43,8 @@ export const deleteAccount = {
   pending: {
     title: 'Your account is due to be deleted',
     message: 'It will be erased at {{deadline}}. Until then you can keep it.',
+    reminder: 'You can keep it until {{deadline}}.',
+    review: 'Review',
     kept: 'Your account is staying',
   },
 } as const;

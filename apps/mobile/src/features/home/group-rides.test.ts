@@ -1,6 +1,6 @@
 import { aRide } from '../../../../../test/phone/samples.ts';
 import { at } from '../live-ride/live-ride.fixtures.ts';
-import { groupRides, offersDayOff } from './group-rides.ts';
+import { groupRides, offersDayOff, rideForSos } from './group-rides.ts';
 
 const missed = aRide({ status: 'noDriver', endedAt: at('07:20') });
 const rideHome = aRide({ id: 'ride-2', type: 'schoolPm', scheduledAt: at('15:00') });
@@ -43,4 +43,10 @@ it("a day off is offered on the child's next school ride only", () => {
 
 it('a child who has been taken to school is offered no day off', () => {
   expect(offersDayOff(rideHome, [aRide({ status: 'completed' }), rideHome])).toBe(false);
+});
+
+it('an SOS is about the child who is in a car, not a sibling whose driver is still coming', () => {
+  const inCar = quickRide({ childId: 'child-2', status: 'onboard' });
+
+  expect(rideForSos([aRide({ status: 'driverArriving' }), inCar])).toBe(inCar);
 });

@@ -44,3 +44,9 @@ export function offersDayOff(ride: Ride, rides: Ride[]): boolean {
   const next = schoolRides.find(({ status }) => isOpenStatus(status) && !isLiveStatus(status));
   return !hasLeft && next?.id === ride.id;
 }
+
+/** The ride that an SOS from Home is most likely about. */
+export function rideForSos(rides: Ride[]): Ride | undefined {
+  const live = rides.filter(({ status }) => isLiveStatus(status));
+  return live.find(({ status }) => status === 'onboard') ?? live[0];
+}

@@ -1,12 +1,14 @@
-import { firstName, formatLocalDate, isLiveStatus } from '@homebell/domain';
+import { firstName, formatLocalDate } from '@homebell/domain';
 import { Button, Row, Screen } from '@homebell/ui';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { QueryView, useAppNavigation, useToday, useUser } from '../../common/index.ts';
 import { useTodaysRides } from '../../common/rides/use-todays-rides.ts';
+import { DeletionReminder } from '../delete-account/deletion-reminder.tsx';
 import { NoticeBell } from '../notifications/notice-bell.tsx';
 import { PushInvitation } from '../notifications/push-invitation.tsx';
 import { SosButton } from '../sos/sos-button.tsx';
+import { rideForSos } from './group-rides.ts';
 import { NoRides } from './no-rides.tsx';
 import { RenewalProblems } from './renewal-problems.tsx';
 import { TodaysRides } from './todays-rides.tsx';
@@ -17,7 +19,7 @@ export function HomeScreen() {
   const queryClient = useQueryClient();
   const today = useToday();
   const rides = useTodaysRides();
-  const liveRide = rides.data?.find(({ status }) => isLiveStatus(status));
+  const { name, deletionRequestedAt } = useUser();
 
   const footer = (
     <Row>
@@ -28,7 +30,7 @@ export function HomeScreen() {
         label={t('home.quickRide')}
         onPress={() => navigation.navigate('QuickRide')}
       />
-      <SosButton size={52} rideId={liveRide?.id} />
+      <SosButton size={52} rideId={rideForSos(rides.data ?? [])?.id} />
     </Row>
   );
 
@@ -48,12 +50,13 @@ export function HomeScreen() {
 
   return (
     <Screen
-      title={t('home.greeting', { name: firstName(useUser().name) })}
+      title={t('home.greeting', { name: firstName(name) })}
       subtitle={formatLocalDate(today, 'EEEE d MMMM')}
       action={<NoticeBell />}
       footer={footer}
       onRefresh={() => queryClient.invalidateQueries()}
     >
+      {!!deletionRequestedAt && <DeletionReminder requestedAt={deletionRequestedAt} />}
       <QueryView query={rides} empty={noRides}>
         {(data) => <TodaysRides rides={data} reminders={reminders} />}
       </QueryView>

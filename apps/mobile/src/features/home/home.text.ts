@@ -8,12 +8,11 @@ export const home = {
   sections: {
     upcoming: 'Coming up today',
     finished: 'Finished or cancelled',
-    next: 'Next ride',
+    next: 'Next up: {{day}}',
   },
   empty: {
     title: 'No rides today',
     message: 'Set up the school run once, and it keeps going by itself.',
-    next: "{{child}}'s next ride: {{when}}",
     setUp: 'Set up a package',
     book: 'Book a quick ride',
   },
@@ -22,7 +21,7 @@ export const home = {
     openFor: 'Not going today: {{child}}',
     title: 'Is {{child}} staying at home today?',
     schoolAm: 'To school at {{time}}',
-    schoolPm: 'Home at {{time}}',
+    schoolPm: 'From school at {{time}}',
     free: 'Free',
     confirm: "Cancel today's rides",
     keep: 'Keep them',

@@ -47,7 +47,7 @@ export function LiveCard({ ride, isFirst, children }: LiveCardProps) {
       >
         <Row>
           <Avatar {...ride.child} name={names.child} />
-          <Text variant="strong" grow>
+          <Text variant="strong" numberOfLines={3} grow>
             {describeRide(ride, useNow()).sentence}
           </Text>
           {!isStale && <Pill tone="live" label={t('home.live')} />}

@@ -10,7 +10,7 @@ import { RideProblems } from '../live-ride/ride-problems.tsx';
 import { RunningLate } from '../live-ride/running-late.tsx';
 import { groupRides, isRecent, offersDayOff } from './group-rides.ts';
 import { LiveCard } from './live-card.tsx';
-import { NextRide } from './next-ride.tsx';
+import { NextRides } from './next-rides.tsx';
 import { NotGoingToday } from './not-going-today.tsx';
 
 interface TodaysRidesProps {
@@ -49,7 +49,7 @@ export function TodaysRides({ rides, reminders }: TodaysRidesProps) {
           ))}
         </Section>
       )}
-      {upcoming.length === 0 && <NextRide />}
+      {upcoming.length === 0 && <NextRides />}
       {finished.length > 0 && (
         <Section title={t('home.sections.finished')}>
           {finished.map((ride) => (
