@@ -1,6 +1,6 @@
 import { RequestError } from '@homebell/client';
 import type { QuickRideQuote } from '@homebell/domain';
-import { Banner, Bone, Button, FactRow, textStyles } from '@homebell/ui';
+import { Banner, Bone, Button, Column, FactRow, Text, textStyles } from '@homebell/ui';
 import { differenceInMinutes } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { Problem, useFormat } from '../../common/index.ts';
@@ -25,7 +25,7 @@ function FareAndButton({ ride }: { ride: QuickRide }) {
     <>
       <Obstacle ride={ride} />
       {quote.isLoading && <Bone height={textStyles.heading.lineHeight} />}
-      {quote.data && !isRefused && <Estimate quote={quote.data} />}
+      {quote.data && !isRefused && <Estimate quote={quote.data} isLater={!!slot} />}
       <Button
         label={t('quickRide.pay')}
         busy={order.isPending}
@@ -46,10 +46,22 @@ function Obstacle({ ride }: { ride: QuickRide }) {
   return <Problem error={error} onRetry={order.error ? ride.submit : () => void quote.refetch()} />;
 }
 
-function Estimate({ quote }: { quote: QuickRideQuote }) {
+/** It repeats a later ride's time, which a small screen has scrolled out of sight. */
+function Estimate({ quote, isLater }: { quote: QuickRideQuote; isLater: boolean }) {
   const { t } = useTranslation();
+  const { money, dayAndTime } = useFormat();
   const { km, fareMinor, scheduledAt, plannedEndAt } = quote;
   const minutes = Math.max(1, differenceInMinutes(plannedEndAt, scheduledAt));
   const label = t('quickRide.estimate', { km: km.toFixed(1), minutes });
-  return <FactRow total label={label} value={useFormat().money(fareMinor)} />;
+
+  return (
+    <Column gap="none">
+      {isLater && (
+        <Text variant="caption" ink="quiet">
+          {t('quickRide.pickupAt', { when: dayAndTime(scheduledAt) })}
+        </Text>
+      )}
+      <FactRow total label={label} value={money(fareMinor)} />
+    </Column>
+  );
 }

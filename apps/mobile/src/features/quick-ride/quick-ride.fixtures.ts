@@ -31,7 +31,7 @@ export const aQuickRide = (changes?) =>
     ...changes,
   });
 
-const QUOTE = {
+export const QUOTE = {
   fareMinor: 720,
   km: 3.2,
   polyline: '_p~iF~ps|U_ulLnnqC',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { HOME, listOf, refusal, SCHOOL, tap } from '../../../../../test/phone/index.ts';
 import { pick, rideOn } from '../packages/package.fixtures.ts';
-import { choose, LIBRARY, openQuickRide, POOL, TO_SCHOOL } from './quick-ride.fixtures.ts';
+import { choose, LIBRARY, openQuickRide, POOL, QUOTE, TO_SCHOOL } from './quick-ride.fixtures.ts';
 
 const ORDER = 'POST /rides';
 const WITH_TWO_STOPS = { placeIds: [HOME.id, POOL.id, LIBRARY.id, SCHOOL.id] };
@@ -81,6 +81,14 @@ it('a ride that is begun from a later day on Schedule is for that day', async ()
   await tap('Continue to payment');
 
   expect(server.sent(ORDER)[0].when).toEqual({ date: '2027-03-18', time: '08:00' });
+});
+
+it("a later ride's time shows beside its fare", async () => {
+  const quote = { ...QUOTE, scheduledAt: '2027-03-18T08:00:00.000Z' };
+
+  await openQuickRide({ ...TO_SCHOOL, date: '2027-03-18' }, { 'POST /rides/quote': quote });
+
+  expect(await screen.findByText('Pickup: Thu 18 Mar at 08:00')).toBeVisible();
 });
 
 it('an arrival is ordered as the pickup that the server proposed', async () => {

@@ -24,6 +24,7 @@ export const quickRide = {
     routeFirst: 'Choose the child and the route, and then the time.',
   },
   map: 'Map of the route',
+  pickupAt: 'Pickup: {{when}}',
   estimate: '{{km}} km, about {{minutes}} min',
   pay: 'Continue to payment',
   alreadyBooked: 'This ride was already booked and paid for',

@@ -17,6 +17,7 @@ export function useSentDraft() {
   const isPaid = !!ride && ride.status !== 'pendingPayment' && ride.cancelReason !== 'unpaid';
 
   return {
+    /** It stays true once the first read is over, so that a later one doesn't hide the form. */
     isKnown,
     isPaid,
     /** The next order takes this id, so that no unpaid ride is left in its way. */
