@@ -1,6 +1,6 @@
 import { useRide, useTrail } from '@homebell/client';
 import { KEEP_POSITIONS_HOURS, type RideDetail } from '@homebell/domain';
-import { Card, Column, corners, Pill, Screen, Section, Text } from '@homebell/ui';
+import { Card, Column, corners, Pill, Row, Screen, Section, Text } from '@homebell/ui';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -63,9 +63,13 @@ function Summary({ ride }: { ride: RideDetail }) {
         child={{ ...ride.child, name: names.child }}
         title={t(`ride.names.${ride.type}`, names)}
         subtitle={format.dayAndTime(ride.scheduledAt)}
-        trailing={<Pill label={label} tone={tone} />}
       />
-      <Text ink="quiet">{describeRoute(ride)}</Text>
+      <Row>
+        <Text variant="caption" ink="quiet" grow>
+          {describeRoute(ride)}
+        </Text>
+        <Pill label={label} tone={tone} />
+      </Row>
     </Card>
   );
 }

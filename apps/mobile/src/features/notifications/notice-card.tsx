@@ -1,7 +1,19 @@
-import { type Notification, type NotificationKind, toWallTime } from '@homebell/domain';
-import { Card, Column, type IconName, IconTile, Pill, Row, Text, type Tone } from '@homebell/ui';
+import type { Notification, NotificationKind } from '@homebell/domain';
+import {
+  Card,
+  Column,
+  corners,
+  type IconName,
+  IconTile,
+  Row,
+  space,
+  Text,
+  themedStyles,
+  type Tone,
+} from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
-import { useArea } from '../../common/index.ts';
+import { View } from 'react-native';
+import { useFormat } from '../../common/index.ts';
 
 const LOOKS: Partial<Record<NotificationKind, [IconName, Tone]>> = {
   assigned: ['account-check-outline', 'action'],
@@ -32,7 +44,8 @@ const LOOKS: Partial<Record<NotificationKind, [IconName, Tone]>> = {
 
 export function NoticeCard({ notice, onPress }: { notice: Notification; onPress: () => void }) {
   const { t } = useTranslation();
-  const { time } = toWallTime(notice.sentAt, useArea().timeZone);
+  const styles = useStyles();
+  const { time } = useFormat();
   // A newer server may send kinds that this version of the app doesn't know.
   const [icon, tone] = LOOKS[notice.kind] ?? ['bell-outline', 'neutral'];
 
@@ -41,18 +54,33 @@ export function NoticeCard({ notice, onPress }: { notice: Notification; onPress:
       <Row align="flex-start">
         <IconTile icon={icon} tone={tone} />
         <Column gap="none" grow>
-          <Text variant="strong">{notice.title}</Text>
+          <Row gap="sm" align="flex-start">
+            <Text variant="strong" grow>
+              {notice.title}
+            </Text>
+            <Row gap="xs">
+              {!notice.read && (
+                <View role="img" aria-label={t('notifications.unread')} style={styles.unread} />
+              )}
+              <Text variant="caption" ink={notice.read ? 'quiet' : 'action'}>
+                {time(notice.sentAt)}
+              </Text>
+            </Row>
+          </Row>
           <Text variant="caption" ink="quiet">
             {notice.body}
           </Text>
-        </Column>
-        <Column gap="xs" align="flex-end">
-          <Text variant="caption" ink="quiet">
-            {time}
-          </Text>
-          {!notice.read && <Pill tone="action" label={t('notifications.unread')} />}
         </Column>
       </Row>
     </Card>
   );
 }
+
+const useStyles = themedStyles((palette) => ({
+  unread: {
+    width: space.sm,
+    height: space.sm,
+    borderRadius: corners.round,
+    backgroundColor: palette.action.strong,
+  },
+}));

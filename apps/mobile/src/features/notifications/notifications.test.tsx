@@ -25,7 +25,7 @@ describe('the list', () => {
       api: inbox(aNotice(), aNotice({ id: 'older', read: true })),
     });
 
-    expect(screen.getAllByText('New')).toHaveLength(1);
+    expect(screen.getAllByLabelText('New')).toHaveLength(1);
   });
 
   it("gives days and times in the area's zone", async () => {

@@ -25,7 +25,7 @@ export const notifications = {
     offTitle: 'Alerts are off on this phone',
     offMessage: "You won't hear from Homebell while the app is closed, not even about an SOS.",
     optional: 'Alert me when',
-    optionalNote: 'What you turn off still appears in the Notifications list.',
+    optionalNote: 'What you turn off still appears in Notifications.',
     kinds: {
       assigned: 'A driver is found',
       arriving: 'The car is nearly there',

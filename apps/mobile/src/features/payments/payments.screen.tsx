@@ -88,8 +88,8 @@ function PaymentCard({ payment }: { payment: ListedPayment }) {
           </Text>
           <Text variant="strong">{money(payment.amountMinor)}</Text>
         </Row>
-        <Row wrap gap="xs" justify="space-between">
-          <Text variant="caption" ink="quiet">
+        <Row gap="sm">
+          <Text variant="caption" ink="quiet" grow>
             {child && `${firstName(child.name)} · `}
             {dayAndTime(payment.at)}
           </Text>

@@ -3,7 +3,7 @@ export const payments = {
   empty: {
     title: 'No payments yet',
     message: 'Your payments, refunds and receipts will be here.',
-    action: 'Set up school rides',
+    action: 'Set up a package',
   },
   statuses: {
     created: 'Not paid yet',

@@ -21,11 +21,11 @@ export function LinkRow({ link }: { link: ShareLink }) {
 
   return (
     <Column gap="sm" style={styles.row}>
-      <Row gap="none">
+      <Row gap="none" style={styles.nearEdge}>
         <Column gap="none" grow>
-          <Text variant="strong">{t('shareRide.link', { ending })}</Text>
+          <Text variant="strong">{format.dayAndTime(link.createdAt)}</Text>
           <Text variant="caption" ink="quiet">
-            {format.dayAndTime(link.createdAt)}
+            {t('shareRide.link', { ending })}
           </Text>
         </Column>
         <IconButton
@@ -48,5 +48,6 @@ export function LinkRow({ link }: { link: ShareLink }) {
 }
 
 const styles = StyleSheet.create({
-  row: { padding: space.sm, paddingLeft: space.lg },
+  row: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  nearEdge: { marginRight: -space.md },
 });
