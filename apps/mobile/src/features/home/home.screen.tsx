@@ -30,7 +30,7 @@ export function HomeScreen() {
         label={t('home.quickRide')}
         onPress={() => navigation.navigate('QuickRide')}
       />
-      <SosButton size={52} rideId={rideForSos(rides.data ?? [])?.id} />
+      <SosButton rideId={rideForSos(rides.data ?? [])?.id} />
     </Row>
   );
 

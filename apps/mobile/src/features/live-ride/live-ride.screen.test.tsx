@@ -191,11 +191,13 @@ it('one tap tells the driver that the child is running late', async () => {
   expect(screen.getByText("We've told Sam you're running late.")).toBeOnTheScreen();
 });
 
-it("a ride that can't be read offers Retry and the way back", async () => {
-  const api = { 'GET /rides/ride-1': UNREACHABLE };
+it.each(['Retry', 'Back', 'SOS', 'Call support'])(
+  `a ride that can't be read offers "%s"`,
+  async (name) => {
+    const api = { 'GET /rides/ride-1': UNREACHABLE };
 
-  await renderScreen(LiveRideScreen, { params: { rideId: 'ride-1' }, api });
+    await renderScreen(LiveRideScreen, { params: { rideId: 'ride-1' }, api });
 
-  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
-});
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  },
+);

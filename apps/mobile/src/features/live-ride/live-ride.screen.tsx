@@ -1,11 +1,13 @@
 import { useRide, useRideFrames } from '@homebell/client';
 import { isOpenStatus, type RideDetail } from '@homebell/domain';
-import { Column, Row, Screen, space } from '@homebell/ui';
+import { Column, Pinned, Row, Screen, space } from '@homebell/ui';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryView, type ScreenProps } from '../../common/index.ts';
 import { BackButton } from '../../navigation/back-button.tsx';
+import { CallSupport } from '../sos/call-support.tsx';
+import { SosButton } from '../sos/sos-button.tsx';
 import { EndedRideMap, OpenRideMap } from './ride-maps.tsx';
 import { EndedRidePanel, OpenRidePanel } from './ride-panels.tsx';
 import { SignalBanner } from './signal-banner.tsx';
@@ -15,7 +17,8 @@ const USUAL_PANEL_HEIGHT = 300;
 
 /** Pings never redraw this. The map and the ETA each listen for their own part of them. */
 export function LiveRideScreen({ route }: ScreenProps<'LiveRide'>) {
-  const query = useRide(route.params.rideId);
+  const { rideId } = route.params;
+  const query = useRide(rideId);
   const { data: ride, refetch } = query;
 
   useRideFrames(ride && isOpenStatus(ride.status) ? ride : undefined, ({ event, data }) => {
@@ -23,8 +26,15 @@ export function LiveRideScreen({ route }: ScreenProps<'LiveRide'>) {
   });
 
   if (ride) return <MapAndPanel ride={ride} />;
+
+  const help = (
+    <Row>
+      <CallSupport grow kind="tinted" />
+      <SosButton rideId={rideId} />
+    </Row>
+  );
   return (
-    <Screen>
+    <Screen footer={help}>
       <BackButton />
       <QueryView query={query}>{() => null}</QueryView>
     </Screen>
@@ -43,7 +53,9 @@ function MapAndPanel({ ride }: { ride: RideDetail }) {
       <RideMap ride={ride} insets={{ top: top + space.xl, bottom: panelHeight }} />
       <Row align="flex-start" gap="sm" style={[styles.topBar, { top }]}>
         <BackButton />
-        <Column grow>{isOpen && <SignalBanner ride={ride} />}</Column>
+        <Column grow>
+          <Pinned>{isOpen && <SignalBanner ride={ride} />}</Pinned>
+        </Column>
       </Row>
       <RidePanel ride={ride} onCover={setPanelHeight} />
     </View>

@@ -1,5 +1,5 @@
 import type { RideDetail } from '@homebell/domain';
-import { Column, corners, MOTION_MS, shadows, space, themedStyles } from '@homebell/ui';
+import { Column, corners, MOTION_MS, Pinned, shadows, space, themedStyles } from '@homebell/ui';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -54,7 +54,7 @@ export function MapPanel({ ride, onCover, header, footer, children }: MapPanelPr
       <GestureDetector gesture={swipe}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.grip} />
-          {header}
+          <Pinned>{header}</Pinned>
         </View>
       </GestureDetector>
       <Animated.View style={[styles.body, { maxHeight: isRaised ? limit : summaryHeight }, slide]}>
@@ -66,7 +66,9 @@ export function MapPanel({ ride, onCover, header, footer, children }: MapPanelPr
           <PanelTimeline ride={ride} />
         </ScrollView>
       </Animated.View>
-      <View style={styles.footer}>{footer}</View>
+      <View style={styles.footer}>
+        <Pinned>{footer}</Pinned>
+      </View>
     </Animated.View>
   );
 }

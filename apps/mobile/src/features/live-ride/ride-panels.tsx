@@ -16,7 +16,7 @@ import { SosBanner } from './sos-banner.tsx';
 
 function Headline({ ride }: { ride: RideDetail }) {
   return (
-    <Text variant="heading" announced numberOfLines={2} maxFontSizeMultiplier={1.4}>
+    <Text variant="heading" announced numberOfLines={2}>
       {describeRide(ride, useNow()).sentence}
     </Text>
   );

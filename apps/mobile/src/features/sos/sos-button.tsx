@@ -1,4 +1,4 @@
-import { Column, space, TARGET_SIZE, Text } from '@homebell/ui';
+import { Column, Pinned, space, TARGET_SIZE, Text } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../common/index.ts';
@@ -6,7 +6,7 @@ import { HoldDial } from './hold-dial.tsx';
 import { useRaiseSos } from './use-raise-sos.ts';
 
 /** Holding it raises an SOS. A tap opens the SOS screen, which explains it and needs no hold. */
-export function SosButton({ rideId, size = 60 }: { rideId?: string; size?: number }) {
+export function SosButton({ rideId, size = 52 }: { rideId?: string; size?: number }) {
   const navigation = useAppNavigation();
   const raise = useRaiseSos(rideId);
   const explain = () => navigation.navigate('Sos', { rideId });
@@ -21,9 +21,11 @@ export function SosTile({ rideId }: { rideId: string }) {
       <Column style={styles.inFront}>
         <SosButton rideId={rideId} size={TARGET_SIZE} />
       </Column>
-      <Text aria-hidden variant="small" align="center">
-        {t('sos.holdCaption')}
-      </Text>
+      <Pinned>
+        <Text aria-hidden variant="small" align="center">
+          {t('sos.holdCaption')}
+        </Text>
+      </Pinned>
     </Column>
   );
 }
