@@ -20,6 +20,7 @@ export function AccountScreen() {
       )}
       <RowGroup>
         <ListRow
+          brief
           leading={<Avatar name={user.name} size={56} />}
           title={user.name}
           subtitle={formatPhone(user.phone)}

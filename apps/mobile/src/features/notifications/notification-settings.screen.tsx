@@ -83,7 +83,7 @@ function AlertsOffBanner() {
       title={t('notifications.settings.offTitle')}
       message={t('notifications.settings.offMessage')}
     >
-      <Button tone="attention" label={label} onPress={ask} />
+      <Button kind="tinted" tone="attention" label={label} onPress={ask} />
     </Banner>
   );
 }

@@ -10,8 +10,7 @@ export const notifications = {
   invitation: {
     parent: {
       title: 'Know the moment they are picked up',
-      message:
-        'Get an alert when the car is near, at pickup, at drop-off, and if anything changes.',
+      message: 'Get an alert at pickup, at drop-off, and if anything changes.',
     },
     driver: {
       title: 'Never miss an offer',

@@ -59,8 +59,13 @@ function Slip({ receipt }: { receipt: Receipt }) {
         </Column>
       </Row>
       <Line />
-      {facts.map((fact, index) => (
-        <FactRow key={index} {...fact} />
+      {facts.map(({ label, value }, index) => (
+        <Row key={index} accessible align="flex-start">
+          <Text ink="quiet">{label}</Text>
+          <Text align="right" grow>
+            {value}
+          </Text>
+        </Row>
       ))}
       <Line />
       <Amounts lines={lines} currency={currency} />

@@ -73,7 +73,7 @@ function Search({ ride }: { ride: RideDetail }) {
       </Column>
       <RowGroup>
         {ride.stops.map(({ order, kind, label, addressText }) => (
-          <ListRow key={order} icon={STOP_ICONS[kind]} title={label} subtitle={addressText} />
+          <ListRow key={order} brief icon={STOP_ICONS[kind]} title={label} subtitle={addressText} />
         ))}
       </RowGroup>
     </>
