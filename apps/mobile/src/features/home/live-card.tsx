@@ -47,9 +47,11 @@ export function LiveCard({ ride, isFirst, children }: LiveCardProps) {
       >
         <Row>
           <Avatar {...ride.child} name={names.child} />
-          <Text variant="strong" numberOfLines={3} grow>
-            {describeRide(ride, useNow()).sentence}
-          </Text>
+          <Column grow>
+            <Text variant="strong" numberOfLines={3}>
+              {describeRide(ride, useNow()).sentence}
+            </Text>
+          </Column>
           {!isStale && <Pill tone="live" label={t('home.live')} />}
         </Row>
         <Eta ride={ride} />

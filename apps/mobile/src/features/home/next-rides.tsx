@@ -9,7 +9,7 @@ import { RideCard } from '../../common/rides/ride-card.tsx';
 /** A school day of the largest family. */
 const MOST_RIDES = MAX_CHILDREN * 2;
 
-/** The rides of the next day that has any. Today isn't in the key, so they still show offline tomorrow. */
+/** The next day with rides. Today isn't in the key, so that it still shows offline tomorrow. */
 export function useNextRides(): Ride[] {
   const today = useToday();
   const { timeZone } = useArea();

@@ -49,7 +49,6 @@ export function TodaysRides({ rides, reminders }: TodaysRidesProps) {
           ))}
         </Section>
       )}
-      {upcoming.length === 0 && <NextRides />}
       {finished.length > 0 && (
         <Section title={t('home.sections.finished')}>
           {finished.map((ride) => (
@@ -59,6 +58,7 @@ export function TodaysRides({ rides, reminders }: TodaysRidesProps) {
           ))}
         </Section>
       )}
+      {upcoming.length === 0 && <NextRides />}
     </>
   );
 }

@@ -42,5 +42,5 @@ export function findRideProblems(ride: Ride, timeline: TimelineEntry[], now: Dat
   if (ride.status === 'noDriver') return ['noDriver'];
   if (ride.cancelReason === 'childAbsent') return ['childAbsent'];
   if (dropOffReason(timeline)) return ['distantDropOff'];
-  return [...findDriverChange(ride, timeline), ...findLateness(ride, now)];
+  return [...findLateness(ride, now), ...findDriverChange(ride, timeline)];
 }

@@ -34,8 +34,8 @@ export const liveRide = {
   problems: {
     unpaid: "We look for a driver once you've paid.",
     pay: 'Pay now',
-    noDriver: 'Nobody is coming for {{child}}',
-    creditBack: "We're sorry. The credit is back in your package.",
+    noDriver: 'No car is coming for this ride',
+    creditBack: "We're sorry. You have the credit back.",
     fareBack: "We're sorry. Your fare is being refunded in full.",
     bookAgain: 'Book a quick ride',
     childAbsent: 'Please check where {{child}} is',

@@ -71,7 +71,7 @@ function ProblemBanner({ problem, ride, timeline }: ProblemBannerProps) {
     case 'noDriver':
       return (
         <Banner
-          title={t('problems.noDriver', names)}
+          title={t('problems.noDriver')}
           message={t(ride.packageId ? 'problems.creditBack' : 'problems.fareBack')}
         >
           <WaysForward ride={ride} />
