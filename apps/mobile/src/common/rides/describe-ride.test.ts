@@ -51,3 +51,11 @@ it('a route counts the stops between its ends', () => {
 
   expect(describeRoute(aRide({ stops }))).toBe('Home to Oakfield Primary, with 1 stop');
 });
+
+it("a long name for the pickup doesn't push out the destination", () => {
+  const gran = aPlace({ label: "Grandmother's house behind the old mill" });
+
+  const route = describeRoute(aRide({ stops: stopsThrough([gran, SCHOOL]) }));
+
+  expect(route).toBe("Grandmother's house behind th… to Oakfield Primary");
+});

@@ -4,6 +4,7 @@ import {
   pickupOf,
   type Ride,
   SEARCH_LEAD_MINUTES,
+  type Stop,
 } from '@homebell/domain';
 import type { Tone } from '@homebell/ui';
 import { subMinutes } from 'date-fns';
@@ -45,10 +46,20 @@ export function namesIn({ child, driver }: Ride) {
   };
 }
 
+const LONGEST_PLACE_NAME = 30;
+
+/** What sentences call a stop. A long name is cut, or it would push out the words after it. */
+export function placeName({ label }: Stop): string {
+  const letters = [...label];
+  if (letters.length <= LONGEST_PLACE_NAME) return label;
+  const start = letters.slice(0, LONGEST_PLACE_NAME - 1).join('');
+  return `${start.trimEnd()}…`;
+}
+
 /** Words a ride's status for its family: a label for a pill, and a sentence for a headline. */
 export function describeRide(ride: Ride, now: Date) {
   const stage = stageOf(ride, now);
-  const place = destinationOf(ride).label;
+  const place = placeName(destinationOf(ride));
   return {
     tone: TONES[stage],
     label: t(`rideParts.stages.${stage}.label`),
@@ -58,7 +69,7 @@ export function describeRide(ride: Ride, now: Date) {
 
 /** "Home to Oakfield Primary" */
 export function describeRoute(ride: Ride): string {
-  const ends = { from: pickupOf(ride).label, to: destinationOf(ride).label };
+  const ends = { from: placeName(pickupOf(ride)), to: placeName(destinationOf(ride)) };
   const count = ride.stops.length - 2;
   return count > 0 ? t('rideParts.betweenVia', { ...ends, count }) : t('rideParts.between', ends);
 }

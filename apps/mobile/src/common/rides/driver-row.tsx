@@ -3,9 +3,11 @@ import { Avatar, Column, Icon, palettes, Row, space, Text, useHasLargeText } fro
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+const LONGEST_PLATE_BESIDE = 9;
+
 /** Who is driving, and the car to look out for. */
 export function DriverRow({ driver }: { driver: DriverCard }) {
-  const hasLargeText = useHasLargeText();
+  const isCarBelow = useHasLargeText() || driver.vehicle.plate.length > LONGEST_PLATE_BESIDE;
   return (
     <Column gap="sm">
       <Row>
@@ -16,13 +18,13 @@ export function DriverRow({ driver }: { driver: DriverCard }) {
           </Text>
           <Rating driver={driver} />
         </Column>
-        {!hasLargeText && (
+        {!isCarBelow && (
           <Column gap="none" align="flex-end" style={styles.car}>
             <Car driver={driver} align="right" />
           </Column>
         )}
       </Row>
-      {hasLargeText && (
+      {isCarBelow && (
         <Column gap="none" align="flex-start">
           <Car driver={driver} />
         </Column>

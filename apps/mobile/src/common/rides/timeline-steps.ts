@@ -1,5 +1,6 @@
 import { type Instant, isOpenStatus, type RideDetail } from '@homebell/domain';
 import { t } from 'i18next';
+import { placeName } from './describe-ride.ts';
 
 interface TimelineStep {
   label: string;
@@ -18,9 +19,10 @@ function statusSteps({ timeline }: RideDetail) {
 }
 
 function stopSteps({ stops }: RideDetail) {
-  return stops.flatMap(({ kind, label: place, doneAt: at }) =>
-    kind === 'stop' && at ? [{ label: t('rideParts.steps.stopped', { place }), at }] : [],
-  );
+  return stops.flatMap((stop) => {
+    if (stop.kind !== 'stop' || !stop.doneAt) return [];
+    return [{ label: t('rideParts.steps.stopped', { place: placeName(stop) }), at: stop.doneAt }];
+  });
 }
 
 /** What has happened on the day, in order, and then the stops that are left. */
@@ -28,8 +30,8 @@ export function timelineSteps(ride: RideDetail): TimelineStep[] {
   const past = [...statusSteps(ride), ...stopSteps(ride)].sort((a, b) => a.at.localeCompare(b.at));
   const ahead = ride.stops
     .filter(({ doneAt }) => !doneAt && isOpenStatus(ride.status))
-    .map(({ kind, label: place }) => ({
-      label: t(`rideParts.steps.${kind}`, { place }),
+    .map((stop) => ({
+      label: t(`rideParts.steps.${stop.kind}`, { place: placeName(stop) }),
       at: null,
     }));
   return [...past, ...ahead];
