@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { aRide, renderScreen, tap } from '../../../../../test/phone/index.ts';
 import { RideCard } from './ride-card.tsx';
 
@@ -11,4 +12,13 @@ it.each([
   await tap(/Ari/);
 
   expect(currentRoute().name).toBe(name);
+});
+
+it('a finished ride gives the time of its drop-off', async () => {
+  const [home, school] = aRide().stops;
+  const stops = [home, { ...school, doneAt: '2027-03-15T07:42:00.000Z' }];
+
+  await renderScreen(() => <RideCard ride={aRide({ status: 'completed', stops })} />);
+
+  expect(screen.getByText('Dropped off at 07:42')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { isOpenStatus, type Ride } from '@homebell/domain';
+import { destinationOf, isOpenStatus, type Ride } from '@homebell/domain';
 import {
   Avatar,
   Card,
@@ -44,6 +44,8 @@ export function RideCard({ ride, showDay, onPress, children }: RideCardProps) {
   const now = useNow();
   const wraps = useHasLargeText();
   const { label, tone } = describeRide(ride, now);
+  const { doneAt } = destinationOf(ride);
+  const status = doneAt ? t('rideParts.droppedOffAt', { time: format.time(doneAt) }) : label;
   const name = namesIn(ride).child;
   const open = () => navigation.navigate(screenFor(ride, now), { rideId: ride.id });
 
@@ -68,7 +70,7 @@ export function RideCard({ ride, showDay, onPress, children }: RideCardProps) {
               {describeRoute(ride)}
             </Text>
             <Row gap="xs" wrap style={styles.pills}>
-              <Pill label={label} tone={tone} />
+              <Pill label={status} tone={tone} />
               {!!ride.movedFrom && <Pill icon="clock-edit-outline" label={t('rideParts.moved')} />}
               {ride.isMakeUp && <Pill icon="ticket-outline" label={t('rideParts.makeUp')} />}
             </Row>

@@ -4,6 +4,7 @@ export const rideParts = {
   between: '{{from}} to {{to}}',
   betweenVia_one: '{{from}} to {{to}}, with {{count}} stop',
   betweenVia_other: '{{from}} to {{to}}, with {{count}} stops',
+  droppedOffAt: 'Dropped off at {{time}}',
   moved: 'Moved',
   makeUp: 'Make-up ride',
   stages: {
@@ -34,6 +35,7 @@ export const rideParts = {
     stopped: 'Stopped at {{place}}',
     completed: 'Dropped off',
     cancelled: 'Cancelled',
+    childAbsent: "Didn't come to the car",
     noDriver: 'No driver found',
     pickup: 'Pickup at {{place}}',
     stop: 'Stop at {{place}}',

@@ -22,12 +22,12 @@ export function RideTimeline({ ride }: { ride: RideDetail }) {
   const lineHeight = textStyles.body.lineHeight * useTextScale().scale;
   return (
     <View role="list">
-      {steps.map(({ label, at, note }, index) => {
+      {steps.map(({ label, at, note, isSetback }, index) => {
         const next = steps[index + 1];
         return (
           <Row key={index} role="listitem" accessible align="stretch">
             <View style={[styles.rail, { top: (lineHeight - DOT_SIZE) / 2 }]}>
-              <View style={[styles.dot, !!at && styles.reached]} />
+              <View style={[styles.dot, !!at && styles.reached, isSetback && styles.setback]} />
               {next && <View style={[styles.link, !!next.at && styles.reached]} />}
             </View>
             <Column gap="none" grow style={next && styles.spaced}>
@@ -57,5 +57,6 @@ const useStyles = themedStyles((palette) => ({
   },
   link: { flex: 1, width: 2, backgroundColor: palette.border },
   reached: { borderColor: palette.live.strong, backgroundColor: palette.live.strong },
+  setback: { borderColor: palette.outline, backgroundColor: palette.outline },
   spaced: { paddingBottom: space.md },
 }));

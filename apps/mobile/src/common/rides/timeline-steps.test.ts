@@ -28,3 +28,11 @@ it('only a search that follows a driver is a step', () => {
     'No driver found',
   ]);
 });
+
+it('a ride that the child missed ends by saying so', () => {
+  const timeline = [entry('arrived', '07:30'), entry('cancelled', '07:40')];
+
+  const labels = labelsOf({ status: 'cancelled', cancelReason: 'childAbsent', timeline });
+
+  expect(labels).toEqual(['Driver arrived', "Didn't come to the car"]);
+});

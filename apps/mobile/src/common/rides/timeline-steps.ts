@@ -7,14 +7,18 @@ interface TimelineStep {
   /** Null for a step that is still to come. */
   at: Instant | null;
   note?: string | null;
+  /** The ride ended here without a drop-off. */
+  isSetback?: boolean;
 }
 
-function statusSteps({ timeline }: RideDetail) {
+function statusSteps({ timeline, cancelReason }: RideDetail) {
   const firstAssigned = timeline.findIndex(({ status }) => status === 'assigned');
   return timeline.flatMap(({ status, at, note }, index) => {
     const isFirstSearch = status === 'searching' && (firstAssigned < 0 || index < firstAssigned);
     if (status === 'pendingPayment' || status === 'scheduled' || isFirstSearch) return [];
-    return [{ label: t(`rideParts.steps.${status}`), at, note }];
+    const step = status === 'cancelled' && cancelReason === 'childAbsent' ? cancelReason : status;
+    const isSetback = status === 'cancelled' || status === 'noDriver';
+    return [{ label: t(`rideParts.steps.${step}`), at, note, isSetback }];
   });
 }
 
