@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '../forms/date-field.tsx';
 import { describeDates } from '../time/day-words.ts';
 import { TimingField } from './timing-field.tsx';
+import { TimingOutage } from './timing-outage.tsx';
 import type { Slot, SlotChoice } from './use-slot.ts';
-import { withoutAgreedPickup } from './wanted-time.ts';
+import { timingRequest, withoutAgreedPickup } from './wanted-time.ts';
 
 interface SlotProps {
   slot: Slot;
@@ -37,6 +38,7 @@ export function SlotFields({ slot, value, onChange }: SlotProps & { value: SlotC
           earliestPickup={value.date === bounds?.earliest.date ? bounds.earliest.time : undefined}
           onChange={(wanted) => onChange({ wanted })}
         />
+        <TimingOutage requests={[timingRequest(slot.itinerary, value.wanted)]} />
       </Card>
       <Text variant="caption" ink="quiet">
         {t('notice', { first: FIRST_PICKUP, last: LAST_PICKUP, minutes: slot.noticeMinutes })}

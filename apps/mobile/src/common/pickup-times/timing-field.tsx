@@ -22,7 +22,7 @@ export function TimingField({
   earliestPickup,
 }: TimingFieldProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'times' });
-  const { pickup, dropOff, isLoading, error, retry, pick } = useTiming(itinerary, value);
+  const { pickup, dropOff, isLoading, refusal, pick } = useTiming(itinerary, value);
   const { arriveBy } = value;
 
   const tileFor = (mode: TimingMode, time = '') => ({
@@ -64,7 +64,7 @@ export function TimingField({
           </TimeTile>
         </Row>
       </Field>
-      <Problem error={error} onRetry={retry} />
+      <Problem error={refusal} />
     </Column>
   );
 }

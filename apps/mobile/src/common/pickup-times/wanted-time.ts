@@ -1,4 +1,4 @@
-import { useRideTiming } from '@homebell/client';
+import { RequestError, useRideTiming } from '@homebell/client';
 import {
   FIRST_PICKUP,
   LAST_PICKUP,
@@ -36,7 +36,7 @@ export function useTiming(itinerary: Itinerary, wanted: WantedTime) {
   const { t } = useTranslation();
   const { pickers } = useDevice();
   const request = itinerary.placeIds.length > 0 ? timingRequest(itinerary, wanted) : null;
-  const { data, error, isLoading, refetch } = useRideTiming(request);
+  const { data, error, isLoading } = useRideTiming(request);
   const pickup = wanted.pickup ?? data?.pickupTime;
   const dropOff = data?.dropOffTime;
   // The drop-off has lost its seconds, so this rounds up.
@@ -56,5 +56,6 @@ export function useTiming(itinerary: Itinerary, wanted: WantedTime) {
     return isArrival ? { arriveBy: time } : { pickup: time };
   }
 
-  return { pickup, dropOff, travelMinutes, isLoading, error, retry: () => void refetch(), pick };
+  const refusal = RequestError.isRefusal(error) ? error : null;
+  return { pickup, dropOff, travelMinutes, isLoading, refusal, pick };
 }

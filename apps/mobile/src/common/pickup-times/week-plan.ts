@@ -6,6 +6,7 @@ import {
   type LocalTime,
   type PackageTimes,
   type SchoolRideType,
+  type TimingRequest,
   type Weekday,
 } from '@homebell/domain';
 import {
@@ -104,21 +105,30 @@ function legTimes({ type, wanted }: OwnTime, pickup: LocalTime): Partial<LegTime
     : { pmTime: pickup, pmArriveBy: wanted.arriveBy };
 }
 
+const ownTimesIn = (run: SchoolRun, plan: WeekPlan) =>
+  plan.own.filter(({ weekday }) => run.weekdays.includes(weekday));
+
+/** For the usual morning, the usual afternoon, and then each time that a weekday has of its own. */
+export function timingRequests(run: SchoolRun, plan: WeekPlan): TimingRequest[] {
+  return [
+    timingRequest(itineraryOf(run, 'schoolAm'), plan.usual.schoolAm),
+    timingRequest(itineraryOf(run, 'schoolPm'), plan.usual.schoolPm),
+    ...ownTimesIn(run, plan).map(({ type, weekday, wanted }) =>
+      timingRequest(itineraryOf(run, type, weekday), wanted),
+    ),
+  ];
+}
+
 /** A plan as the server takes it. Null until every arrival has its proposed pickup. */
 export function usePackageTimes(run: SchoolRun, plan: WeekPlan): PackageTimes | null {
   const { schoolAm, schoolPm } = plan.usual;
-  const own = plan.own.filter(({ weekday }) => run.weekdays.includes(weekday));
-  const [morning, afternoon, ...ownTimings] = useRideTimings([
-    timingRequest(itineraryOf(run, 'schoolAm'), schoolAm),
-    timingRequest(itineraryOf(run, 'schoolPm'), schoolPm),
-    ...own.map((each) => timingRequest(itineraryOf(run, each.type, each.weekday), each.wanted)),
-  ]);
+  const [morning, afternoon, ...ownTimings] = useRideTimings(timingRequests(run, plan));
   const amTime = schoolAm.pickup ?? morning?.data?.pickupTime;
   const pmTime = schoolPm.pickup ?? afternoon?.data?.pickupTime;
   if (!amTime || !pmTime) return null;
 
   const days = new Map<Weekday, DayTimes>();
-  for (const [index, each] of own.entries()) {
+  for (const [index, each] of ownTimesIn(run, plan).entries()) {
     const { weekday } = each;
     const pickup = each.wanted.pickup ?? ownTimings[index]?.data?.pickupTime;
     if (!pickup) return null;

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeWeekdays } from '../time/day-words.ts';
 import { TimingField } from './timing-field.tsx';
-import { daysWithOwnTimes, itineraryOf, withUsualTime } from './week-plan.ts';
+import { TimingOutage } from './timing-outage.tsx';
+import { daysWithOwnTimes, itineraryOf, timingRequests, withUsualTime } from './week-plan.ts';
 import { WeekdayTimes, type WeekTimesProps } from './weekday-times.tsx';
 
 /** A package's two usual times. Each weekday's own stay tucked away until they are wanted. */
@@ -26,6 +27,7 @@ export function WeekTimes(props: WeekTimesProps) {
             onChange={(wanted) => onChange(withUsualTime(plan, type, wanted))}
           />
         ))}
+        <TimingOutage requests={timingRequests(run, plan)} />
         {showsDays ? (
           <>
             <Line />

@@ -70,7 +70,7 @@ function DayRow(props: DayRowProps) {
   const { value: plan, onChange, weekday, mode } = props;
   const { t } = useTranslation('translation', { keyPrefix: 'times' });
   const legs = [useLeg(props, 'schoolAm'), useLeg(props, 'schoolPm')];
-  const failed = legs.find((leg) => leg.isOwn && leg.error);
+  const refused = legs.find((leg) => leg.isOwn && leg.refusal);
   const day = weekdayName(weekday);
 
   const tiles = legs.map(({ type, isOwn, pickup = UNKNOWN_TIME, dropOff, pick }) => {
@@ -115,7 +115,7 @@ function DayRow(props: DayRowProps) {
           )}
         </View>
       </Row>
-      <Problem error={failed?.error} onRetry={failed?.retry} />
+      <Problem error={refused?.refusal} />
     </>
   );
 }
