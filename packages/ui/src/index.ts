@@ -4,6 +4,7 @@ export * from './content/icon.tsx';
 export * from './content/pill.tsx';
 export * from './content/text.tsx';
 export * from './controls/button.tsx';
+export * from './controls/chip-strip.tsx';
 export * from './controls/chip.tsx';
 export * from './controls/icon-button.tsx';
 export * from './controls/segments.tsx';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from '../content/icon.tsx';
 import { Text } from '../content/text.tsx';
 import { haptics } from '../feedback/haptics.ts';
-import { corners, space, TARGET_SIZE } from '../theme/tokens.ts';
+import { corners, TARGET_SIZE } from '../theme/tokens.ts';
 import { themedStyles } from '../theme/use-palette.ts';
 
 interface ChipProps {
@@ -73,22 +73,6 @@ export function Chip(props: ChipProps) {
   );
 }
 
-/** One line of chips that scrolls sideways, out to the edges of a padded screen. */
-export function ChipStrip({ children }: { children: ReactNode }) {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const useStyles = themedStyles((palette) => ({
   target: { minHeight: TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
   grow: { flex: 1 },
@@ -108,6 +92,4 @@ const useStyles = themedStyles((palette) => ({
   led: { paddingLeft: 6 },
   selected: { borderColor: palette.action.strong, backgroundColor: palette.action.strong },
   label: { flexShrink: 1 },
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
-  stripContent: { gap: space.sm, paddingHorizontal: space.lg },
 }));

@@ -11,8 +11,9 @@ interface ChildFilterProps {
 /** Narrows a screen to one child. It is also the key to the children's colours. */
 export function ChildFilter({ family, value, onChange }: ChildFilterProps) {
   const { t } = useTranslation();
+  const choices = [undefined, ...family.map(({ id }) => id)];
   return (
-    <ChipStrip>
+    <ChipStrip chosenIndex={choices.indexOf(value)}>
       <Chip
         role="radio"
         label={t('common.pickers.everyone')}
