@@ -82,6 +82,9 @@ function SheetContent({ title, onClose, footer, children }: Omit<BottomSheetProp
   const styles = useStyles();
   const { closeLabel } = useKit();
   const titleScrolls = useHasLargeText();
+  const [shownHeight, setShownHeight] = useState(Infinity);
+  const [fullHeight, setFullHeight] = useState(0);
+  const overflows = fullHeight > shownHeight + 1;
   const header = (
     <Row style={styles.header}>
       <Text variant="heading" numberOfLines={3} grow>
@@ -93,13 +96,18 @@ function SheetContent({ title, onClose, footer, children }: Omit<BottomSheetProp
   return (
     <>
       {!titleScrolls && header}
-      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        onLayout={({ nativeEvent }) => setShownHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setFullHeight(height)}
+      >
         {titleScrolls && header}
         <View style={[styles.content, !!footer && styles.aboveFooter]}>{children}</View>
       </ScrollView>
       {!!footer && (
         <Pinned>
-          <View style={styles.footer}>{footer}</View>
+          <View style={[styles.footer, overflows && styles.lined]}>{footer}</View>
         </Pinned>
       )}
     </>
@@ -119,10 +127,12 @@ const useStyles = themedStyles((palette) => ({
     borderTopLeftRadius: corners.sheet,
     borderTopRightRadius: corners.sheet,
     backgroundColor: palette.card,
+    overflow: 'hidden',
   },
   header: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.md },
-  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.sm },
   aboveFooter: { paddingBottom: space.sm },
   footer: { gap: space.sm, padding: space.lg, paddingTop: space.md },
+  lined: { borderTopWidth: 1, borderTopColor: palette.border },
   rows: { marginHorizontal: -space.lg },
 }));

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../../content/text.tsx';
-import { corners, space } from '../../theme/tokens.ts';
+import { PINNED_TEXT_LIMIT } from '../../theme/text-scale.tsx';
+import { corners, space, TARGET_SIZE } from '../../theme/tokens.ts';
 
 const LEAST_MS = 3000;
 const MS_PER_CHARACTER = 80;
@@ -22,7 +23,13 @@ export function Toast({ message, onDone }: { message: string; onDone: () => void
         wrapperStyle={{ top }}
         style={styles.toast}
       >
-        <Text announced variant="label" ink="onStrong" align="center">
+        <Text
+          announced
+          variant="label"
+          ink="onStrong"
+          align="center"
+          maxFontSizeMultiplier={PINNED_TEXT_LIMIT}
+        >
           {message}
         </Text>
       </Snackbar>
@@ -32,5 +39,6 @@ export function Toast({ message, onDone }: { message: string; onDone: () => void
 
 const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
-  toast: { borderRadius: corners.control, marginHorizontal: space.lg },
+  // Clear of the header's buttons on either side.
+  toast: { borderRadius: corners.control, marginHorizontal: TARGET_SIZE + space.lg },
 });
