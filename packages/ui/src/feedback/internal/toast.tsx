@@ -3,12 +3,13 @@ import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../../content/text.tsx';
 import { PINNED_TEXT_LIMIT } from '../../theme/text-scale.tsx';
-import { corners, space, TARGET_SIZE } from '../../theme/tokens.ts';
+import { corners, space } from '../../theme/tokens.ts';
 
 const LEAST_MS = 3000;
 const MS_PER_CHARACTER = 80;
+const HEADER_ROOM = 68;
 
-/** At the top, where no keyboard hides it and it hides no footer. Touches pass through. */
+/** Under the header, where no keyboard hides it and it hides no footer. Touches pass through. */
 export function Toast({ message, onDone }: { message: string; onDone: () => void }) {
   const { top } = useSafeAreaInsets();
 
@@ -20,7 +21,7 @@ export function Toast({ message, onDone }: { message: string; onDone: () => void
         onDismiss={onDone}
         accessibilityLiveRegion="none"
         pointerEvents="none"
-        wrapperStyle={{ top }}
+        wrapperStyle={{ top: top + HEADER_ROOM }}
         style={styles.toast}
       >
         <Text
@@ -39,6 +40,5 @@ export function Toast({ message, onDone }: { message: string; onDone: () => void
 
 const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
-  // Clear of the header's buttons on either side.
-  toast: { borderRadius: corners.control, marginHorizontal: TARGET_SIZE + space.lg },
+  toast: { borderRadius: corners.control, marginHorizontal: space.lg },
 });
