@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { FlatList, type FlatListProps, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../content/text.tsx';
-import { Pinned } from '../theme/text-scale.tsx';
+import { Pinned, useTextScale } from '../theme/text-scale.tsx';
 import { space, TARGET_SIZE } from '../theme/tokens.ts';
 import { themedStyles, usePalette } from '../theme/use-palette.ts';
 import { Column, Row } from './flow.tsx';
@@ -45,15 +45,7 @@ export function Screen({
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       {!!title && (
         <Pinned>
-          <Row style={styles.header}>
-            <Column gap="none" justify="center" grow style={styles.titles}>
-              <Text variant={title.length > LONG_TITLE ? 'heading' : 'title'} numberOfLines={1}>
-                {title}
-              </Text>
-              {!!subtitle && <Text ink="quiet">{subtitle}</Text>}
-            </Column>
-            {action}
-          </Row>
+          <TitleBar title={title} subtitle={subtitle} action={action} />
         </Pinned>
       )}
       {scroll ? (
@@ -76,6 +68,26 @@ export function Screen({
         </Pinned>
       )}
     </View>
+  );
+}
+
+function TitleBar({
+  title = '',
+  subtitle,
+  action,
+}: Pick<ScreenProps, 'title' | 'subtitle' | 'action'>) {
+  const styles = useStyles();
+  const isLong = title.length * useTextScale().scale > LONG_TITLE;
+  return (
+    <Row style={styles.header}>
+      <Column gap="none" justify="center" grow style={styles.titles}>
+        <Text variant={isLong ? 'heading' : 'title'} numberOfLines={1}>
+          {title}
+        </Text>
+        {!!subtitle && <Text ink="quiet">{subtitle}</Text>}
+      </Column>
+      {action}
+    </Row>
   );
 }
 
