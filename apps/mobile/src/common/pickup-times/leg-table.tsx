@@ -33,6 +33,7 @@ export function LegTable({ rows }: { rows: LegTableRow[] }) {
           accessible
           role="group"
           aria-label={spoken(row)}
+          align="baseline"
           gap="sm"
           style={styles.row}
         >
