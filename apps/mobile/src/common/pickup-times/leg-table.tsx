@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 export interface LegTableRow {
   day: string;
   /** The ride to school, then the ride home. */
-  cells: { type: SchoolRideType; text: string; note?: string; needsAttention?: boolean }[];
+  cells: { type: SchoolRideType; text: string; note?: string }[];
 }
 
 /** Days down the side, and a column for each direction. */
@@ -40,13 +40,13 @@ export function LegTable({ rows }: { rows: LegTableRow[] }) {
           <Text variant="label" grow>
             {row.day}
           </Text>
-          {row.cells.map(({ type, text, note, needsAttention }) => (
+          {row.cells.map(({ type, text, note }) => (
             <Column key={type} gap="none" grow>
-              <Text variant="strong" ink={needsAttention ? 'attention' : 'plain'} align="right">
+              <Text variant="strong" align="right">
                 {text}
               </Text>
               {!!note && (
-                <Text variant="small" ink={needsAttention ? 'attention' : 'quiet'} align="right">
+                <Text variant="small" ink="quiet" align="right">
                   {note}
                 </Text>
               )}
