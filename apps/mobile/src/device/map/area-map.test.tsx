@@ -26,6 +26,18 @@ it('the route is bold only from the car on', async () => {
   expect(metresBetween(start, AREA.center)).toBeLessThan(15);
 });
 
+it.each([
+  [600, 348],
+  [250, 64],
+])('a map %i high, under a card and a panel, gives %i to its focus', async (height, left) => {
+  await showMap({ car: HOME, insets: { top: 120, bottom: 24 } });
+
+  fireEvent(map(), 'layout', { nativeEvent: { layout: { height } } });
+
+  const { top, bottom } = map().props.viewport.padding;
+  expect(height - top - bottom).toBe(left);
+});
+
 it('the camera stops following when the user moves the map', async () => {
   await showMap({ car: HOME });
 

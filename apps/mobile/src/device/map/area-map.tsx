@@ -1,7 +1,7 @@
 import { type CarPosition, type LatLng, RouteLine } from '@homebell/domain';
 import { IconButton, space, Text, themedStyles, usePalette, useScheme } from '@homebell/ui';
 import { MAP_CREDIT } from '@homebell/ui/map-style';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useDevice } from '../device.context.tsx';
@@ -36,10 +36,14 @@ export function AreaMap(props: AreaMapProps) {
   const line = useMemo(() => (route ? new RouteLine(route) : null), [route]);
   const points = useMemo(() => line?.slice(0) ?? [], [line]);
   const focus = props.focus ?? [...stops, ...points, ...(car ? [car] : [])];
-  const camera = useCamera(focus, insets, onPinMoved);
+  const [height, setHeight] = useState(0);
+  const camera = useCamera(focus, { ...insets, height }, onPinMoved);
 
   return (
-    <View style={[styles.map, still && styles.still, props.style]}>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.map, still && styles.still, props.style]}
+    >
       <View role="group" aria-label={label} accessible style={StyleSheet.absoluteFill}>
         <map.Canvas scheme={useScheme()} {...camera}>
           <map.Line

@@ -9,15 +9,33 @@ export interface MapInsets {
   bottom?: number;
 }
 
+interface MapFrame extends MapInsets {
+  height: number;
+}
+
 /** Room for a stop's label, which sits above its point. */
 const MARGIN = { top: 76, side: 68, bottom: 32 };
+const LEAST_FOCUS_HEIGHT = 64;
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const SAME_SPOT_METRES = 2;
+
+/** Where other views leave only a strip of the map, whole margins would zoom it out to the county. */
+function paddingFor({ height, top, bottom }: Required<MapFrame>): Viewport['padding'] {
+  const isCovered = top + bottom > 0;
+  const spare = height - top - bottom - LEAST_FOCUS_HEIGHT;
+  const share = isCovered ? Math.min(1, Math.max(0, spare) / (MARGIN.top + MARGIN.bottom)) : 1;
+  return {
+    top: top + Math.round(MARGIN.top * share),
+    right: MARGIN.side,
+    bottom: bottom + Math.round(MARGIN.bottom * share),
+    left: MARGIN.side,
+  };
+}
 
 /** The camera keeps `focus` in view until the user takes hold of the map. */
 export function useCamera(
   focus: LatLng[],
-  { top = 0, bottom = 0 }: MapInsets = {},
+  { height, top = 0, bottom = 0 }: MapFrame,
   onPinMoved?: (point: LatLng) => void,
 ) {
   const area = useArea();
@@ -26,14 +44,9 @@ export function useCamera(
   const [west, south, east, north] = focus.length > 0 ? boundsAround(focus) : area.bounds;
 
   const viewport = useMemo((): Viewport => {
-    const padding = {
-      top: top + MARGIN.top,
-      right: MARGIN.side,
-      bottom: bottom + MARGIN.bottom,
-      left: MARGIN.side,
-    };
-    return { bounds: [west, south, east, north], padding: hasPin ? NO_PADDING : padding };
-  }, [west, south, east, north, top, bottom, hasPin]);
+    const padding = hasPin ? NO_PADDING : paddingFor({ height, top, bottom });
+    return { bounds: [west, south, east, north], padding };
+  }, [west, south, east, north, height, top, bottom, hasPin]);
 
   // A pin goes to a new focus, such as a search result, but not to the echo of its own move.
   const pin = useRef<LatLng | null>(null);
