@@ -47,7 +47,7 @@ export interface Locator {
 export interface LocationStream {
   /** Called once, at the entry point. The listener may run with no screen mounted. */
   onFixes: (listener: (fixes: Fix[]) => Promise<void>) => void;
-  /** Needs the `always` permission and the app in front. Android shows the notice throughout. */
+  /** Needs either permission, and the app in front. Android shows the notice throughout. */
   start: (notice: NoticeText) => Promise<void>;
   stop: () => Promise<void>;
 }
@@ -120,7 +120,8 @@ export interface Device {
   /** Opens the dialler. It rejects on a device that can't call. */
   call: (phone: string) => Promise<void>;
   openNavigation: (to: LatLng) => Promise<void>;
-  openSettings: () => Promise<void>;
+  /** The app's own page, unless another is named and the phone lets an app open it. */
+  openSettings: (page?: 'locationSwitch') => Promise<void>;
   /** Clears the notices that are showing, and the app's copies of picked and shared files. */
   eraseTraces: () => Promise<void>;
   /** Screens use `AreaMap`, which draws with this. */

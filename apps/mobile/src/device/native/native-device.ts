@@ -23,6 +23,10 @@ async function open(url: string) {
 const directionsUrl = ({ lat, lng }: LatLng) =>
   isIos ? `maps://?daddr=${lat},${lng}&dirflg=d` : `geo:0,0?q=${lat},${lng}`;
 
+/** iOS takes no intents, and lets an app open only its own page. */
+const openLocationSwitch = () =>
+  Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS').catch(Linking.openSettings);
+
 export function createNativeDevice(given: Pick<Device, 'serverUrl' | 'billing'>): Device {
   return {
     ...given,
@@ -35,7 +39,8 @@ export function createNativeDevice(given: Pick<Device, 'serverUrl' | 'billing'>)
     push,
     call: (phone) => open(`tel:${phone}`),
     openNavigation: (to) => open(directionsUrl(to)),
-    openSettings: Linking.openSettings,
+    openSettings: (page) =>
+      page === 'locationSwitch' ? openLocationSwitch() : Linking.openSettings(),
     eraseTraces,
     map: nativeMap,
     Overlay: IosPicker,

@@ -5,7 +5,7 @@ import { LocationAlarm } from './location-alarm.tsx';
 import { refreshRides } from './step-log.ts';
 import { aDrivenRide, aDriver, northOf, renderForDriver } from './streaming.fixtures.tsx';
 
-const ALARM = /The family can't follow the car/;
+const ALARM = /The family may not see the car/;
 
 const openMidRide = () => renderForDriver(LocationAlarm, { ride: aDrivenRide('onboard') });
 
@@ -29,6 +29,15 @@ describe('a ride under way', () => {
     await device.locationStream.stop();
 
     await device.setPermission('granted');
+
+    expect(device.isStreaming()).toBe(true);
+  });
+
+  it('restarts a stream that has gone silent, though the app never left the front', async () => {
+    const { device } = await openMidRide();
+    await device.locationStream.stop();
+
+    await wait(45_000);
 
     expect(device.isStreaming()).toBe(true);
   });
@@ -63,14 +72,14 @@ describe('a ride under way', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(ALARM);
   });
 
-  it('still sends pings from the open app when the background permission is lost', async () => {
+  it('streams on with permission only while the app is in use', async () => {
     const { device, remote } = await openMidRide();
     await device.locationStream.stop();
 
     await device.setPermission('denied');
     await wait(10_000);
 
-    expect(remote.pings()).toHaveLength(3);
+    expect([device.isStreaming(), remote.pings().length]).toEqual([true, 3]);
   });
 
   it('clears the alarm when the permission is back', async () => {
@@ -82,14 +91,14 @@ describe('a ride under way', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
-  it('leads to Settings when the phone has given no position for half a minute', async () => {
+  it('leads to the location switch when the phone has given no position for half a minute', async () => {
     const { device } = await openMidRide();
     await device.moveTo(null);
     await wait(35_000);
 
     await tap('Open Settings');
 
-    expect(device.openSettings).toHaveBeenCalledTimes(1);
+    expect(device.openSettings.mock.calls).toEqual([['locationSwitch']]);
   });
 });
 

@@ -4,19 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../common/index.ts';
 import { useDevice } from '../../device/device.context.tsx';
 import { LocationSheet } from './location-sheet.tsx';
-import { PING_INTERVAL_MS, usePingOutbox } from './ping-outbox.ts';
+import { isPhoneSilent, PING_INTERVAL_MS, usePingOutbox } from './ping-outbox.ts';
 import { useLocationPermission } from './use-location-permission.ts';
-
-/** Half the time after which the family is told that the signal is lost. */
-const SILENT_AFTER_MS = 30_000;
 
 function useTrouble() {
   const { isMissing } = useLocationPermission();
-  const { rideId, heardAtMs } = usePingOutbox();
+  const { rideId } = usePingOutbox();
   useNow(PING_INTERVAL_MS);
   if (!rideId) return null;
   if (isMissing) return 'notAllowed';
-  return Date.now() - heardAtMs > SILENT_AFTER_MS ? 'silent' : null;
+  return isPhoneSilent() ? 'silent' : null;
 }
 
 /** Shows while a ride is under way and this phone can't say where it is. */
@@ -28,7 +25,7 @@ export function LocationAlarm() {
   const trouble = useTrouble();
   const remedy =
     trouble === 'silent'
-      ? { label: t('common.openSettings'), onPress: () => void openSettings() }
+      ? { label: t('common.openSettings'), onPress: () => void openSettings('locationSwitch') }
       : { label: t('streaming.allow'), onPress: () => setIsAsking(true) };
 
   return (

@@ -19,7 +19,8 @@ export function LocationSheet({ visible, onClose, onAllowed }: LocationSheetProp
   const { t } = useTranslation();
   const { location, openSettings } = useDevice();
   const { permission, isMissing, checkAgain } = useLocationPermission();
-  const choice = t(Platform.OS === 'ios' ? 'streaming.choice.ios' : 'streaming.choice.android');
+  const system = Platform.OS === 'ios' ? 'ios' : 'android';
+  const choices = t(`streaming.choices.${system}`, { returnObjects: true });
 
   const asking = useMutation({
     async mutationFn() {
@@ -39,13 +40,13 @@ export function LocationSheet({ visible, onClose, onAllowed }: LocationSheetProp
 
   const footer = isRefused ? (
     <>
-      <Banner message={t('streaming.ask.refused', { choice })} />
+      <Banner message={t('streaming.ask.refused', choices)} />
       <Button label={t('common.openSettings')} onPress={() => void openSettings()} />
     </>
   ) : (
     <>
       <Problem error={asking.error} />
-      <Banner tone="action" message={t('streaming.ask.next', { choice })} />
+      <Banner tone="action" message={t('streaming.ask.next', choices)} />
       <Button label={t('common.continue')} busy={asking.isPending} onPress={asking.mutate} />
     </>
   );

@@ -12,6 +12,9 @@ export const PING_INTERVAL_MS = secondsToMilliseconds(PING_INTERVAL_SECONDS);
 /** Three hours of them. Beyond that the oldest go. */
 const MAX_UNSENT_PINGS = 2160;
 
+/** Half the time after which the family is told that the signal is lost. */
+const SILENT_AFTER_MS = 30_000;
+
 /** The ride has gone to another driver, or has ended. */
 const RIDE_IS_OVER_STATUSES = [404, 409];
 
@@ -38,6 +41,9 @@ export const usePingOutbox = createUserStore<PingOutbox>('pings', {
 });
 
 export const useIsOnRide = () => usePingOutbox(({ rideId }) => rideId !== null);
+
+export const isPhoneSilent = () =>
+  Date.now() - usePingOutbox.getState().heardAtMs > SILENT_AFTER_MS;
 
 export function sharePositionFor(rideId: string): void {
   void usePingOutbox.setState({ rideId, heardAtMs: Date.now() });

@@ -6,10 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { useRetries } from '../../common/queries/use-retries.ts';
 import { queryClient } from '../../common/session/session.ts';
 import { useDevice } from '../../device/device.context.tsx';
-import { sharePositionFor, stopSharingFor, useIsOnRide, usePingOutbox } from './ping-outbox.ts';
+import type { LocationStream } from '../../device/device.types.ts';
+import {
+  isPhoneSilent,
+  sharePositionFor,
+  stopSharingFor,
+  useIsOnRide,
+  usePingOutbox,
+} from './ping-outbox.ts';
 import { isWaiting, useStepLog, useWithOwnSteps } from './step-log.ts';
-import { reportFixes, sendWhatWaits, startStream, stopStreamIfIdle } from './streaming.ts';
+import { sendWhatWaits, startStream, stopStreamIfIdle } from './streaming.ts';
 import { useLocationPermission } from './use-location-permission.ts';
+
+const RESTART_EVERY_MS = 15_000;
 
 /** A family's details and the ways to its doors stay on the phone only while its ride is open. */
 function forgetAllBut(openIds: unknown[]): void {
@@ -40,12 +49,27 @@ function useFollowRides(): void {
   }, [isFresh, rides]);
 }
 
+/**
+ * Android leaves a stream dead that was started with location switched off, and says nothing when
+ * it is switched on again, so a silent one is restarted. Gives the function that stops the restarts.
+ */
+function keepStreaming(stream: LocationStream): () => void {
+  // A stream that fails to start gives no fixes, which `LocationAlarm` reports.
+  const start = () => void startStream(stream).catch(() => undefined);
+
+  start();
+  const timer = setInterval(() => {
+    if (isPhoneSilent()) start();
+  }, RESTART_EVERY_MS);
+  return () => clearInterval(timer);
+}
+
 /** Keeps the location stream running for as long as it is needed, whichever screen is open. */
 export function StreamKeeper() {
   const { t } = useTranslation();
   const toast = useToast();
-  const { location, locationStream } = useDevice();
-  const { permission, isMissing, checkedAtMs } = useLocationPermission();
+  const { locationStream } = useDevice();
+  const { isMissing, checkedAtMs } = useLocationPermission();
   const isOnRide = useIsOnRide();
   const hasPings = usePingOutbox(({ unsent }) => unsent.length > 0);
   const hasUnsent = useStepLog(({ log }) => log.some(isWaiting)) || hasPings;
@@ -55,10 +79,9 @@ export function StreamKeeper() {
   useRetries(sendWhatWaits, hasUnsent);
 
   useEffect(() => {
-    if (!isNeeded) void stopStreamIfIdle(locationStream);
-    // A stream that fails to start gives no fixes, which `LocationAlarm` reports.
-    else if (permission === 'granted') startStream(locationStream).catch(() => undefined);
-  }, [locationStream, isNeeded, permission, checkedAtMs]);
+    if (isNeeded) return keepStreaming(locationStream);
+    void stopStreamIfIdle(locationStream);
+  }, [locationStream, isNeeded, checkedAtMs]);
 
   const isCutOff = isOnRide && isMissing;
   useEffect(() => {
@@ -66,12 +89,6 @@ export function StreamKeeper() {
     haptics.warn();
     toast(t('streaming.alarm.title'));
   }, [isCutOff, t, toast]);
-
-  // Permission "while using" still lets the family see the car for as long as the app is open.
-  useEffect(() => {
-    if (!isCutOff) return;
-    return location.watch((fix) => void reportFixes(locationStream, [fix]));
-  }, [location, locationStream, isCutOff, checkedAtMs]);
 
   return null;
 }

@@ -199,14 +199,23 @@ describe('the stream', () => {
     expect([phone.isStreaming(), remote.pings().length]).toEqual([false, 1]);
   });
 
-  it('takes no position after a drop-off in a dead spot, and stops once that is sent', async () => {
-    const { phone, remote, tap } = await pickUpInDeadSpot();
+  it('takes no position after a drop-off in a dead spot', async () => {
+    const { remote, tap } = await pickUpInDeadSpot();
 
     tap('dropOff', SCHOOL);
     await wait(30_000);
     await regainSignal(remote);
 
     expect(timesOf(remote.pings()).at(-1)).toBe('07:00:10');
+  });
+
+  it('stops once a drop-off from a dead spot has been sent', async () => {
+    const { phone, remote, tap } = await pickUpInDeadSpot();
+
+    tap('dropOff', SCHOOL);
+    await wait(30_000);
+    await regainSignal(remote);
+
     expect([remote.ride.status, phone.isStreaming()]).toEqual(['completed', false]);
   });
 
