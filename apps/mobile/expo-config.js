@@ -1,10 +1,12 @@
 const path = require('node:path');
+const withAndroidTheme = require('./android-theme.js');
 const { version } = require('./package.json');
 
 /** Google Play takes an upload only if this has risen. 1.4.12 is 1004012. */
 const versionCode = version.split('.').reduce((code, part) => code * 1000 + Number(part), 0);
 
 const INDIGO = '#4F46E5';
+const INDIGO_IN_THE_DARK = '#A5B0FF';
 
 const asset = (name) => path.join(__dirname, 'assets', name);
 
@@ -22,6 +24,7 @@ module.exports = function expoConfig({ name, appId, googleServicesFile }) {
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
+    primaryColor: INDIGO,
     icon: asset('icon.png'),
     ios: {
       bundleIdentifier: appId,
@@ -43,6 +46,7 @@ module.exports = function expoConfig({ name, appId, googleServicesFile }) {
       },
     },
     plugins: [
+      [withAndroidTheme, { darkPrimaryColor: INDIGO_IN_THE_DARK }],
       '@maplibre/maplibre-react-native',
       ['expo-secure-store', { faceIDPermission: false }],
       [
