@@ -1,7 +1,16 @@
+import { stopsThrough } from '@homebell/domain';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { aRide, NOW, SCHOOL, tap, wait } from '../../../../../test/phone/index.ts';
+import {
+  aRide,
+  HOME,
+  NOW,
+  SCHOOL,
+  tap,
+  UNREACHABLE,
+  wait,
+} from '../../../../../test/phone/index.ts';
 import { resetUserStores } from '../../common/session/user-store.ts';
 import { anEarning, aWeek } from '../earnings/earnings.fixtures.ts';
 import { refreshRides } from '../streaming/step-log.ts';
@@ -19,6 +28,25 @@ it('an accepted ride says when to set off', async () => {
   await openDriverRide('assigned');
 
   expect(screen.getByText('Set off by 07:18')).toBeOnTheScreen();
+});
+
+it("a ride that can't be read opens from the list of open rides", async () => {
+  const api = { 'GET /rides/unread': UNREACHABLE };
+
+  await openDriverRide('assigned', { changes: { id: 'unread' }, api });
+
+  expect(screen.getByText('Pick up Ari')).toBeOnTheScreen();
+});
+
+it.each([
+  ['14 Willow Crescent', 'Bellford'],
+  ['Home', '14 Willow Crescent, Bellford'],
+])('under the name "%s", the address reads "%s"', async (label, address) => {
+  const pickup = { ...HOME, label, addressText: '14 Willow Crescent, Bellford' };
+
+  await openDriverRide('assigned', { changes: { stops: stopsThrough([pickup, SCHOOL]) } });
+
+  expect(screen.getByText(address)).toBeOnTheScreen();
 });
 
 it('the screen is kept awake', async () => {

@@ -1,6 +1,6 @@
-import { RequestError, useRide } from '@homebell/client';
+import { RequestError, useRide, useRides } from '@homebell/client';
 import { type NextStep, nextStep, type Ride } from '@homebell/domain';
-import { Column, corners, Row, Screen, space } from '@homebell/ui';
+import { corners, Row, Screen, space } from '@homebell/ui';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryView, type ScreenProps } from '../../common/index.ts';
 import { AreaMap } from '../../device/map/area-map.tsx';
 import { BackButton } from '../../navigation/back-button.tsx';
-import { LocationAlarm } from '../streaming/location-alarm.tsx';
 import { useWithOwnSteps } from '../streaming/step-log.ts';
 import { DrivingPanel } from './driving-panel.tsx';
 import { GuideCard } from './guide-card.tsx';
@@ -20,10 +19,13 @@ import { useGuidance } from './use-guidance.ts';
 export function DriverRideScreen({ route }: ScreenProps<'DriverRide'>) {
   const { rideId } = route.params;
   const query = useRide(rideId);
+  // Today's copy opens a ride that hasn't been read yet, so no signal is needed.
+  const listed = useRides({ phase: 'open' }).data?.find(({ id }) => id === rideId);
+  const lastRead = query.data ?? listed;
   const withOwnSteps = useWithOwnSteps();
 
   if (RequestError.hasCode(query.error, 'notFound')) return <RideOver rideId={rideId} />;
-  if (!query.data) {
+  if (!lastRead) {
     return (
       <Screen>
         <BackButton />
@@ -32,7 +34,7 @@ export function DriverRideScreen({ route }: ScreenProps<'DriverRide'>) {
     );
   }
 
-  const ride = withOwnSteps(query.data);
+  const ride = withOwnSteps(lastRead);
   const next = nextStep(ride);
   if (!next) return <RideOver rideId={rideId} ride={ride} />;
   return <Driving key={rideId} ride={ride} next={next} />;
@@ -59,18 +61,15 @@ function Driving({ ride, next }: { ride: Ride; next: NextStep }) {
         style={styles.map}
       />
       <DrivingPanel ride={ride} next={next} fix={fix} />
-      <Column gap="sm" style={styles.top}>
-        <Row
-          gap="sm"
-          align="flex-start"
-          onLayout={({ nativeEvent }) => setTopBarHeight(nativeEvent.layout.height)}
-          style={{ paddingTop: safeArea.top + space.md }}
-        >
-          <BackButton />
-          <GuideCard ride={ride} next={next} fix={fix} turn={turn} />
-        </Row>
-        <LocationAlarm />
-      </Column>
+      <Row
+        gap="sm"
+        align="flex-start"
+        onLayout={({ nativeEvent }) => setTopBarHeight(nativeEvent.layout.height)}
+        style={[styles.top, { paddingTop: safeArea.top + space.md }]}
+      >
+        <BackButton />
+        <GuideCard ride={ride} next={next} fix={fix} turn={turn} />
+      </Row>
     </View>
   );
 }

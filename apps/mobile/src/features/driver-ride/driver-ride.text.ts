@@ -40,19 +40,19 @@ export const driverRide = {
   details: 'About this ride',
   photoCheck: {
     title: 'Is this {{child}}?',
-    withPhoto:
-      "Check the child against the photo. If you're not sure, call support before you drive.",
+    withPhoto: "Check the child against the photo. If you're not sure, call support.",
     noPhoto:
-      "There is no photo, so ask the child's name and age. If you're not sure, call support before you drive.",
+      "There is no photo, so ask the child's name and age. If you're not sure, call support.",
     confirm: 'This is {{child}}',
     cancel: 'Not yet',
   },
   awayStop: {
-    title: "You're {{distance}} from {{place}}",
+    title: 'The stop is {{distance}} away',
     message: 'The family will see this stop as done.',
     confirm: 'Mark it as done',
   },
   awayDropOff: {
+    title: 'The drop-off is {{distance}} away',
     label: 'Why are you dropping off here?',
     hint: 'The family and support will read this.',
     roadClosed: 'The road is closed',

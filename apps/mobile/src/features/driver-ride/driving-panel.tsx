@@ -17,12 +17,14 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormat, useNow } from '../../common/index.ts';
 import { namesIn } from '../../common/rides/describe-ride.ts';
+import { LocationAlarm } from '../streaming/location-alarm.tsx';
 import { useStepsOf } from '../streaming/step-log.ts';
 import { UnsentSteps } from '../streaming/unsent-steps.tsx';
 import type { DrivingProps } from './driving.types.ts';
 import { RideActions } from './ride-actions.tsx';
 import { StartButton } from './start-button.tsx';
 import { StepButtons } from './step-buttons.tsx';
+import { StopAddress } from './stop-address.tsx';
 
 /** The actions and the next step keep their places, and only what is above them scrolls. */
 export function DrivingPanel(props: DrivingProps) {
@@ -36,6 +38,7 @@ export function DrivingPanel(props: DrivingProps) {
   return (
     <Column gap="sm" style={[styles.panel, { paddingBottom }]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.facts}>
+        <LocationAlarm />
         <NextStop {...props} />
         <RefusedStep rideId={ride.id} />
         <UnsentSteps />
@@ -67,12 +70,10 @@ function NextStop({ ride, next: { stop } }: DrivingProps) {
         <Text variant="heading" announced numberOfLines={1}>
           {t(`driverRide.stops.${stop.kind}`, { ...names, order: stop.order })}
         </Text>
-        <Text variant="caption" ink="quiet" numberOfLines={1}>
+        <Text variant="label" numberOfLines={1}>
           {stop.label}
         </Text>
-        <Text variant="caption" ink="quiet" numberOfLines={2}>
-          {stop.addressText}
-        </Text>
+        <StopAddress stop={stop} lines={2} />
       </Column>
       <MinutesLeft ride={ride} />
     </Row>

@@ -55,7 +55,6 @@ export function StepButtons(props: DrivingProps) {
   const [isPausing, setIsPausing] = useState(false);
   const hasWaited = useNow() >= waitForChildUntil(ride);
   const distance = describeDistance(fix ? metresFromStop(fix, next.stop) : 0, Math.ceil);
-  const howFar = t('awayStop.title', { distance, place: next.stop.label });
 
   function press() {
     if (next.kind === 'pickUp' || (fix && !isAtStop(fix, next.stop))) return setAsked(next.kind);
@@ -93,8 +92,8 @@ export function StepButtons(props: DrivingProps) {
       />
       <PhotoCheck {...sheetFor('pickUp')} ride={ride} />
       <AbsenceSheet {...sheetFor('childAbsent')} ride={ride} />
-      <DistantStopSheet {...sheetFor('stopDone')} title={howFar} />
-      <DistantDropOffSheet {...sheetFor('dropOff')} title={howFar} />
+      <DistantStopSheet {...sheetFor('stopDone')} distance={distance} />
+      <DistantDropOffSheet {...sheetFor('dropOff')} distance={distance} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { type Ride, TEXT_RULES } from '@homebell/domain';
-import { Avatar, Chip, ChipStrip, Column, Confirmation, Text, TextField } from '@homebell/ui';
+import { Avatar, Chip, Column, Confirmation, Row, Text, TextField } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../common/index.ts';
 import { namesIn } from '../../common/rides/describe-ride.ts';
@@ -15,6 +15,8 @@ interface StepSheetProps {
   onConfirm: (reason?: string) => void;
 }
 
+type DistantSheetProps = StepSheetProps & { distance: string };
+
 export function PhotoCheck({ ride, ...sheet }: StepSheetProps & { ride: Ride }) {
   const { t } = useTranslation('translation', { keyPrefix: 'driverRide' });
   const { child } = ride;
@@ -22,6 +24,7 @@ export function PhotoCheck({ ride, ...sheet }: StepSheetProps & { ride: Ride }) 
     <Confirmation
       {...sheet}
       title={t('photoCheck.title', namesIn(ride))}
+      message={t(child?.photoUrl ? 'photoCheck.withPhoto' : 'photoCheck.noPhoto')}
       confirmLabel={t('photoCheck.confirm', namesIn(ride))}
       cancelLabel={t('photoCheck.cancel')}
     >
@@ -35,9 +38,6 @@ export function PhotoCheck({ ride, ...sheet }: StepSheetProps & { ride: Ride }) 
         </Column>
       )}
       <FamilyNotes ride={ride} />
-      <Text variant="caption" ink="quiet" align="center">
-        {t(child?.photoUrl ? 'photoCheck.withPhoto' : 'photoCheck.noPhoto')}
-      </Text>
     </Confirmation>
   );
 }
@@ -55,11 +55,12 @@ export function AbsenceSheet({ ride, ...sheet }: StepSheetProps & { ride: Ride }
   );
 }
 
-export function DistantStopSheet(sheet: StepSheetProps & { title: string }) {
+export function DistantStopSheet({ distance, ...sheet }: DistantSheetProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'driverRide' });
   return (
     <Confirmation
       {...sheet}
+      title={t('awayStop.title', { distance })}
       message={t('awayStop.message')}
       confirmLabel={t('awayStop.confirm')}
       cancelLabel={t('keepDriving')}
@@ -67,7 +68,7 @@ export function DistantStopSheet(sheet: StepSheetProps & { title: string }) {
   );
 }
 
-export function DistantDropOffSheet({ onConfirm, ...sheet }: StepSheetProps & { title: string }) {
+export function DistantDropOffSheet({ distance, onConfirm, ...sheet }: DistantSheetProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'driverRide' });
   const form = useForm({
     initialValues: { reason: '' },
@@ -79,6 +80,7 @@ export function DistantDropOffSheet({ onConfirm, ...sheet }: StepSheetProps & { 
   return (
     <Confirmation
       {...sheet}
+      title={t('awayDropOff.title', { distance })}
       confirmLabel={t('awayDropOff.confirm')}
       cancelLabel={t('keepDriving')}
       onConfirm={form.submit}
@@ -89,11 +91,16 @@ export function DistantDropOffSheet({ onConfirm, ...sheet }: StepSheetProps & { 
         hint={t('awayDropOff.hint')}
         returnKeyType="done"
       />
-      <ChipStrip>
+      <Row wrap gap="sm" style={{ rowGap: 0 }}>
         {usualReasons.map((reason) => (
-          <Chip key={reason} label={reason} onPress={() => form.set({ reason })} />
+          <Chip
+            key={reason}
+            label={reason}
+            selected={reason === form.values.reason}
+            onPress={() => form.set({ reason })}
+          />
         ))}
-      </ChipStrip>
+      </Row>
     </Confirmation>
   );
 }

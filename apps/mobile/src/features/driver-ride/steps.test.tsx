@@ -168,7 +168,7 @@ describe('with the child aboard', () => {
 
     await tap('Stop done');
 
-    expect(sheet().getByText("You're 1.2 km from Library")).toBeOnTheScreen();
+    expect(sheet().getByText('The stop is 1.2 km away')).toBeOnTheScreen();
   });
 
   it('a drop-off at the destination ends the ride and its stream', async () => {

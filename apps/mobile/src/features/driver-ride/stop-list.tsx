@@ -1,6 +1,7 @@
 import type { Stop } from '@homebell/domain';
 import { Column, Icon, type IconName, Row, Text } from '@homebell/ui';
 import { useFormat } from '../../common/index.ts';
+import { StopAddress } from './stop-address.tsx';
 
 const STOP_ICONS: Record<Stop['kind'], IconName> = {
   pickup: 'record-circle-outline',
@@ -8,25 +9,27 @@ const STOP_ICONS: Record<Stop['kind'], IconName> = {
   dropoff: 'map-marker',
 };
 
-export function StopList({ stops }: { stops: Stop[] }) {
+/** `brief` keeps each name and address to one line. */
+export function StopList({ stops, brief }: { stops: Stop[]; brief?: boolean }) {
   const { time } = useFormat();
+  const lines = brief ? 1 : undefined;
   return (
     <Column role="list" gap="sm">
-      {stops.map(({ order, kind, label, addressText, doneAt }) => (
-        <Row key={order} role="listitem" accessible align="flex-start">
+      {stops.map((stop) => (
+        <Row key={stop.order} role="listitem" accessible align="flex-start">
           <Icon
-            name={doneAt ? 'check-circle' : STOP_ICONS[kind]}
-            ink={doneAt ? 'done' : 'action'}
+            name={stop.doneAt ? 'check-circle' : STOP_ICONS[stop.kind]}
+            ink={stop.doneAt ? 'done' : 'action'}
           />
           <Column gap="none" grow>
-            <Text variant="label">{label}</Text>
-            <Text variant="caption" ink="quiet">
-              {addressText}
+            <Text variant="label" numberOfLines={lines}>
+              {stop.label}
             </Text>
+            <StopAddress stop={stop} lines={lines} />
           </Column>
-          {!!doneAt && (
+          {!!stop.doneAt && (
             <Text variant="caption" ink="quiet">
-              {time(doneAt)}
+              {time(stop.doneAt)}
             </Text>
           )}
         </Row>

@@ -17,14 +17,15 @@ const COUNTDOWN_TICK_MS = 1000;
 function useDaysRides() {
   const today = useToday();
   const withOwnSteps = useWithOwnSteps();
-  const query = both(useRides({ from: today, to: today }), useRides({ phase: 'open' }));
-  const [todays = [], open = []] = query.data ?? [];
+  const todays = useRides({ from: today, to: today });
+  const stillOpen = useRides({ phase: 'open' });
 
-  const ended = todays.filter(({ status }) => !isOpenStatus(status));
+  const open = stillOpen.data ?? [];
+  const ended = (todays.data ?? []).filter(({ status }) => !isOpenStatus(status));
   const byId = new Map([...open, ...ended].map((ride) => [ride.id, withOwnSteps(ride)]));
   const pickupAt = (ride: Ride) => ride.promisedAt ?? ride.scheduledAt;
   const rides = [...byId.values()].sort((a, b) => pickupAt(a).localeCompare(pickupAt(b)));
-  return { query, rides };
+  return { query: both(todays, stillOpen), rides };
 }
 
 /** A quick ride's offer has seconds to run, so it comes first. A school ride's joins the rides. */
@@ -45,7 +46,7 @@ export function DaysWork({ driver, reminder }: { driver: Driver | null; reminder
 
   return (
     <>
-      {isConnected && <Problem error={error} onRetry={() => void refetch()} />}
+      {isConnected && query.data && <Problem error={error} onRetry={() => void refetch()} />}
       {offers.filter(({ type }) => type === 'quick').map(card)}
       {open.length + schoolOffers.length > 0 && (
         <Section title={t('today.rides')}>

@@ -13,7 +13,7 @@ export function FinishedRides({ rides }: { rides: Ride[] }) {
   const day = useEarnings(today).data?.days.find(({ date }) => date === today);
   if (rides.length === 0) return null;
 
-  const total = day && (
+  const total = day && day.totalMinor > 0 && (
     <Text variant="label">{t('earned', { amount: money(day.totalMinor) })}</Text>
   );
   return (

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 import { HOME, refusal, tap, UNREACHABLE } from '../../../../../test/phone/index.ts';
 import { aDriver, phoneAt, renderForDriver } from '../streaming/streaming.fixtures.tsx';
 import { TodayScreen } from './today.screen.tsx';
@@ -36,6 +37,14 @@ it('going online sends where the driver is', async () => {
 
   expect(sent()).toEqual([ONLINE_AT_HOME]);
   expect(screen.getByText('Waiting for a ride')).toBeOnTheScreen();
+});
+
+it("an online driver with no signal is told that offers can't reach them", async () => {
+  await openToday({ driver: aDriver({ online: true }) });
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByRole('switch', { name: /No signal for offers/ })).toBeChecked();
 });
 
 it('going offline sends no position', async () => {

@@ -4,7 +4,7 @@ import { Banner, RowGroup, SwitchRow } from '@homebell/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Problem, useToday } from '../../common/index.ts';
+import { Problem, useIsOnline, useToday } from '../../common/index.ts';
 import { useDevice } from '../../device/device.context.tsx';
 import { LocationSheet } from '../streaming/location-sheet.tsx';
 import { useLocationPermission } from '../streaming/use-location-permission.ts';
@@ -25,11 +25,13 @@ function useSwitching() {
 export function OnlineSwitch({ driver }: { driver: Driver | null }) {
   const { t } = useTranslation('translation', { keyPrefix: 'today.online' });
   const today = useToday();
+  const isConnected = useIsOnline();
   const { permission, isMissing } = useLocationPermission();
   const [isAsking, setIsAsking] = useState(false);
   const switching = useSwitching();
   const whyNot = driver ? checkMayDrive(driver, today)?.message : t('noDocuments');
   const isOn = switching.isPending ? switching.variables : !!driver?.online;
+  const getsOffers = isOn && isConnected;
 
   function change(online: boolean) {
     if (switching.isPending) return;
@@ -40,15 +42,16 @@ export function OnlineSwitch({ driver }: { driver: Driver | null }) {
   function describe() {
     if (switching.isPending) return t(isOn ? 'goingOn' : 'goingOff');
     if (isMissing) return t('needsLocation');
-    return t(isOn ? 'on' : 'off');
+    if (!isOn) return t('off');
+    return t(isConnected ? 'on' : 'noSignal');
   }
 
   return (
     <>
       <RowGroup>
         <SwitchRow
-          icon={isOn ? 'access-point' : 'access-point-off'}
-          tone={isOn ? 'live' : 'neutral'}
+          icon={getsOffers ? 'access-point' : 'access-point-off'}
+          tone={getsOffers ? 'live' : 'neutral'}
           title={t('title')}
           subtitle={whyNot ?? describe()}
           value={isOn}

@@ -30,7 +30,7 @@ export function OpenRideCard({ ride, isMain }: { ride: Ride; isMain: boolean }) 
           </Text>
         }
       />
-      <StopList stops={ride.stops} />
+      <StopList brief stops={ride.stops} />
       <Row wrap>
         {isLive ? (
           <Pill tone="live" label={t(`statuses.${status}`)} />

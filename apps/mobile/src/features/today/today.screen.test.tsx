@@ -123,6 +123,14 @@ describe("the day's rides", () => {
     expect(currentRoute()).toEqual({ name: 'DriverRide', params: { rideId: ride.id } });
   });
 
+  it("include a ride under way when today's list can't be read", async () => {
+    const open = listOf(aDrivenRide('onboard'));
+
+    await openToday({ 'GET /rides': ({ params }) => (params.phase ? open : UNREACHABLE()) });
+
+    expect(screen.getByRole('button', { name: /^Continue ride/ })).toBeOnTheScreen();
+  });
+
   it('show what the finished ones earned', async () => {
     await openToday({
       'GET /rides': listOf(aRide({ status: 'completed', child: null, stops: [] })),

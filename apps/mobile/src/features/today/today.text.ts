@@ -5,13 +5,19 @@ export const today = {
     title: 'Online',
     on: "You're taking offers",
     off: 'Turn on to get offers',
+    noSignal: 'No signal for offers',
     needsLocation: 'Needs your location',
     goingOn: 'Going online…',
     goingOff: 'Going offline…',
     noDocuments: 'Send us your documents first',
     noFix: "We couldn't find where you are. Check that location is switched on, and try again.",
   },
-  verification: { begin: 'Add your documents', open: 'See your documents' },
+  verification: {
+    begin: 'Add your documents',
+    pending: 'See your documents',
+    rejected: 'Put it right',
+    suspended: 'See what to do',
+  },
   offer: {
     arrived: 'You have a new offer on Today',
     pickupAt: 'Pickup at {{time}}',
@@ -33,12 +39,16 @@ export const today = {
   resume: 'Continue ride',
   ofRide: '{{action}}: {{child}} at {{time}}',
   empty: {
-    online: {
+    offer: {
       title: 'Waiting for a ride',
       message:
         'Offers show here, and we alert you to each. School rides are offered half an hour ahead.',
     },
-    offline: {
+    signal: {
+      title: 'Waiting for a signal',
+      message: "Offers can't reach you until your phone is connected again.",
+    },
+    resting: {
       title: "You're not taking offers",
       message: 'Go online to be offered rides near you.',
     },
