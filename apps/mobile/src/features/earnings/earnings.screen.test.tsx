@@ -40,12 +40,19 @@ it("tapping a day lists that day's rides", async () => {
   expect(screen.getAllByText('£5.76')).toHaveLength(2);
 });
 
-it('the week before is named by its dates, and says so if it earned nothing', async () => {
+it('the week before is named by its dates', async () => {
   await openEarnings();
 
   await tap('The week before');
 
   expect(screen.getByText('8 Mar to 14 Mar')).toBeOnTheScreen();
+});
+
+it('a past week that earned nothing says so', async () => {
+  await openEarnings();
+
+  await tap('The week before');
+
   expect(screen.getByText('Nothing earned that week')).toBeOnTheScreen();
 });
 

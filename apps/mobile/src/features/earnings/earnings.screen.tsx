@@ -1,11 +1,10 @@
 import { useEarnings } from '@homebell/client';
-import { addLocalDays, mondayOf } from '@homebell/domain';
+import { addLocalDays, formatLocalDate, mondayOf } from '@homebell/domain';
 import { Button, IconButton, Row, Screen, StateMessage, Text } from '@homebell/ui';
 import { daysInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView, useOpenTab, useToday } from '../../common/index.ts';
-import { describeDates } from '../../common/time/day-words.ts';
 import { WeekEarnings } from './week-earnings.tsx';
 
 export function EarningsScreen() {
@@ -17,8 +16,12 @@ export function EarningsScreen() {
   const query = useEarnings(monday);
 
   const isThisWeek = weeksAgo === 0;
-  const pattern = monday.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy';
-  const dates = describeDates(monday, addLocalDays(monday, daysInWeek - 1), pattern);
+  const sunday = addLocalDays(monday, daysInWeek - 1);
+  const isThisYear = sunday.slice(0, 4) === today.slice(0, 4);
+  const dates = t('week', {
+    from: formatLocalDate(monday, 'd MMM'),
+    to: formatLocalDate(sunday, isThisYear ? 'd MMM' : 'd MMM yyyy'),
+  });
 
   const nothingEarned = (
     <StateMessage

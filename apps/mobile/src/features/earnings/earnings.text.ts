@@ -1,6 +1,7 @@
 export const earnings = {
   title: 'Earnings',
   thisWeek: 'This week',
+  week: '{{from}} to {{to}}',
   earlier: 'The week before',
   later: 'The week after',
   days: 'Earnings by day',
