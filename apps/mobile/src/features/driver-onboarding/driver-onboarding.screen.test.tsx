@@ -101,6 +101,18 @@ describe('a new driver', () => {
     expect(device.pickers.date.mock.lastCall[0].min).toBe('2027-03-16');
   });
 
+  it('is no longer told that a file is unreadable once it is replaced', async () => {
+    const { server } = await openOnboarding();
+    await completeForm();
+    server.reply({ [SUBMIT]: refusal(400, 'badFile', "We can't read the licence.") });
+    await tap('Send for review');
+    const complaint = await screen.findByText("We can't read the licence.");
+
+    await addFile('Photo of your licence');
+
+    expect(complaint).not.toBeOnTheScreen();
+  });
+
   it('loses nothing when the form fails to send', async () => {
     const { server, api } = await openOnboarding();
     await completeForm();

@@ -28,7 +28,7 @@ export const driverOnboarding = {
     },
   },
   reason: 'The reason',
-  sections: { you: 'You', licence: 'Driving licence', vehicle: 'Vehicle' },
+  sections: { you: 'You', licence: 'Driving licence', vehicle: 'Vehicle', sent: 'What you sent' },
   fields: {
     licenceNo: 'Licence number',
     licenceExpiry: 'Licence expiry',
@@ -58,7 +58,7 @@ export const driverOnboarding = {
   update: 'Update documents',
   chat: 'Chat with support',
   standDown: {
-    title: 'Stop driving until we have checked?',
+    title: 'Stop driving while we check?',
     message:
       "Changes need approval again. You'll go offline, and any rides that you have accepted will go to other drivers.",
     confirm: 'Send and go offline',

@@ -1,5 +1,5 @@
 import { useDriver, useDriverDocuments } from '@homebell/client';
-import { DOCUMENT_KINDS, type Driver, formatLocalDate } from '@homebell/domain';
+import { checkLicenceExpiry, DOCUMENT_KINDS, type Driver, formatLocalDate } from '@homebell/domain';
 import {
   Banner,
   Button,
@@ -12,12 +12,13 @@ import {
   Row,
   RowGroup,
   Screen,
+  Section,
   Text,
   useToast,
 } from '@homebell/ui';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { QueryView, useAppNavigation } from '../../common/index.ts';
+import { Problem, QueryView, useAppNavigation, useToday } from '../../common/index.ts';
 import { DriverRow } from '../../common/rides/driver-row.tsx';
 import { DOCUMENT_ICONS } from './document-field.tsx';
 import { VERIFICATION_LOOKS } from './verification-looks.ts';
@@ -29,8 +30,11 @@ export function Standing({ driver, onEdit }: { driver: Driver; onEdit: () => voi
   const status = driver.verificationStatus;
   const look = VERIFICATION_LOOKS[status];
   const isTurnedDown = status === 'rejected' || status === 'suspended';
+  const hasExpired = checkLicenceExpiry(driver.licenceExpiry, useToday()) !== null;
+  // No document lifts an agent's suspension.
+  const needsDocuments = status === 'rejected' || hasExpired;
   const update = (
-    <Button kind={isTurnedDown ? 'filled' : 'tinted'} label={t('update')} onPress={onEdit} />
+    <Button kind={needsDocuments ? 'filled' : 'tinted'} label={t('update')} onPress={onEdit} />
   );
 
   return (
@@ -49,7 +53,7 @@ export function Standing({ driver, onEdit }: { driver: Driver; onEdit: () => voi
         <Text ink="quiet">{t(`statuses.${status}.message`)}</Text>
         {isTurnedDown && (
           <Button
-            kind="tinted"
+            kind={needsDocuments ? 'tinted' : 'filled'}
             icon="headset"
             label={t('chat')}
             onPress={() => navigation.navigate('SupportChat')}
@@ -66,7 +70,9 @@ export function Standing({ driver, onEdit }: { driver: Driver; onEdit: () => voi
           value={formatLocalDate(driver.licenceExpiry, 'd MMMM yyyy')}
         />
       </Card>
-      <SentDocuments />
+      <Section title={t('sections.sent')}>
+        <SentDocuments />
+      </Section>
     </Screen>
   );
 }
@@ -75,9 +81,11 @@ function SentDocuments() {
   const { t } = useTranslation('translation', { keyPrefix: 'driverOnboarding' });
   const toast = useToast();
   const open = (url: string) => void openURL(url).catch(() => toast(t('file.cannotOpen')));
+  const query = useDriverDocuments();
 
+  if (query.error) return <Problem error={query.error} onRetry={() => void query.refetch()} />;
   return (
-    <QueryView query={useDriverDocuments()}>
+    <QueryView query={query}>
       {(documents) => (
         <RowGroup>
           {DOCUMENT_KINDS.map((kind) => {

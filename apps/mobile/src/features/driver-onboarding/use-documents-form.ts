@@ -89,7 +89,11 @@ export function useDocumentsForm(driver: Driver | null, onSent: () => void) {
       file: picked[kind],
       isHeld: isHeld(kind),
       error: wasChecked && missing.includes(kind) ? t('file.missing') : undefined,
-      onPick: (file: PickedFile) => pick(kind, file),
+      onPick: (file: PickedFile) => {
+        pick(kind, file);
+        // Like any other change, a new file clears the refusal of the last try.
+        form.set({});
+      },
     }),
     /** Marks whatever is missing or wrong, and says whether the form can be sent. */
     check: (): boolean => {
