@@ -30,12 +30,18 @@ it.each([
   [600, 348],
   [250, 64],
 ])('a map %i high, under a card and a panel, gives %i to its focus', async (height, left) => {
-  await showMap({ car: HOME, insets: { top: 120, bottom: 24 } });
+  await showMap({ focus: [HOME, SCHOOL], insets: { top: 120, bottom: 24 } });
 
   fireEvent(map(), 'layout', { nativeEvent: { layout: { height } } });
 
   const { top, bottom } = map().props.viewport.padding;
   expect(height - top - bottom).toBe(left);
+});
+
+it('a single point needs no margin', async () => {
+  await showMap({ focus: [HOME] });
+
+  expect(map().props.viewport.padding).toEqual({ top: 0, right: 0, bottom: 0, left: 0 });
 });
 
 it('the camera stops following when the user moves the map', async () => {

@@ -36,7 +36,8 @@ export function AreaMap(props: AreaMapProps) {
   const line = useMemo(() => (route ? new RouteLine(route) : null), [route]);
   const points = useMemo(() => line?.slice(0) ?? [], [line]);
   const focus = props.focus ?? [...stops, ...points, ...(car ? [car] : [])];
-  const [height, setHeight] = useState(0);
+  // Until it is measured, the map is taken to have room for whole margins.
+  const [height, setHeight] = useState(Infinity);
   const camera = useCamera(focus, { ...insets, height }, onPinMoved);
 
   return (

@@ -15,21 +15,15 @@ interface MapFrame extends MapInsets {
 
 /** Room for a stop's label, which sits above its point. */
 const MARGIN = { top: 76, side: 68, bottom: 32 };
+const NO_MARGIN = { top: 0, side: 0, bottom: 0 };
 const LEAST_FOCUS_HEIGHT = 64;
-const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const SAME_SPOT_METRES = 2;
 
 /** Where other views leave only a strip of the map, whole margins would zoom it out to the county. */
-function paddingFor({ height, top, bottom }: Required<MapFrame>): Viewport['padding'] {
-  const isCovered = top + bottom > 0;
-  const spare = height - top - bottom - LEAST_FOCUS_HEIGHT;
-  const share = isCovered ? Math.min(1, Math.max(0, spare) / (MARGIN.top + MARGIN.bottom)) : 1;
-  return {
-    top: top + Math.round(MARGIN.top * share),
-    right: MARGIN.side,
-    bottom: bottom + Math.round(MARGIN.bottom * share),
-    left: MARGIN.side,
-  };
+function marginWithin(freeHeight: number) {
+  const spare = Math.max(0, freeHeight - LEAST_FOCUS_HEIGHT);
+  const bottom = Math.min(MARGIN.bottom, spare / 2);
+  return { ...MARGIN, top: Math.min(MARGIN.top, spare - bottom), bottom };
 }
 
 /** The camera keeps `focus` in view until the user takes hold of the map. */
@@ -40,13 +34,19 @@ export function useCamera(
 ) {
   const area = useArea();
   const [isFollowing, setFollowing] = useState(true);
-  const hasPin = onPinMoved !== undefined;
+  const isCentred = onPinMoved !== undefined || focus.length === 1;
   const [west, south, east, north] = focus.length > 0 ? boundsAround(focus) : area.bounds;
 
   const viewport = useMemo((): Viewport => {
-    const padding = hasPin ? NO_PADDING : paddingFor({ height, top, bottom });
+    const margin = isCentred ? NO_MARGIN : marginWithin(height - top - bottom);
+    const padding = {
+      top: top + margin.top,
+      right: margin.side,
+      bottom: bottom + margin.bottom,
+      left: margin.side,
+    };
     return { bounds: [west, south, east, north], padding };
-  }, [west, south, east, north, height, top, bottom, hasPin]);
+  }, [west, south, east, north, height, top, bottom, isCentred]);
 
   // A pin goes to a new focus, such as a search result, but not to the echo of its own move.
   const pin = useRef<LatLng | null>(null);
