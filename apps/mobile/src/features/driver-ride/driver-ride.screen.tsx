@@ -1,6 +1,6 @@
 import { RequestError, useRide, useRides } from '@homebell/client';
 import { type NextStep, nextStep, type Ride } from '@homebell/domain';
-import { corners, Row, Screen, space } from '@homebell/ui';
+import { corners, Pinned, Row, Screen, space } from '@homebell/ui';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +37,11 @@ export function DriverRideScreen({ route }: ScreenProps<'DriverRide'>) {
   const ride = withOwnSteps(lastRead);
   const next = nextStep(ride);
   if (!next) return <RideOver rideId={rideId} ride={ride} />;
-  return <Driving key={rideId} ride={ride} next={next} />;
+  return (
+    <Pinned>
+      <Driving key={rideId} ride={ride} next={next} />
+    </Pinned>
+  );
 }
 
 function Driving({ ride, next }: { ride: Ride; next: NextStep }) {

@@ -110,10 +110,10 @@ function Guide({ icon, tone = 'live', title, words, large }: GuideLook) {
     <Row accessible grow style={useStyles().card}>
       <IconTile icon={icon} tone={tone} size={56} />
       <Column gap="none" grow>
-        <Text variant={large ? 'title' : 'heading'} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <Text variant={large ? 'title' : 'heading'} numberOfLines={2}>
           {title}
         </Text>
-        <Text variant={large ? 'strong' : 'caption'} numberOfLines={3} maxFontSizeMultiplier={1.4}>
+        <Text variant={large ? 'strong' : 'caption'} numberOfLines={3}>
           {words}
         </Text>
       </Column>

@@ -1,5 +1,5 @@
 import type { Ride } from '@homebell/domain';
-import { Button, Card, Pill, Row, Text } from '@homebell/ui';
+import { Button, Card, Column, Pill, Row, Text, useHasLargeText } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useFormat } from '../../common/index.ts';
 import { ChildHeading } from '../../common/rides/child-heading.tsx';
@@ -17,6 +17,8 @@ export function OpenRideCard({ ride, isMain }: { ride: Ride; isMain: boolean }) 
   const { status } = ride;
   const isLive = status === 'driverArriving' || status === 'arrived' || status === 'onboard';
   const action = t(isLive ? 'resume' : 'open');
+  const isStacked = useHasLargeText();
+  const Foot = isStacked ? Column : Row;
 
   return (
     <Card>
@@ -31,20 +33,20 @@ export function OpenRideCard({ ride, isMain }: { ride: Ride; isMain: boolean }) 
         }
       />
       <StopList brief stops={ride.stops} />
-      <Row wrap>
+      <Foot>
         {isLive ? (
           <Pill tone="live" label={t(`statuses.${status}`)} />
         ) : (
           <Pill {...settingOff} icon="clock-outline" />
         )}
         <Button
-          grow
+          grow={!isStacked}
           kind={isMain ? 'filled' : 'tinted'}
           label={action}
           aria-label={t('ofRide', { action, child, time })}
           onPress={() => navigation.navigate('DriverRide', { rideId: ride.id })}
         />
-      </Row>
+      </Foot>
     </Card>
   );
 }
