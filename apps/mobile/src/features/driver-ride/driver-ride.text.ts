@@ -36,7 +36,6 @@ export const driverRide = {
   chat: 'Chat',
   newMessage: 'New message',
   more: 'More',
-  callSupport: 'Call support',
   details: 'About this ride',
   photoCheck: {
     title: 'Is this {{child}}?',

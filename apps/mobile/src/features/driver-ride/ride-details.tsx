@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Problem } from '../../common/index.ts';
 import { ChildHeading } from '../../common/rides/child-heading.tsx';
-import { CallSupport } from './call-support.tsx';
+import { CallSupport } from '../sos/call-support.tsx';
 import { FamilyNotes } from './family-notes.tsx';
 import { StopList } from './stop-list.tsx';
 

@@ -3,9 +3,9 @@ import { type Ride, toWallTime } from '@homebell/domain';
 import { Banner, Button, Card, Column, Screen, StateMessage, Text } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { useArea, useFormat, useOpenTab } from '../../common/index.ts';
+import { CallSupport } from '../sos/call-support.tsx';
 import { useStepsOf } from '../streaming/step-log.ts';
 import { UnsentSteps } from '../streaming/unsent-steps.tsx';
-import { CallSupport } from './call-support.tsx';
 import { ENDING_LOOKS, endingOf } from './ending.ts';
 
 /** A ride that was handed back can no longer be read, so there is only its id. */
