@@ -20,6 +20,7 @@ const TOWN = [
 ];
 
 const OUTSIDE_AREA = { status: 409, refusal: { code: 'outsideArea' } };
+const WORDED = { withInstructions: true };
 
 let roads;
 
@@ -29,7 +30,7 @@ beforeAll(async () => {
 
 describe('a route', () => {
   it('says where each turn is and which way it goes', async () => {
-    const { turns } = await roads.route([pointAt(-300), pointAt(0, 400)]);
+    const { turns } = await roads.route([pointAt(-300), pointAt(0, 400)], WORDED);
 
     expect(turns).toMatchObject([
       { kind: 'depart', atMetres: 0 },
@@ -71,7 +72,11 @@ describe('a route', () => {
   });
 
   it('sets off the way that the car faces', async () => {
-    const { turns } = await roads.routeFromCar({ ...pointAt(500), heading: 90 }, [pointAt(300)]);
+    const { turns } = await roads.routeFromCar(
+      { ...pointAt(500), heading: 90 },
+      [pointAt(300)],
+      WORDED,
+    );
 
     expect(turns[0].instruction).toBe('Drive east on High Street.');
   });
@@ -83,7 +88,11 @@ describe('a route', () => {
   });
 
   it('starts on the street that the car is on, whichever way it faces', async () => {
-    const { turns } = await roads.routeFromCar({ ...pointAt(300), heading: 0 }, [pointAt(800)]);
+    const { turns } = await roads.routeFromCar(
+      { ...pointAt(300), heading: 0 },
+      [pointAt(800)],
+      WORDED,
+    );
 
     expect(turns[0].instruction).toBe('Drive east on High Street.');
   });

@@ -18,15 +18,25 @@ const MAX_LATITUDE = 85;
 const OUTSIDE_AREA = { code: 'outsideArea', message: 'That place is outside the area we serve.' };
 const NO_ROUTE = { code: 'noRoute', message: "We can't find a way by road between those places." };
 
-const NO_PATH_CODE = 442;
+/** Valhalla's codes for points thousands of kilometres apart, and for no road nearby. */
+const OUTSIDE_AREA_CODES = [154, 171];
+/** Its codes for unconnected regions, and for no path. */
+const NO_ROUTE_CODES = [170, 442];
 
-/** By Valhalla's error code. */
-const REFUSALS = new Map([
-  [154, OUTSIDE_AREA], // The points are thousands of kilometres apart.
-  [170, NO_ROUTE],
-  [171, OUTSIDE_AREA],
-  [NO_PATH_CODE, NO_ROUTE],
-]);
+/** The ways to choose each point's road, which are tried in turn. */
+const SNAPPINGS = [
+  // The nearest road, unchecked, is quickest and nearly always does.
+  { minimum_reachability: 0 },
+  // The nearest that joins the rest of the network.
+  { minimum_reachability: 50 },
+  // That one may be one-way out of a pedestrian zone, with no way in.
+  { minimum_reachability: 50, radius: NEXT_STREET_METRES },
+];
+
+interface RouteOptions {
+  /** Otherwise each turn's instruction is empty, which is quicker. */
+  withInstructions: boolean;
+}
 
 // Valhalla's threads remember an actor by its address in memory, so one must never be freed.
 const actors = new Map<string, Actor>();
@@ -71,13 +81,17 @@ export class Roads {
   }
 
   /** The way from one place to the next, through two or more. */
-  async route(points: LatLng[]): Promise<RoadRoute> {
-    return this.routeThrough(points.map(atKerb));
+  async route(points: LatLng[], options?: RouteOptions): Promise<RoadRoute> {
+    return this.routeThrough(points.map(atKerb), options);
   }
 
   /** The way through the stops for a car that is on the road, setting off the way it faces. */
-  async routeFromCar(car: CarPosition, stops: LatLng[]): Promise<RoadRoute> {
-    return this.routeThrough([onRoad(car), ...stops.map(atKerb)]);
+  async routeFromCar(
+    car: CarPosition,
+    stops: LatLng[],
+    options?: RouteOptions,
+  ): Promise<RoadRoute> {
+    return this.routeThrough([onRoad(car), ...stops.map(atKerb)], options);
   }
 
   /** The way for a car to a place, or null if it has none or is outside the area. */
@@ -99,23 +113,22 @@ export class Roads {
     return (answer as { edges: unknown[] | null }[]).some(({ edges }) => edges?.length);
   }
 
-  private async routeThrough(locations: object[]): Promise<RoadRoute> {
-    try {
-      const answer = await this.findPath(locations);
-      return toRoadRoute(answer.trip as ValhallaTrip);
-    } catch (error) {
-      const refusal = REFUSALS.get((error as { code: number }).code);
-      throw refusal ? refused(refusal) : error;
+  private async routeThrough(locations: object[], options?: RouteOptions): Promise<RoadRoute> {
+    for (const snapping of SNAPPINGS) {
+      try {
+        const answer = await this.actor.route({
+          costing: 'auto',
+          language: 'en-GB',
+          directions_type: options?.withInstructions ? 'instructions' : 'maneuvers',
+          locations: locations.map((location) => ({ ...location, ...snapping })),
+        });
+        return toRoadRoute(answer.trip as ValhallaTrip);
+      } catch (error) {
+        const { code } = error as { code: number };
+        if (OUTSIDE_AREA_CODES.includes(code)) throw refused(OUTSIDE_AREA);
+        if (!NO_ROUTE_CODES.includes(code)) throw error;
+      }
     }
-  }
-
-  /** The road nearest to a place may be one-way out of a pedestrian zone, with no way in. */
-  private findPath(locations: object[]) {
-    const request = { costing: 'auto', language: 'en-GB' };
-    return this.actor.route({ ...request, locations }).catch((error: Error & { code: number }) => {
-      if (error.code !== NO_PATH_CODE) throw error;
-      const widened = locations.map((location) => ({ ...location, radius: NEXT_STREET_METRES }));
-      return this.actor.route({ ...request, locations: widened });
-    });
+    throw refused(NO_ROUTE);
   }
 }

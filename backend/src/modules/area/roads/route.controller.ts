@@ -19,10 +19,11 @@ export class RouteController {
   @Allow('parent', 'driver', 'agent')
   async find(@Body() { points, heading }: RouteDto): Promise<RouteSummary> {
     const [start, ...stops] = points;
+    const options = { withInstructions: true };
     const route =
       start && heading !== undefined
-        ? await this.roads.routeFromCar({ lat: start.lat, lng: start.lng, heading }, stops)
-        : await this.roads.route(points);
+        ? await this.roads.routeFromCar({ lat: start.lat, lng: start.lng, heading }, stops, options)
+        : await this.roads.route(points, options);
     return {
       km: route.km,
       seconds: this.travelTimes.typicalSeconds(route, this.clock.now()),

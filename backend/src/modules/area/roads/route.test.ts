@@ -39,6 +39,14 @@ it("a route's polyline, read at precision 5, ends at the last point", async () =
   expect(metresBetween(decodePolyline(polyline, 5).at(-1), school)).toBeLessThan(100);
 });
 
+it("a route's turns come with their instructions", async () => {
+  const driver = await addDriver(server);
+
+  const { turns } = await bodyOf(driver.post('/route', SCHOOL_RUN));
+
+  expect(turns[0].instruction).toMatch(/^Drive \w+ on .+\.$/);
+});
+
 it("a route's seconds are the typical time for leaving now", async () => {
   const parent = await addParent(server);
   const route = await server.app.get(Roads).route(SCHOOL_RUN.points);
