@@ -1,16 +1,13 @@
 import { type ErrorFrame, HEARTBEAT } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { isObject } from 'class-validator';
-import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { badInput, tooOften, wrongRole } from '../../common/errors/api.error.ts';
 import { toApiError } from '../../common/errors/error.filter.ts';
 import { ChatFrames } from '../chat/chat-frames.service.ts';
 import { parsePing } from '../tracking/parse-ping.ts';
 import { PingIntake } from '../tracking/ping-intake.service.ts';
+import { MAX_FRAMES_PER_WINDOW, WINDOW_SECONDS } from './frame-allowance.ts';
 import type { Peer } from './peer.ts';
-
-const MAX_FRAMES_PER_WINDOW = 300;
-const WINDOW_SECONDS = 10;
 
 type FrameData = Record<string, unknown>;
 
@@ -39,14 +36,16 @@ function errorFrame(error: unknown, refusedFrame: Frame | null): ErrorFrame {
   };
 }
 
+function countFrame(peer: Peer): void {
+  const waitMs = peer.allowance.spend();
+  if (waitMs === 0) return;
+  peer.stopReadingFor(waitMs);
+  throw tooOften(`Send at most ${MAX_FRAMES_PER_WINDOW} frames in ${WINDOW_SECONDS} seconds.`);
+}
+
 /** Acts on what clients send. A frame that is turned down gets an `error`, and the socket lives on. */
 @Injectable()
 export class IncomingFrames {
-  private readonly rate = new RateLimiterMemory({
-    points: MAX_FRAMES_PER_WINDOW,
-    duration: WINDOW_SECONDS,
-  });
-
   constructor(
     private readonly pings: PingIntake,
     private readonly chat: ChatFrames,
@@ -55,19 +54,12 @@ export class IncomingFrames {
   async receive(peer: Peer, text: string): Promise<void> {
     const frame = parseFrame(text);
     try {
-      await this.count(peer);
+      countFrame(peer);
       if (!frame) throw badInput('A frame must be a JSON object with an event and its data.');
       await this.act(peer, frame);
     } catch (error) {
       peer.send(errorFrame(error, frame));
     }
-  }
-
-  private count(peer: Peer): Promise<unknown> {
-    return this.rate.consume(peer.id).catch(({ msBeforeNext }: RateLimiterRes) => {
-      peer.stopReadingFor(msBeforeNext);
-      throw tooOften(`Send at most ${MAX_FRAMES_PER_WINDOW} frames in ${WINDOW_SECONDS} seconds.`);
-    });
   }
 
   private act(peer: Peer, { event, data }: Frame): Promise<void> | void {

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { Socket } from 'node:net';
 import { ACCESS_ENDED_CODE, type AccountFrame, type RideFrame } from '@homebell/domain';
 import type { WebSocket } from 'ws';
 import type { Pass } from './admission.service.ts';
+import { FrameAllowance } from './frame-allowance.ts';
 
 const MAX_UNREAD_BYTES = 256 * 1024;
 const GATHER_MS = 5;
@@ -11,7 +11,7 @@ const CLOSE_TIMEOUT_MS = 1000;
 
 /** One open socket. */
 export class Peer {
-  readonly id = randomUUID();
+  readonly allowance = new FrameAllowance();
   private lastTurn: Promise<unknown> = Promise.resolve();
 
   constructor(

@@ -6,6 +6,7 @@ import { Any, type EntityManager } from 'typeorm';
 import { ApiError } from '../../common/errors/api.error.ts';
 import { logFailure } from '../../common/errors/log-failure.ts';
 import { Clock } from '../../infra/clock/clock.ts';
+import { RunsEvery, type Sweep } from '../../infra/sweeps/sweep.decorator.ts';
 import { Roads } from '../area/roads/roads.ts';
 import { TravelTimes } from '../area/travel-times/travel-times.ts';
 import { findLegRoute, Leg, type LegRoute, type RouteAsk } from './eta/leg.ts';
@@ -18,11 +19,11 @@ const UNUSED_LEG_MINUTES = 5;
 
 /** Finds routes for cars, and keeps the stored ones ready for matching pings to. */
 @Injectable()
-export class LegRoutes {
+@RunsEvery({ seconds: 60 })
+export class LegRoutes implements Sweep {
   private readonly byRide = new LRUCache<string, Omit<FoundRoute, 'route'>>({
     max: MAX_CACHED_LEGS,
     ttl: minutesToMilliseconds(UNUSED_LEG_MINUTES),
-    ttlAutopurge: true,
     updateAgeOnGet: true,
   });
 
@@ -52,6 +53,12 @@ export class LegRoutes {
     const uncached = rows.filter((row) => row.routeId && !this.cachedLeg(row));
     if (uncached.length > 0) await this.load(tx, uncached);
     return rows.map((row) => new TrackedRide(row, this.cachedLeg(row)));
+  }
+
+  /** Forgets unused legs. The cache's own purging would set a timer at every ping. */
+  run(): Promise<number> {
+    this.byRide.purgeStale();
+    return Promise.resolve(0);
   }
 
   private async load(tx: EntityManager, rows: TrackRow[]): Promise<void> {

@@ -33,6 +33,7 @@ export class PingIntake implements OnModuleDestroy {
   private readonly rate = new RateLimiterMemory({
     points: MAX_PINGS_PER_DRIVER_MINUTE,
     duration: secondsInMinute,
+    keyPrefix: '',
   });
   private readonly reroutes = new Set<Promise<unknown>>();
   private unwrittenPings = 0;
