@@ -15,7 +15,6 @@ import {
   IsBoolean,
   IsIn,
   IsInt,
-  isISO8601,
   IsNumber,
   IsObject,
   IsOptional,
@@ -25,6 +24,7 @@ import {
   ValidateBy,
   ValidateNested,
 } from 'class-validator';
+import { isExists } from 'date-fns';
 
 interface FieldOptions {
   /** It may be left out. Null counts as left out. */
@@ -108,10 +108,13 @@ export function TextField(rule: TextRule, options?: FieldOptions) {
 }
 
 /** The zone is required: without one, the instant would depend on where the server stands. */
-export const isInstant = (text: string) =>
-  /^20\d\d-\d\d-\d\dT.+(Z|[+-]\d\d:\d\d)$/.test(text) &&
-  isISO8601(text, { strict: true }) &&
-  !Number.isNaN(Date.parse(text));
+const INSTANT = /^(20\d\d)-(\d\d)-(\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+
+export function isInstant(text: string): boolean {
+  const [, year, month, day] = INSTANT.exec(text) ?? [];
+  // Date.parse alone would take 30 February for a day in March.
+  return isExists(Number(year), Number(month) - 1, Number(day)) && !Number.isNaN(Date.parse(text));
+}
 
 export const DateField = (options?: FieldOptions) =>
   CheckedField((text) => (isLocalDate(text) ? null : 'must be a date like 2027-03-15'), {

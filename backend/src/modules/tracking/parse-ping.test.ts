@@ -20,6 +20,8 @@ it.each([
   [{ lng: '4' }, 'lng must be a number from -180 to 180.'],
   [{ at: '2027-03-08T07:30:05' }, 'at must be an instant like 2027-03-15T07:30:00Z.'],
   [{ at: '0000-01-01T00:00:00Z' }, 'at must be an instant like 2027-03-15T07:30:00Z.'],
+  [{ at: '2027-02-30T07:30:05Z' }, 'at must be an instant like 2027-03-15T07:30:00Z.'],
+  [{ at: '2027-03-08T25:30:05Z' }, 'at must be an instant like 2027-03-15T07:30:00Z.'],
   [{ heading: 'west' }, 'heading must be a number.'],
 ])('a ping with %o is refused', (fault, message) => {
   expect(() => parsePing({ ...PING, ...fault })).toThrow(message);
