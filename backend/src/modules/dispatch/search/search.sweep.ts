@@ -1,7 +1,7 @@
 import { toWallTime } from '@homebell/domain';
 import { Injectable } from '@nestjs/common';
 import { fromUnixTime, getUnixTime } from 'date-fns';
-import { DataSource, type EntityManager, IsNull, LessThanOrEqual, MoreThan } from 'typeorm';
+import { DataSource, type EntityManager, In, IsNull, LessThanOrEqual, MoreThan } from 'typeorm';
 import { Clock } from '../../../infra/clock/clock.ts';
 import { ROW_LOCK, takeTurn } from '../../../infra/database/locks.ts';
 import { RunsEvery, type Sweep } from '../../../infra/sweeps/sweep.decorator.ts';
@@ -35,12 +35,21 @@ export class SearchSweep implements Sweep {
   ) {}
 
   /** Servers take turns: a round must see all the rides due, to keep each one's previous driver. */
-  run(): Promise<number> {
+  async run(): Promise<number> {
+    if (!(await this.isAnySearchDue())) return 0;
     return this.db.transaction(async (turn) => {
       await takeTurn(turn, 'offer round');
       const now = this.clock.now();
       const opened = await this.openSearches(now);
       return opened + (await this.makeOffers(turn, now));
+    });
+  }
+
+  private isAnySearchDue(): Promise<boolean> {
+    return this.db.manager.existsBy(RideEntity, {
+      status: In(['scheduled', 'searching']),
+      endedAt: IsNull(),
+      searchFrom: LessThanOrEqual(this.clock.now()),
     });
   }
 
