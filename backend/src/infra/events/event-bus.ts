@@ -5,6 +5,7 @@ import pg from 'pg';
 import type { EntityManager } from 'typeorm';
 import { logFailure } from '../../common/errors/log-failure.ts';
 import { Config } from '../../config/config.ts';
+import { queryPrepared } from '../database/query-prepared.ts';
 import { packEvents, unpackEvents } from './pack-events.ts';
 import type { ServerEvents } from './server-events.ts';
 
@@ -12,6 +13,11 @@ const CHANNEL = 'homebell';
 const RECONNECT_DELAY_MS = 500;
 const CONNECT_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_MS = 10_000;
+
+const NOTIFY = {
+  name: 'notify',
+  text: 'SELECT pg_notify($1, message) FROM unnest($2::text[]) AS message',
+};
 
 interface HeardEvents extends ServerEvents {
   /** The bus is back after a gap, in which events may have been missed. */
@@ -43,10 +49,7 @@ export class EventBus implements OnModuleInit, OnApplicationShutdown {
     payloads: ServerEvents[Name][],
   ): Promise<void> {
     if (payloads.length === 0) return;
-    await tx.query('SELECT pg_notify($1, message) FROM unnest($2::text[]) AS message', [
-      CHANNEL,
-      packEvents(name, payloads),
-    ]);
+    await queryPrepared(tx, NOTIFY, [CHANNEL, packEvents(name, payloads)]);
   }
 
   /** Tells every open console to read a queue again. */

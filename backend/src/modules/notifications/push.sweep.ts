@@ -1,9 +1,9 @@
 import { type BeforeApplicationShutdown, Injectable } from '@nestjs/common';
 import { addSeconds } from 'date-fns';
-import { Any, DataSource, type EntityManager, LessThanOrEqual, Not } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { logFailure } from '../../common/errors/log-failure.ts';
 import { Clock } from '../../infra/clock/clock.ts';
-import { ROW_LOCK } from '../../infra/database/locks.ts';
+import { queryPrepared } from '../../infra/database/query-prepared.ts';
 import { PushGateway } from '../../infra/push/push.gateway.ts';
 import { RunsEvery, type Sweep } from '../../infra/sweeps/sweep.decorator.ts';
 import { NotificationEntity } from './notification.entity.ts';
@@ -12,6 +12,25 @@ const MAX_TRIES = 3;
 /** Longer than a gateway's timeout, so that no other server repeats a push still under way. */
 const RETRY_SECONDS = 10;
 const MAX_PUSHES_PER_RUN = 1000;
+
+type Push = Pick<NotificationEntity, 'id' | 'userId' | 'kind' | 'rideId' | 'title' | 'body'>;
+
+const CLAIM_PUSHES = {
+  name: 'claim pushes',
+  text: `
+    WITH due AS (
+      SELECT id, user_id AS "userId", kind, ride_id AS "rideId", title, body
+      FROM notifications WHERE push_due_at <= $1 AND id <> ALL($3)
+      ORDER BY push_due_at LIMIT ${MAX_PUSHES_PER_RUN}
+      FOR NO KEY UPDATE SKIP LOCKED
+    ), booked AS (
+      UPDATE notifications
+      SET push_tries = push_tries + 1,
+        push_due_at = CASE WHEN push_tries + 1 < ${MAX_TRIES} THEN $2::timestamptz END
+      WHERE id = ANY(ARRAY(SELECT id FROM due))
+    )
+    SELECT * FROM due`,
+};
 
 /** Starts the pushes that are due and waits for none, so a slow one delays nobody else's. */
 @Injectable()
@@ -26,7 +45,7 @@ export class PushSweep implements Sweep, BeforeApplicationShutdown {
   ) {}
 
   async run(): Promise<number> {
-    const due = await this.db.transaction((tx) => this.claimDue(tx));
+    const due = await this.claimDue();
     for (const notification of due) {
       const push = this.push(notification)
         .catch((error: unknown) => logFailure(PushGateway.name, error))
@@ -41,27 +60,14 @@ export class PushSweep implements Sweep, BeforeApplicationShutdown {
   }
 
   /** The next try is booked before this one starts, so a failure and a crash end alike. */
-  private async claimDue(tx: EntityManager): Promise<NotificationEntity[]> {
+  private claimDue(): Promise<Push[]> {
     const now = this.clock.now();
-    const due = await tx.find(NotificationEntity, {
-      where: { pushDueAt: LessThanOrEqual(now), id: Not(Any([...this.underWay.keys()])) },
-      order: { pushDueAt: 'ASC' },
-      take: MAX_PUSHES_PER_RUN,
-      lock: { ...ROW_LOCK, onLocked: 'skip_locked' },
-    });
-    if (due.length === 0) return due;
-
-    await tx.query(
-      `UPDATE notifications
-       SET push_tries = push_tries + 1,
-           push_due_at = CASE WHEN push_tries + 1 < $2 THEN $3::timestamptz END
-       WHERE id = ANY($1)`,
-      [due.map(({ id }) => id), MAX_TRIES, addSeconds(now, RETRY_SECONDS)],
-    );
-    return due;
+    const nextTryAt = addSeconds(now, RETRY_SECONDS);
+    const underWayIds = [...this.underWay.keys()];
+    return queryPrepared<Push>(this.db.manager, CLAIM_PUSHES, [now, nextTryAt, underWayIds]);
   }
 
-  private async push({ id, userId, kind, rideId, title, body }: NotificationEntity) {
+  private async push({ id, userId, kind, rideId, title, body }: Push) {
     await this.gateway.send(userId, kind, rideId, { title, body });
     await this.db.manager.update(NotificationEntity, id, { pushDueAt: null });
   }

@@ -1,5 +1,6 @@
 import { isLiveStatus, type RideFrame, type RideProgress } from '@homebell/domain';
 import type { DataSource } from 'typeorm';
+import { queryPrepared } from '../../infra/database/query-prepared.ts';
 
 /** All that a ride's sockets show. */
 export interface RideSnapshot extends RideProgress {
@@ -9,17 +10,20 @@ export interface RideSnapshot extends RideProgress {
 
 type SnapshotRow = Omit<RideSnapshot, 'etaAt'> & { id: string; etaAt: Date | null };
 
-const READ_SNAPSHOTS = `
-  SELECT id, status, position, driver_id AS "driverId", signal_lost AS "signalLost",
-    eta_at AS "etaAt",
-    (SELECT route ->> 'polyline' FROM track_routes WHERE ride_id = rides.id) AS polyline
-  FROM rides WHERE id = ANY($1)`;
+const READ_SNAPSHOTS = {
+  name: 'read snapshots',
+  text: `
+    SELECT id, status, position, driver_id AS "driverId", signal_lost AS "signalLost",
+      eta_at AS "etaAt",
+      (SELECT route ->> 'polyline' FROM track_routes WHERE ride_id = rides.id) AS polyline
+    FROM rides WHERE id = ANY($1)`,
+};
 
 export async function readSnapshots(
   db: DataSource,
   rideIds: string[],
 ): Promise<Map<string, RideSnapshot>> {
-  const rows = await db.query<SnapshotRow[]>(READ_SNAPSHOTS, [rideIds]);
+  const rows = await queryPrepared<SnapshotRow>(db.manager, READ_SNAPSHOTS, [rideIds]);
   return new Map(rows.map((row) => [row.id, { ...row, etaAt: row.etaAt?.toISOString() ?? null }]));
 }
 

@@ -5,7 +5,7 @@ const MAX_WAIT_MS = 8000;
 
 // A larger batch costs less for each item, so a busy queue gathers one before it writes.
 const GATHER_MS_PER_ITEM = 10;
-const MAX_GATHER_MS = 140;
+const MAX_GATHER_MS = 190;
 /** Gathering more than this would save little, and add to the delay. */
 const ENOUGH_ITEMS = 80;
 
