@@ -42,6 +42,7 @@ function ChildRow({ child }: { child: Child }) {
   const school = usePlaces().data?.find(({ id }) => id === child.schoolPlaceId);
   return (
     <ListRow
+      brief
       leading={<Avatar {...child} size={48} />}
       title={child.name}
       subtitle={school ? `${age}\n${school.label}` : age}

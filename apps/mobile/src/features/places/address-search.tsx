@@ -45,6 +45,7 @@ export function AddressSearch({ onPick, onDropPin }: AddressSearchProps) {
               {found.map((address, index) => (
                 <ListRow
                   key={index}
+                  brief
                   icon="map-marker-outline"
                   tone="neutral"
                   title={address.label}

@@ -35,6 +35,7 @@ export function PlacesScreen({ navigation }: ScreenProps<'Places'>) {
             {places.map((place) => (
               <ListRow
                 key={place.id}
+                brief
                 icon="map-marker-outline"
                 title={place.label}
                 subtitle={place.addressText}
