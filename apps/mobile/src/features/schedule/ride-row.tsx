@@ -1,5 +1,5 @@
 import { destinationOf, isLiveStatus, isOpenStatus, type Ride } from '@homebell/domain';
-import { Avatar, Column, Icon, Pill, Row, space, Text } from '@homebell/ui';
+import { Avatar, Column, Icon, Pill, Row, space, Text, useHasLargeText } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
@@ -18,7 +18,6 @@ export function RideRow({ ride }: { ride: Ride }) {
   const navigation = useAppNavigation();
   const format = useFormat();
   const time = format.time(ride.scheduledAt);
-  const dropOff = format.time(ride.plannedEndAt);
   const { label, tone } = describeRide(ride, useNow());
   const name = namesIn(ride).child;
   const destination =
@@ -29,6 +28,20 @@ export function RideRow({ ride }: { ride: Ride }) {
   const moved = isOpenStatus(ride.status) && !!ride.movedFrom && t('rideParts.moved');
   const makeUp = ride.isMakeUp && t('rideParts.makeUp');
   const showsStatus = ride.status !== 'scheduled';
+  const hasLargeText = useHasLargeText();
+
+  const times = (
+    <>
+      <Text variant="strong" ink={isOff ? 'quiet' : 'plain'} style={isOff && styles.struck}>
+        {time}
+      </Text>
+      {isOpenStatus(ride.status) && (
+        <Text variant="caption" ink="quiet">
+          {format.time(ride.plannedEndAt)}
+        </Text>
+      )}
+    </>
+  );
 
   return (
     <TouchableRipple
@@ -37,18 +50,18 @@ export function RideRow({ ride }: { ride: Ride }) {
       onPress={() => navigation.navigate(screenFor(ride), { rideId: ride.id })}
     >
       <Row style={styles.row}>
-        <Column gap="none" align="flex-end">
-          <Text variant="strong" ink={isOff ? 'quiet' : 'plain'} style={isOff && styles.struck}>
-            {time}
-          </Text>
-          {isOpenStatus(ride.status) && (
-            <Text variant="caption" ink="quiet">
-              {dropOff}
-            </Text>
-          )}
-        </Column>
+        {!hasLargeText && (
+          <Column gap="none" align="flex-end">
+            {times}
+          </Column>
+        )}
         <Avatar {...ride.child} name={name} size={36} />
         <Column gap="none" grow>
+          {hasLargeText && (
+            <Row gap="sm" align="baseline">
+              {times}
+            </Row>
+          )}
           <Text variant="strong" ink={isOff ? 'quiet' : 'plain'} numberOfLines={1}>
             {name}
           </Text>

@@ -2,7 +2,9 @@ import { useChildren, usePackages } from '@homebell/client';
 import { isLocalDate } from '@homebell/domain';
 import { Button, Column, Screen } from '@homebell/ui';
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { type TabProps, useToday } from '../../common/index.ts';
 import { ChildFilter } from '../../common/pickers/child-filter.tsx';
 import { Calendar } from './calendar.tsx';
@@ -24,6 +26,12 @@ export function ScheduleScreen({ route, navigation }: TabProps<'Schedule'>) {
   const week = useWeekRides(date, childId);
   const hasNothing = usePackages().isLoadingError && week.isLoadingError;
 
+  // A day that another screen opens must be seen, though the tab was left down at the packages.
+  const page = useRef<ScrollView>(null);
+  useEffect(() => {
+    page.current?.scrollTo({ y: 0, animated: false });
+  }, [route.params]);
+
   const daysOff = (
     <Button
       kind="text"
@@ -34,7 +42,7 @@ export function ScheduleScreen({ route, navigation }: TabProps<'Schedule'>) {
   );
 
   return (
-    <Screen title={t('schedule.title')} action={daysOff} onRefresh={refresh}>
+    <Screen title={t('schedule.title')} action={daysOff} onRefresh={refresh} scrollRef={page}>
       <Column gap="sm">
         {family.length > 1 && (
           <ChildFilter
