@@ -14,12 +14,19 @@ interface CheckoutProps extends Omit<PaidProps, 'payment'> {
   order: Payment;
   /** What was ordered has been discarded or cancelled since. */
   isWithdrawn: boolean;
-  /** The order's summary. */
+  hasSummary: boolean;
+  /** The order's summary, or its skeleton or error. */
   children: ReactNode;
 }
 
 /** Takes an order from its summary to its receipt, or to its end. */
-export function Checkout({ order, isWithdrawn, children, ...afterwards }: CheckoutProps) {
+export function Checkout({
+  order,
+  isWithdrawn,
+  hasSummary,
+  children,
+  ...afterwards
+}: CheckoutProps) {
   const { t } = useTranslation();
   const now = useNow();
   const deadline = useDeadline(order.expiresAt);
@@ -39,7 +46,7 @@ export function Checkout({ order, isWithdrawn, children, ...afterwards }: Checko
   // A renewal can be paid until its period ends, which is no deadline to plan by.
   const endsSoon = differenceInMinutes(order.expiresAt, now) <= ORDER_LIFE_MINUTES;
   return (
-    <Screen footer={<PayButton order={payment} paying={paying} />}>
+    <Screen footer={<PayButton order={payment} paying={paying} hasSummary={hasSummary} />}>
       {children}
       {!paying.awaitsConfirmation && (
         <Text variant="caption" ink="quiet">

@@ -4,13 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Problem, useAppNavigation } from '../../common/index.ts';
 import { type Paying, useBillingQuote } from './purchases.ts';
 
-interface PayButtonProps {
+interface Attempt {
   order: Payment;
   paying: Paying;
 }
 
+interface PayButtonProps extends Attempt {
+  /** The summary holds the terms, so nothing is bought before it shows. */
+  hasSummary: boolean;
+}
+
 /** Opens the payment sheet. After a failure it says why, and becomes Retry. */
-export function PayButton({ order, paying }: PayButtonProps) {
+export function PayButton({ order, paying, hasSummary }: PayButtonProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const quote = useBillingQuote(order.id);
@@ -20,6 +25,7 @@ export function PayButton({ order, paying }: PayButtonProps) {
     !paying.isPending && (paying.isError || paying.awaitsConfirmation || order.status === 'failed');
   // A renewal arrives here already declined, and its first try should name the price.
   const isRetry = hasFailed && (!paying.isIdle || paying.awaitsConfirmation);
+  const needsPurchase = !paying.awaitsConfirmation;
 
   const pay = () =>
     paying.mutate(undefined, {
@@ -29,12 +35,14 @@ export function PayButton({ order, paying }: PayButtonProps) {
   return (
     <>
       {hasFailed && <Failure order={order} paying={paying} />}
-      {quote.isLoadingError && <Problem error={quote.error} onRetry={() => void quote.refetch()} />}
+      {needsPurchase && quote.isLoadingError && (
+        <Problem error={quote.error} onRetry={() => void quote.refetch()} />
+      )}
       <Button
         icon={isRetry ? 'refresh' : 'lock-outline'}
         label={isRetry ? t('common.retry') : t('checkout.pay', { price })}
         busy={paying.isPending}
-        disabled={!quote.data}
+        disabled={needsPurchase && !(quote.data && hasSummary)}
         onPress={pay}
       />
       {hasFailed && (
@@ -48,7 +56,7 @@ export function PayButton({ order, paying }: PayButtonProps) {
   );
 }
 
-function Failure({ order, paying }: PayButtonProps) {
+function Failure({ order, paying }: Attempt) {
   const { t } = useTranslation('translation', { keyPrefix: 'checkout' });
   if (paying.awaitsConfirmation) {
     return <Banner title={t('unconfirmed.title')} message={t('unconfirmed.message')} />;

@@ -70,6 +70,14 @@ it("a renewal doesn't invite waiting until its period ends", async () => {
   expect(screen.getByText('Nothing is booked until you pay.')).toBeOnTheScreen();
 });
 
+it("nothing can be paid for while its summary hasn't loaded", async () => {
+  await open({ 'GET /packages/package-1': PENDING });
+
+  await wait();
+
+  expect(screen.getByRole('button', { name: 'Pay £43.20' })).toBeDisabled();
+});
+
 it('a payment that succeeds shows its receipt', async () => {
   await pay();
 

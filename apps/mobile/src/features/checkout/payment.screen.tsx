@@ -45,6 +45,7 @@ function PackageCheckout({ order }: { order: Payment }) {
     <Checkout
       order={order}
       isWithdrawn={RequestError.hasCode(query.error, 'notFound') && !query.isFetching}
+      hasSummary={!!bought}
       outcome={
         bought?.status === 'active' ? t('package', { child, count: bought.ridesBooked }) : undefined
       }
@@ -77,6 +78,7 @@ function RideCheckout({ order, rideId }: { order: Payment; rideId: string }) {
     <Checkout
       order={order}
       isWithdrawn={ride?.status === 'cancelled'}
+      hasSummary={!!ride}
       outcome={isStarted ? `${describeRide(ride, now).sentence}.` : undefined}
       next={next}
     >
