@@ -241,7 +241,9 @@ it('a retried order is the same order', async () => {
 
 describe('after an order has reached Payment', () => {
   async function orderAt0805() {
-    const opened = await openAtTimes();
+    const opened = await openAtTimes({
+      'GET /children': listOf(aChild({ schoolPlaceId: SCHOOL.id }), NOA),
+    });
     const { server, device } = opened;
     const unpaid = ({ id }) => aPackage({ id, status: 'pendingPayment' });
     server.reply({ 'GET /packages': () => listOf(...server.sent('POST /packages').map(unpaid)) });
@@ -269,6 +271,21 @@ describe('after an order has reached Payment', () => {
     await order(server);
 
     expect(server.sent(`DELETE /packages/${first.id}`)).toHaveLength(1);
+  });
+
+  it('ordering for a sibling leaves it waiting', async () => {
+    const { unmount, first } = await orderAt0805();
+    unmount();
+    const { server } = await open({
+      'GET /children': listOf(aChild(), NOA),
+      'GET /packages': listOf(first),
+    });
+    await tap('Noa', 'radio');
+    await tap('Continue');
+
+    await order(server);
+
+    expect(server.sent(`DELETE /packages/${first.id}`)).toEqual([]);
   });
 
   it('what was entered outlives an order that was never paid for', async () => {

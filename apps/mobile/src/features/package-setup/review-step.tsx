@@ -130,6 +130,6 @@ function RenewalTerms({ renewal }: { renewal: PackageQuote['nextRenewal'] }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 176 },
+  map: { height: 200 },
   underMap: { padding: space.lg },
 });

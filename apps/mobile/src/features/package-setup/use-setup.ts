@@ -66,7 +66,7 @@ function useOrder(id: string, packages: Package[]) {
   function place(input: PackageInput) {
     // A parent who came back from Payment to change something is left with one order, not two.
     const earlier = packages.find((each) => each.id === lastOrderedId && !isPaid(each));
-    if (earlier && earlier.id !== id) discard.mutate(earlier.id);
+    if (earlier?.childId === input.childId && earlier.id !== id) discard.mutate(earlier.id);
     setLastOrderedId(id);
     order.mutate(
       { ...input, id },
