@@ -8,10 +8,11 @@ import {
 } from '@homebell/domain';
 import { Banner, Line, useToast } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
-import { useArea, useOpenTab } from '../../common/index.ts';
+import { useArea, useOpenTab, useToday } from '../../common/index.ts';
 import { ChildHeading } from '../../common/rides/child-heading.tsx';
 import { CostConfirmation } from '../../common/rides/cost-confirmation.tsx';
 import { describeDates } from '../../common/time/day-words.ts';
+import { describeDaysOff } from './describe-days-off.ts';
 
 interface DaysOffPreviewProps {
   family: Child[];
@@ -25,6 +26,7 @@ export function DaysOffPreview({ family, input, visible, onClose }: DaysOffPrevi
   const { t } = useTranslation('translation', { keyPrefix: 'daysOff.preview' });
   const openTab = useOpenTab();
   const toast = useToast();
+  const today = useToday();
   const cost = useDaysOffPreview(visible ? input : null);
   const add = useAddDaysOff();
   const rides = cost.data?.rides;
@@ -38,7 +40,8 @@ export function DaysOffPreview({ family, input, visible, onClose }: DaysOffPrevi
   return (
     <CostConfirmation
       visible={visible}
-      title={t('title', { dates: describeDates(input.fromDate, input.toDate) })}
+      title={t(input.fromDate === input.toDate ? 'oneDayTitle' : 'title')}
+      message={describeDaysOff(input, today)}
       confirmLabel={t('confirm', { count: rides?.length ?? 0 })}
       cancelLabel={t('back')}
       cost={cost}

@@ -83,6 +83,12 @@ it('taking today off warns when a child is already at school', async () => {
   expect(await screen.findByText('Your child will have no ride home')).toBeOnTheScreen();
 });
 
+it('days off that run into next year name their years', async () => {
+  await open({ 'GET /days-off': listOf({ ...HOLIDAY, toDate: '2028-03-01' }) });
+
+  expect(await screen.findByText('29 Mar 2027 to 1 Mar 2028')).toBeOnTheScreen();
+});
+
 it("removing days off says how many rides came back, and how many didn't", async () => {
   await removeHoliday({ ridesRebooked: 3, ridesNotRebooked: 1 });
 

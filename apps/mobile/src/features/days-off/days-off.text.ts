@@ -15,7 +15,8 @@ export const daysOff = {
     add: 'Add a child',
   },
   preview: {
-    title: 'Take {{dates}} off?',
+    title: 'Take these days off?',
+    oneDayTitle: 'Take this day off?',
     rides_one: '{{count}} ride · {{dates}}',
     rides_other: '{{count}} rides · {{dates}}',
     noRides: "No school rides yet, and we won't book any",

@@ -18,25 +18,29 @@ import {
 } from '@homebell/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Problem, QueryView } from '../../common/index.ts';
-import { describeDates } from '../../common/time/day-words.ts';
+import { Problem, QueryView, useToday } from '../../common/index.ts';
 import { RenewalProblems } from '../home/renewal-problems.tsx';
-
-function wordsFor({ fromDate, toDate, childIds }: DaysOff, family: Child[]) {
-  const names = family.filter(({ id }) => childIds.includes(id)).map(({ name }) => firstName(name));
-  return { dates: describeDates(fromDate, toDate), names: listNames(names) };
-}
+import { describeDaysOff } from './describe-days-off.ts';
 
 /** The days off that are still ahead, each of which can be removed. */
 export function PlannedDaysOff({ family }: { family: Child[] }) {
   const { t } = useTranslation();
+  const today = useToday();
   const removal = useRemoveDaysOff();
   const [chosen, setChosen] = useState<DaysOff>();
   const [isAsking, setAsking] = useState(false);
   const close = () => setAsking(false);
 
+  function wordsFor(range: DaysOff) {
+    const children = family.filter(({ id }) => range.childIds.includes(id));
+    return {
+      dates: describeDaysOff(range, today),
+      names: listNames(children.map(({ name }) => firstName(name))),
+    };
+  }
+
   function rowFor(range: DaysOff) {
-    const { dates, names } = wordsFor(range, family);
+    const { dates, names } = wordsFor(range);
     const ask = () => {
       removal.reset();
       setChosen(range);
@@ -60,7 +64,7 @@ export function PlannedDaysOff({ family }: { family: Child[] }) {
       <Confirmation
         visible={isAsking}
         title={t('daysOff.remove.title')}
-        message={chosen && t('daysOff.remove.message', wordsFor(chosen, family))}
+        message={chosen && t('daysOff.remove.message', wordsFor(chosen))}
         confirmLabel={t('daysOff.remove.confirm')}
         cancelLabel={t('daysOff.remove.keep')}
         busy={removal.isPending}
