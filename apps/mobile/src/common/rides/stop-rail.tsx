@@ -1,6 +1,7 @@
-import { Column, corners, Row, space, Text, themedStyles } from '@homebell/ui';
+import { Column, corners, Row, space, Text, themedStyles, useHasLargeText } from '@homebell/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { restOfAddress } from './rest-of-address.ts';
 
 interface RailStop {
   label: string;
@@ -23,6 +24,7 @@ export function StopRail({ stops }: { stops: RailStop[] }) {
 
 function StopRow({ stop, isLast }: { stop: RailStop; isLast: boolean }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Row accessible align="stretch">
       <View style={[styles.rail, !!stop.caption && styles.besideCaption]}>
@@ -35,14 +37,15 @@ function StopRow({ stop, isLast }: { stop: RailStop; isLast: boolean }) {
             {stop.caption}
           </Text>
         )}
+        {hasLargeText && stop.trailing}
         <Text variant="strong" numberOfLines={2}>
           {stop.label}
         </Text>
         <Text variant="caption" ink="quiet" numberOfLines={2}>
-          {stop.addressText}
+          {restOfAddress(stop)}
         </Text>
       </Column>
-      {stop.trailing}
+      {!hasLargeText && stop.trailing}
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import { formatLocalDate, FREE_CHANGE_MINUTES, type TimesPreview } from '@homebell/domain';
 import { Column, Icon, ListRow, Row, RowGroup, Section, Text } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../common/index.ts';
 
 /** The preview in a line, for beside the button. */
@@ -70,17 +71,22 @@ function NewTime({ ride }: { ride: TimesPreview['moving'][number] }) {
       aria-label={t('changeTimes.move', { time, newTime, arrival })}
       gap="none"
       align="flex-end"
+      style={styles.newTime}
     >
-      <Row gap="xs">
+      <Row gap="xs" justify="flex-end" wrap>
         <Text ink="quiet">{time}</Text>
         <Icon name="arrow-right" size={16} />
         <Text variant="strong" ink="action">
           {newTime}
         </Text>
       </Row>
-      <Text variant="caption" ink="quiet">
+      <Text variant="caption" ink="quiet" align="right">
         {arrival}
       </Text>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  newTime: { maxWidth: '45%' },
+});

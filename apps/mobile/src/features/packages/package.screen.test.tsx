@@ -72,7 +72,7 @@ it("an ended package's statement promises no credit", async () => {
   await open(ENDED);
 
   expect(await screen.findByRole('button', { name: 'Mon 15 Mar at 15:00' })).toHaveTextContent(
-    /No charge/,
+    /No driver was found£0\.00/,
   );
 });
 

@@ -50,7 +50,6 @@ export const packages = {
     title: 'Statement',
     showAll: 'Show all {{count}} rides',
     outcomes: { booked: 'Booked', completed: 'Completed', lateFee: 'Late fee', credit: 'Credit' },
-    noCharge: 'No charge',
     reasons: {
       parentChoice: 'You cancelled',
       dayOff: 'Day off',

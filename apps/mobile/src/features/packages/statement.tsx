@@ -118,8 +118,8 @@ function StatementRow({ line, child, isOver }: StatementRowProps) {
     reason && t(`packages.statement.reasons.${reason}`, { child }),
     outcome !== 'credit' && t(`packages.statement.outcomes.${outcome}`),
   ];
-  const credit = t(isOver ? 'packages.statement.noCharge' : 'packages.statement.outcomes.credit');
-  const cost = outcome === 'credit' ? credit : money(line.costMinor);
+  const isSpendable = outcome === 'credit' && !isOver;
+  const cost = isSpendable ? t('packages.statement.outcomes.credit') : money(line.costMinor);
   const screen = outcome === 'completed' ? 'PastRide' : 'Ride';
 
   return (

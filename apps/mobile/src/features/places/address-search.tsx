@@ -4,6 +4,7 @@ import { Banner, ListRow, RowGroup, Screen, TextField } from '@homebell/ui';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Problem, QueryView } from '../../common/index.ts';
+import { restOfAddress } from '../../common/rides/rest-of-address.ts';
 import { useMyLocation } from './use-my-location.tsx';
 
 const TYPING_PAUSE_MS = 250;
@@ -75,12 +76,6 @@ export function AddressSearch({ onPick, onDropPin }: AddressSearchProps) {
       </RowGroup>
     </Screen>
   );
-}
-
-/** A house's label is the start of its address, which needn't be read twice. */
-function restOfAddress({ label, addressText }: Address): string {
-  const repeated = `${label}, `;
-  return addressText.startsWith(repeated) ? addressText.slice(repeated.length) : addressText;
 }
 
 function useAfterPause(text: string): string {

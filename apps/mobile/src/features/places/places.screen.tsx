@@ -3,6 +3,7 @@ import { MAX_PLACES } from '@homebell/domain';
 import { Button, ListRow, RowGroup, Screen, StateMessage } from '@homebell/ui';
 import { useTranslation } from 'react-i18next';
 import { QueryView, type ScreenProps } from '../../common/index.ts';
+import { restOfAddress } from '../../common/rides/rest-of-address.ts';
 
 export function PlacesScreen({ navigation }: ScreenProps<'Places'>) {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ export function PlacesScreen({ navigation }: ScreenProps<'Places'>) {
                 brief
                 icon="map-marker-outline"
                 title={place.label}
-                subtitle={place.addressText}
+                subtitle={restOfAddress(place)}
                 onPress={() => navigation.navigate('PlaceForm', { placeId: place.id })}
               />
             ))}

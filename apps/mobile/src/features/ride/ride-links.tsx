@@ -7,6 +7,7 @@ import { useTodaysRides } from '../../common/rides/use-todays-rides.ts';
 import { namesIn } from '../../common/rides/describe-ride.ts';
 import { offersDayOff } from '../home/group-rides.ts';
 import { useMayBookMakeUp } from '../packages/series.ts';
+import { isCalledOff } from './is-called-off.ts';
 
 /** Where a package's ride leads: to the whole day off, to a make-up ride, and to the package. */
 export function RideLinks({ ride }: { ride: Ride }) {
@@ -32,7 +33,7 @@ export function RideLinks({ ride }: { ride: Ride }) {
           onPress={() => navigation.navigate('DaysOff', { childId, date })}
         />
       )}
-      {!isOpen && mayBookMakeUp && (
+      {isCalledOff(ride) && mayBookMakeUp && (
         <ListRow
           icon="ticket-outline"
           title={t('packages.actions.makeUp')}
