@@ -21,10 +21,6 @@ import { describeRide, describeRoute, namesIn } from './describe-ride.ts';
 
 interface RideCardProps {
   ride: Ride;
-  /** For a list that covers more than one day. */
-  showDay?: boolean;
-  /** By default it opens the screen that suits the ride's status. */
-  onPress?: () => void;
   /** Notes and buttons, under the summary. */
   children?: ReactNode;
 }
@@ -36,8 +32,8 @@ function screenFor({ type, status, driverId, scheduledAt }: Ride, now: Date) {
   return isWantedNow && status === 'searching' ? 'Searching' : 'Ride';
 }
 
-/** A ride in any of a parent's lists. */
-export function RideCard({ ride, showDay, onPress, children }: RideCardProps) {
+/** A ride in any of a parent's lists. It opens the screen that suits the ride's status. */
+export function RideCard({ ride, children }: RideCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
@@ -51,7 +47,7 @@ export function RideCard({ ride, showDay, onPress, children }: RideCardProps) {
 
   return (
     <Card>
-      <TouchableRipple role="button" borderless onPress={onPress ?? open} style={styles.target}>
+      <TouchableRipple role="button" borderless onPress={open} style={styles.target}>
         <Row align="flex-start">
           <Avatar {...ride.child} name={name} />
           <Column gap="none" grow>
@@ -59,11 +55,6 @@ export function RideCard({ ride, showDay, onPress, children }: RideCardProps) {
               <Text variant="strong" numberOfLines={1} grow={!wraps}>
                 {name}
               </Text>
-              {showDay && (
-                <Text variant="caption" ink="quiet">
-                  {format.day(ride.scheduledAt)}
-                </Text>
-              )}
               <Text variant="strong">{format.time(ride.scheduledAt)}</Text>
             </Row>
             <Text variant="caption" ink="quiet" numberOfLines={2}>
