@@ -1,9 +1,6 @@
-import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { Switch, TouchableRipple } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { haptics } from '../feedback/haptics.ts';
-import { corners, MOTION_MS } from '../theme/tokens.ts';
-import { themedStyles } from '../theme/use-palette.ts';
 import { ListRow, type RowContent } from './list-row.tsx';
 
 interface SwitchRowProps extends RowContent {
@@ -19,29 +16,19 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowPr
     haptics.select();
     onChange(!value);
   };
+  // Touches go to the row, but a keyboard can still stop here.
+  const control = (
+    <View aria-hidden style={styles.untouchable}>
+      <Switch value={value} disabled={disabled} onValueChange={toggle} />
+    </View>
+  );
   return (
     <TouchableRipple role="switch" aria-checked={value} disabled={disabled} onPress={toggle}>
-      <ListRow {...content} trailing={<SwitchPicture isOn={value} faded={disabled} />} />
+      <ListRow {...content} trailing={control} />
     </TouchableRipple>
   );
 }
 
-const SLIDE = { transitionProperty: 'transform', transitionDuration: MOTION_MS } as const;
-
-/** Only a drawing: a real switch inside the row would take the keyboard's focus and do nothing. */
-function SwitchPicture({ isOn, faded }: { isOn: boolean; faded?: boolean }) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.track, isOn && styles.trackOn, faded && styles.faded]}>
-      <Animated.View style={[styles.knob, isOn && styles.knobOn, !useReducedMotion() && SLIDE]} />
-    </View>
-  );
-}
-
-const useStyles = themedStyles((palette) => ({
-  track: { width: 50, padding: 3, borderRadius: corners.round, backgroundColor: palette.outline },
-  trackOn: { backgroundColor: palette.action.strong },
-  faded: { opacity: 0.4 },
-  knob: { width: 24, height: 24, borderRadius: corners.round, backgroundColor: palette.onStrong },
-  knobOn: { transform: [{ translateX: 20 }] },
-}));
+const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
+});
