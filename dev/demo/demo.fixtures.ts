@@ -1,8 +1,8 @@
 import { Clock } from '@homebell/backend/infra/clock/clock';
-import { addLocalDays, weekdayOf } from '@homebell/domain';
+import { Sweeper } from '@homebell/backend/infra/sweeps/sweeper';
 import { add } from 'date-fns';
 import { DataSource } from 'typeorm';
-import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { afterAll, beforeAll, beforeEach, inject, vi } from 'vitest';
 import { copyDatabase, dropDatabase } from '../database/databases.ts';
 import { createDevApp } from '../server/create-dev-app.ts';
 import { loadDevConfig } from '../server/dev-config.ts';
@@ -10,19 +10,12 @@ import { DemoModule } from './demo.module.ts';
 import { Demo } from './demo.service.ts';
 import { FastForward } from './fast-forward.service.ts';
 
-/** The demo's clock only goes forwards. Starting here, it meets no weekend and no summer time. */
-function mondayNoonNextWinter() {
-  const date = `${new Date().getFullYear() + 1}-02-01`;
-  return new Date(`${addLocalDays(date, 8 - weekdayOf(date))}T12:00:00Z`);
-}
-
-const FIRST_OPENING = mondayNoonNextWinter();
+const MONDAY_NOON = '2027-03-08T12:00:00Z';
 
 async function openDemo(DATABASE_URL) {
   const config = loadDevConfig({ DATABASE_URL, AREA_DIR: inject('areaDir') });
   const app = await createDevApp(config, [DemoModule]);
   await app.listen(0, '127.0.0.1');
-  await app.get(Clock).jumpTo(FIRST_OPENING);
   await app.get(Demo).open(await app.getUrl());
   return app;
 }
@@ -33,6 +26,8 @@ export function useDemo() {
   let morningUrl;
 
   beforeAll(async () => {
+    // The demo's clock then moves only by its jumps, however long the tests take.
+    vi.setSystemTime(MONDAY_NOON);
     morningUrl = await copyDatabase(inject('templateUrl'));
     const app = await openDemo(morningUrl);
     await app.get(Demo).goToSchoolRun();
@@ -47,10 +42,14 @@ export function useDemo() {
     demo.now = () => app.get(Clock).now();
     demo.stayOffFor = (duration) => app.get(Clock).jumpTo(add(demo.now(), duration));
     demo.runFor = (duration) => app.get(FastForward).to(add(demo.now(), duration));
+    demo.runDueWork = () => app.get(Sweeper).catchUp();
     return () => app.close().then(() => dropDatabase(databaseUrl));
   });
 
-  afterAll(() => dropDatabase(morningUrl));
+  afterAll(async () => {
+    vi.useRealTimers();
+    await dropDatabase(morningUrl);
+  });
 
   return demo;
 }

@@ -1,6 +1,6 @@
 import { toWallTime } from '@homebell/domain';
 import { expect, it } from 'vitest';
-import { addOnlineDriver, offersOf } from '../../test/harness/driving.ts';
+import { addOnlineDriver, northOf, offersOf } from '../../test/harness/driving.ts';
 import { bookQuickRide, readRide } from '../../test/harness/orders.ts';
 import {
   addAgent,
@@ -86,10 +86,7 @@ it('a demo that was stopped in the middle of a ride opens on a school morning ag
 
 it("a simulated driver serves anyone's ride, stops and all", async () => {
   const family = await addFamily(demo, { home: LANDMARKS.farHome });
-  const farm = await addPlace(family.parent, {
-    ...LANDMARKS.club,
-    lat: LANDMARKS.club.lat + 0.003,
-  });
+  const farm = await addPlace(family.parent, { ...LANDMARKS.club, ...northOf(LANDMARKS.club, 330) });
   const ride = await bookQuickRide(family, {
     placeIds: [family.home.id, farm.id, family.school.id],
   });
@@ -124,9 +121,9 @@ it('a person who is online as a driver gets the next offer', async () => {
 
 it('the clock is not skipped while a person drives', async () => {
   const person = await addOnlineDriver(demo, LANDMARKS.home);
-  await demo.runFor({ minutes: 0 });
+  await demo.runDueWork();
   const ride = await bookQuickRide(await addFamily(demo));
-  await demo.runFor({ minutes: 0 });
+  await demo.runDueWork();
   await bodyOf(person.post(`/rides/${ride.id}/accept`));
   await bodyOf(person.post(`/rides/${ride.id}/start`, LANDMARKS.home));
 

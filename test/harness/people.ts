@@ -49,8 +49,11 @@ export const addDriver = (server, details) =>
 export const addAgent = (server, details) =>
   addUser(server, { role: 'agent', name: 'Jo Price', ...details });
 
-export const addChild = (parent, details) =>
-  bodyOf(parent.post('/children', { name: 'Ari Evans', birthDate: '2018-05-04', ...details }));
+/** The child turns nine in the year that the parent joined, whichever clock the server keeps. */
+export function addChild(parent, details) {
+  const birthDate = `${new Date(parent.createdAt).getUTCFullYear() - 9}-05-04`;
+  return bodyOf(parent.post('/children', { name: 'Ari Evans', birthDate, ...details }));
+}
 
 export const addPlace = (parent, address) => bodyOf(parent.post('/places', address));
 

@@ -2,16 +2,17 @@ import { addParent, itemsOf } from '../harness/people.ts';
 import { expect, test } from './harness/journey.ts';
 import { answerPicker, tap } from './harness/phone.ts';
 
-async function enterAri(phone) {
+async function enterAri(phone, server) {
   await tap(phone, 'Add a child');
   await phone.getByLabel('Name', { exact: true }).fill('Ari');
   await tap(phone, 'Date of birth: Choose a date');
-  await answerPicker(phone, `${new Date().getFullYear() - 8}-05-04`);
+  await answerPicker(phone, server.day(-3000));
 }
 
-const rowOfAri = (phone) => phone.getByRole('button', { name: /^Ari \d years old/ });
+const rowOfAri = (phone) => phone.getByRole('button', { name: /^Ari 8 years old/ });
 
 test('a new parent signs up and adds Ari, who can be chosen in Package Setup', async ({
+  server,
   openApp,
 }) => {
   const phone = await openApp();
@@ -23,7 +24,7 @@ test('a new parent signs up and adds Ari, who can be chosen in Package Setup', a
   await phone.getByLabel('Your name').fill('Maya Evans');
   await tap(phone, 'Continue');
 
-  await enterAri(phone);
+  await enterAri(phone, server);
   await tap(phone, 'Save');
 
   await expect(rowOfAri(phone)).toBeVisible();
@@ -35,7 +36,7 @@ test('a new parent signs up and adds Ari, who can be chosen in Package Setup', a
 test('a half-entered child survives a restart', async ({ server, openApp }) => {
   const phone = await openApp(await addParent(server), { path: '/account' });
   await tap(phone, 'Children');
-  await enterAri(phone);
+  await enterAri(phone, server);
 
   await phone.goto('/account');
   await tap(phone, 'Children');
@@ -48,7 +49,7 @@ test('a retry after a lost reply makes no second child', async ({ server, openAp
   const parent = await addParent(server);
   const phone = await openApp(parent, { path: '/account' });
   await tap(phone, 'Children');
-  await enterAri(phone);
+  await enterAri(phone, server);
   const loseReply = (route) => route.fetch().then(() => route.abort());
   await phone.route(`${server.url}/children`, loseReply, { times: 1 });
   await tap(phone, 'Save');

@@ -25,7 +25,7 @@ async function addFile(phone, document, source, file) {
   await expect(phone.getByText(source)).toBeHidden();
 }
 
-async function fillInDocuments(phone) {
+async function fillInDocuments(phone, server) {
   const photo = {
     name: 'photo.jpg',
     mimeType: 'image/jpeg',
@@ -36,7 +36,7 @@ async function fillInDocuments(phone) {
   await addFile(phone, 'Photo of your licence', 'Choose from library', photo);
   await phone.getByLabel('Licence number').fill('okafo 807156 sm9ij');
   await tap(phone, 'Licence expiry: Choose a date');
-  await answerPicker(phone, `${new Date().getFullYear() + 4}-07-14`);
+  await answerPicker(phone, server.day(1000));
   await addFile(phone, 'Registration document', 'Choose a PDF or other file', pdf);
   await phone.getByLabel('Make').fill('Skoda');
   await phone.getByLabel('Model').fill('Octavia');
@@ -62,7 +62,7 @@ test('a new driver goes from sign-up, through approval, to a first ride', async 
   const family = await addFamily(server);
   const phone = await openApp(undefined, { position: family.home });
   await signUpAsDriver(phone);
-  await fillInDocuments(phone);
+  await fillInDocuments(phone, server);
   await tap(phone, 'Send for review');
   await expect(phone.getByRole('heading', { name: 'Pending' })).toBeVisible();
 

@@ -43,12 +43,20 @@ export async function startServerHost() {
   };
 }
 
-/** Sets the server's clock to 06:00 next Monday, and gives the means to move it on from there. */
+/**
+ * The dev clock only goes forwards, so no fixed date would do for ever. This one is always in summer
+ * time, and a fortnight or more from a clock change and from the end of its month.
+ */
+function firstMondayOfJuneNextYear() {
+  const endOfMay = `${new Date().getFullYear() + 1}-05-31`;
+  return addLocalDays(endOfMay, 8 - weekdayOf(endOfMay));
+}
+
+/** Sets the server's clock to 06:00 on a Monday, and gives the means to move it on from there. */
 export async function startSchoolWeek(server) {
   const stranger = callerOf(server);
   const { timeZone } = await bodyOf(stranger.get('/service'));
-  const today = toWallTime(new Date(), timeZone).date;
-  const monday = addLocalDays(today, 8 - weekdayOf(today));
+  const monday = firstMondayOfJuneNextYear();
 
   const clock = {
     /** `day(0)` is that Monday's date. */
