@@ -12,7 +12,7 @@ async function reachPayment(openApp, family) {
   return phone;
 }
 
-test('a weekly package for three days puts six rides in Schedule', async ({ server, openApp }) => {
+test('check 2: a weekly package for three days puts six rides in Schedule', async ({ server, openApp }) => {
   const family = await addFamily(server);
   const phone = await reachPayment(openApp, family);
 
@@ -31,7 +31,7 @@ test('a weekly package for three days puts six rides in Schedule', async ({ serv
   ]);
 });
 
-test('a declined card shows an error, and leaves the package unpaid with no rides', async ({
+test('check 3: a declined card shows an error, and leaves the package unpaid with no rides', async ({
   server,
   openApp,
 }) => {

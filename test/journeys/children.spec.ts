@@ -1,6 +1,7 @@
 import { addParent, itemsOf } from '../harness/people.ts';
 import { expect, test } from './harness/journey.ts';
 import { answerPicker, tap } from './harness/phone.ts';
+import { signUp } from './harness/sign-in.ts';
 
 async function enterAri(phone, server) {
   await tap(phone, 'Add a child');
@@ -11,18 +12,12 @@ async function enterAri(phone, server) {
 
 const rowOfAri = (phone) => phone.getByRole('button', { name: /^Ari 8 years old/ });
 
-test('a new parent signs up and adds Ari, who can be chosen in Package Setup', async ({
+test('check 1: a new parent signs up and adds Ari, who can be chosen in Package Setup', async ({
   server,
   openApp,
 }) => {
   const phone = await openApp();
-  await phone.getByLabel('Mobile number').fill('07400 123456');
-  await tap(phone, 'Continue');
-  const [code] = (await phone.getByTestId('sms').innerText()).match(/\d{6}/);
-  await phone.getByLabel('Code').first().pressSequentially(code);
-  await phone.getByRole('radio', { name: "I'm a parent" }).click();
-  await phone.getByLabel('Your name').fill('Maya Evans');
-  await tap(phone, 'Continue');
+  await signUp(phone, 'parent', 'Maya Evans');
 
   await enterAri(phone, server);
   await tap(phone, 'Save');

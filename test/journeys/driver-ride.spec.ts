@@ -27,6 +27,15 @@ async function joinRide({ server, openApp }, status, metresAway) {
   return { ...family, ride, phone };
 }
 
+async function pickUpOffline({ server, openApp }) {
+  const joined = await joinRide({ server, openApp }, 'driverArriving', 0);
+  const { phone, home } = joined;
+  await phone.getByRole('img', { name: 'The car' }).waitFor();
+  await phone.context().setOffline(true);
+  await pickUpAri(phone, home);
+  return joined;
+}
+
 test('check 7: a pickup is refused at 400 m, and taken within 150 m', async ({
   server,
   openApp,
@@ -102,11 +111,8 @@ test('a pickup in a dead spot counts when the signal returns 600 m on', async ({
   server,
   openApp,
 }) => {
-  const { parent, home, ride, phone } = await joinRide({ server, openApp }, 'driverArriving', 0);
-  await phone.getByRole('img', { name: 'The car' }).waitFor();
+  const { parent, home, ride, phone } = await pickUpOffline({ server, openApp });
 
-  await phone.context().setOffline(true);
-  await pickUpAri(phone, home);
   await moveTo(phone, northOf(home, 600));
   await expect(phone.getByText('Head for Bellford Primary School')).toBeVisible();
   await expect(phone.getByText(/^2 steps are saved/).filter({ visible: true })).toBeVisible();
@@ -123,10 +129,7 @@ test('an app that was killed sends its saved pickup, and streams again', async (
   server,
   openApp,
 }) => {
-  const { parent, home, ride, phone } = await joinRide({ server, openApp }, 'driverArriving', 0);
-  await phone.getByRole('img', { name: 'The car' }).waitFor();
-  await phone.context().setOffline(true);
-  await pickUpAri(phone, home);
+  const { parent, home, ride, phone } = await pickUpOffline({ server, openApp });
 
   await phone.goto('about:blank');
   await phone.context().setOffline(false);

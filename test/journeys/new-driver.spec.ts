@@ -6,16 +6,7 @@ import { blankImage } from '../harness/photos.ts';
 import { dropOffAt, expectRide, onlineSwitch, pickUpAri, switchOnline } from './harness/driver.ts';
 import { expect, test } from './harness/journey.ts';
 import { answerPicker, tap } from './harness/phone.ts';
-
-async function signUpAsDriver(phone) {
-  await phone.getByLabel('Mobile number').fill('07400 654321');
-  await tap(phone, 'Continue');
-  const [code] = (await phone.getByTestId('sms').innerText()).match(/\d{6}/);
-  await phone.getByLabel('Code').first().pressSequentially(code);
-  await phone.getByRole('radio', { name: "I'm a driver" }).click();
-  await phone.getByLabel('Your name').fill('Sam Okafor');
-  await tap(phone, 'Continue');
-}
+import { signUp } from './harness/sign-in.ts';
 
 async function addFile(phone, document, source, file) {
   await phone.getByText(document, { exact: true }).click();
@@ -61,7 +52,7 @@ test('a new driver goes from sign-up, through approval, to a first ride', async 
 }) => {
   const family = await addFamily(server);
   const phone = await openApp(undefined, { position: family.home });
-  await signUpAsDriver(phone);
+  await signUp(phone, 'driver', 'Sam Okafor');
   await fillInDocuments(phone, server);
   await tap(phone, 'Send for review');
   await expect(phone.getByRole('heading', { name: 'Pending' })).toBeVisible();

@@ -3,7 +3,7 @@ import { LANDMARKS } from '../../dev/town/landmarks.ts';
 import { driveTo } from '../harness/driving.ts';
 import { readPayment } from '../harness/orders.ts';
 import { addFamily, addPlace, itemsOf } from '../harness/people.ts';
-import { payOnPhone, pick } from './harness/booking.ts';
+import { choosePlace, payOnPhone, pick } from './harness/booking.ts';
 import { expect, test } from './harness/journey.ts';
 import { tap } from './harness/phone.ts';
 
@@ -11,12 +11,6 @@ const HOLD_MS = 1000;
 
 const pounds = (amountMinor) => formatMoney(amountMinor, 'GBP');
 const row = (phone, name) => phone.getByRole('button', { name });
-
-async function choose(phone, field, place) {
-  await row(phone, field).click();
-  await phone.getByRole('radio', { name: place.addressText }).click();
-  await expect(phone.getByRole('dialog')).toHaveCount(0);
-}
 
 /** A parent on Quick Ride, with a ride from home to school filled in. */
 async function planRide({ server, openApp }) {
@@ -28,8 +22,8 @@ async function planRide({ server, openApp }) {
   ];
   const phone = await openApp(parent);
   await tap(phone, 'Quick ride');
-  await choose(phone, 'Pickup:', home);
-  await choose(phone, 'Destination:', school);
+  await choosePlace(phone, 'Pickup:', home);
+  await choosePlace(phone, 'Destination:', school);
   return { ...family, clubs, phone, rides: () => itemsOf(parent.get('/rides')) };
 }
 
@@ -44,7 +38,7 @@ test('a quick ride with reordered stops goes from booking to Live Ride', async (
   openApp,
 }) => {
   const { phone, home, school, clubs, rides } = await planRide({ server, openApp });
-  for (const club of clubs) await choose(phone, 'Add a stop', club);
+  for (const club of clubs) await choosePlace(phone, 'Add a stop', club);
   await tap(phone, `Reorder ${clubs[1].label}`);
   await tap(phone, 'Move earlier');
   await orderAndPay(phone);
@@ -61,7 +55,7 @@ test('a quick ride with reordered stops goes from booking to Live Ride', async (
 
 test('a stop is dragged past another', async ({ server, openApp }) => {
   const { phone, clubs } = await planRide({ server, openApp });
-  for (const club of clubs) await choose(phone, 'Add a stop', club);
+  for (const club of clubs) await choosePlace(phone, 'Add a stop', club);
   await row(phone, `Reorder ${clubs[0].label}`).hover();
   const { x, y, height } = await row(phone, `Reorder ${clubs[1].label}`).boundingBox();
 
@@ -103,7 +97,7 @@ test('a ride changed after Payment and a restart is the only one', async ({ serv
 
   await phone.goto('/');
   await tap(phone, 'Quick ride');
-  await choose(phone, 'Destination:', clubs[0]);
+  await choosePlace(phone, 'Destination:', clubs[0]);
   await orderAndPay(phone);
 
   expect(await rides()).toMatchObject([

@@ -7,7 +7,7 @@ import { tap } from './harness/phone.ts';
 
 const viewport = { width: 360, height: 640 };
 
-test('a shared link shows the ride live, and ends 10 minutes after it', async ({
+test('check 9: a shared link shows the ride live, and ends 10 minutes after it', async ({
   server,
   openApp,
   openPage,

@@ -21,7 +21,7 @@ function listenTo(desk) {
   });
 }
 
-test('holding SOS opens a call, and puts the parent and their position in the queue', async ({
+test('check 10: holding SOS opens a call, and puts the parent and their position in the queue', async ({
   server,
   openApp,
   openConsole,

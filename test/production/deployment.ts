@@ -1,5 +1,6 @@
 import { inject, onTestFinished } from 'vitest';
 import { createScratchDatabase, dropDatabase } from '../../dev/database/databases.ts';
+import { SAMPLE_SERVICE } from '../../dev/server/dev-config.ts';
 import { startLoopbackGateway } from '../harness/loopback-gateway.ts';
 import { sampleTownIn } from '../harness/sample-town-in.ts';
 
@@ -17,19 +18,13 @@ export async function prepareDeployment() {
   onTestFinished(() => dropDatabase(databaseUrl));
 
   const settings = {
+    ...SAMPLE_SERVICE,
     DATABASE_URL: databaseUrl,
     AREA_DIR: await sampleTownIn(zoneAtMidday()),
     PORT: '0',
     PUBLIC_URL: 'https://homebell.example',
     TRUSTED_PROXIES: '127.0.0.1',
     SECRET_KEY: 'a key that only this test run ever uses',
-    CURRENCY: 'GBP',
-    FARE_BASE_MINOR: '300',
-    FARE_PER_KM_MINOR: '150',
-    FARE_PER_STOP_MINOR: '100',
-    DRIVER_SHARE_PERCENT: '80',
-    SUPPORT_PHONE: '+441632960100',
-    EMERGENCY_PHONE: '+441632960999',
     KANNEL_URL: gateway.url,
     KANNEL_USERNAME: 'homebell',
     KANNEL_PASSWORD: 'secret',

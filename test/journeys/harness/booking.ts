@@ -13,14 +13,18 @@ export async function pick(phone, name, value) {
   await answerPicker(phone, value);
 }
 
+/** Taps a field, and chooses a saved place from its sheet. */
+export async function choosePlace(phone, name, place) {
+  await phone.getByRole('button', { name }).click();
+  await phone.getByRole('radio', { name: place.addressText }).click();
+  await phone.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
 /** From Package Setup's first step to Payment: Monday, Wednesday and Friday at 07:30 and 15:00. */
 export async function setUpPackage(phone, { child, home, school }) {
   await phone.getByRole('radio', { name: child.name }).click();
-  for (const [field, place] of Object.entries({ Home: home, School: school })) {
-    await phone.getByRole('button', { name: new RegExp(`^${field}:`) }).click();
-    await phone.getByRole('radio', { name: place.addressText }).click();
-    await phone.getByRole('dialog').waitFor({ state: 'hidden' });
-  }
+  await choosePlace(phone, /^Home:/, home);
+  await choosePlace(phone, /^School:/, school);
   await tap(phone, 'Continue');
   await phone.getByRole('checkbox', { name: 'Tuesday' }).click();
   await phone.getByRole('checkbox', { name: 'Thursday' }).click();
