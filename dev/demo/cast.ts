@@ -28,6 +28,7 @@ const OUTFITS = {
 
 function driver(name: string, ending: string, car: string, looks: Looks): DemoDriver {
   const [make = '', model = '', plate = ''] = car.split(', ');
+  // Any figures would do that differ from driver to driver and average about 4.8.
   const ratingCount = 17 * name.length;
   const ratings = { ratingCount, starsTotal: 5 * ratingCount - 30 };
   return {

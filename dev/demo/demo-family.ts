@@ -3,6 +3,7 @@ import {
   type Address,
   type AreaManifest,
   type Child,
+  isInBounds,
   type LatLng,
   type LocalDate,
   type Place,
@@ -86,10 +87,7 @@ export class DemoFamily {
     await this.savePlace(this.places.club);
   }
 
-  private readonly isInArea = ({ lat, lng }: LatLng): boolean => {
-    const [west, south, east, north] = this.area.bounds;
-    return lat >= south && lat <= north && lng >= west && lng <= east;
-  };
+  private readonly isInArea = (point: LatLng) => isInBounds(this.area.bounds, point);
 
   /** It is neither nearly over, nor left over from when the server was last running. */
   private isWorthWatching({ status, scheduledAt, etaAt }: Ride): boolean {

@@ -1,11 +1,11 @@
 import type { Config } from '@homebell/backend/config/config';
 import { createApp } from '@homebell/backend/create-app';
+import { ensureDatabase } from '@homebell/backend/infra/database/ensure-database';
 import { publishOpenApi } from '@homebell/backend/publish-open-api';
 import { SERVER_TIME_HEADER } from '@homebell/domain';
 import type { Type } from '@nestjs/common';
 import { secondsInHour } from 'date-fns/constants';
 import { crossOriginResourcePolicy } from 'helmet';
-import { ensureDatabase } from '@homebell/backend/infra/database/ensure-database';
 import { ensureArea } from '../town/sample-town.ts';
 import { DevModule } from './dev.module.ts';
 import { JumpingClock } from './stand-ins/jumping-clock.ts';

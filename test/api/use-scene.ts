@@ -1,5 +1,5 @@
-import { mkdir, writeFile } from 'node:fs/promises';
 import { randomUUID } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PrepaidProvider } from '@homebell/backend/modules/balances/prepaid.provider';
 import { PrepaidCheckoutModule } from '@homebell/backend/modules/checkout/prepaid/prepaid-checkout.module';
