@@ -86,7 +86,10 @@ it('a demo that was stopped in the middle of a ride opens on a school morning ag
 
 it("a simulated driver serves anyone's ride, stops and all", async () => {
   const family = await addFamily(demo, { home: LANDMARKS.farHome });
-  const farm = await addPlace(family.parent, { ...LANDMARKS.club, ...northOf(LANDMARKS.club, 330) });
+  const farm = await addPlace(family.parent, {
+    ...LANDMARKS.club,
+    ...northOf(LANDMARKS.club, 330),
+  });
   const ride = await bookQuickRide(family, {
     placeIds: [family.home.id, farm.id, family.school.id],
   });

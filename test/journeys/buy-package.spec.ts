@@ -12,7 +12,10 @@ async function reachPayment(openApp, family) {
   return phone;
 }
 
-test('check 2: a weekly package for three days puts six rides in Schedule', async ({ server, openApp }) => {
+test('check 2: a weekly package for three days puts six rides in Schedule', async ({
+  server,
+  openApp,
+}) => {
   const family = await addFamily(server);
   const phone = await reachPayment(openApp, family);
 

@@ -20,7 +20,10 @@ test('check 4: a ride cancelled two hours ahead is free, and is not counted as u
   server,
   openApp,
 }) => {
-  const { parent, bought, phone } = await parentWithPackage({ server, openApp }, { amTime: '08:00' });
+  const { parent, bought, phone } = await parentWithPackage(
+    { server, openApp },
+    { amTime: '08:00' },
+  );
 
   await rideAt(phone, '08:00').click();
   await tap(phone, 'Cancel ride');
