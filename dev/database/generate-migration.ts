@@ -4,6 +4,7 @@ import { runCommand } from '@homebell/backend/cli/run-command';
 import { OperatorError } from '@homebell/backend/common/errors/operator.error';
 import { openDatabase } from '@homebell/backend/infra/database/open-database';
 import { format, resolveConfig } from 'prettier';
+import { DataSource } from 'typeorm';
 import { loadDevConfig } from '../server/dev-config.ts';
 import { withScratchDatabase } from './databases.ts';
 
@@ -12,7 +13,11 @@ const FOLDER = 'backend/src/infra/database/migrations';
 /** What the entities have that the migrations so far don't make. */
 function findSchemaChanges() {
   return withScratchDatabase(loadDevConfig().databaseUrl, async (url) => {
-    const db = await openDatabase(url);
+    const migrated = await openDatabase(url);
+    await migrated.destroy();
+    // TypeORM reads a schema with overlapping queries, which pg allows only in a pipeline.
+    const db = new DataSource({ ...migrated.options, extra: { pipeline: true } });
+    await db.initialize();
     const changes = await db.driver.createSchemaBuilder().log();
     await db.destroy();
     return changes;
