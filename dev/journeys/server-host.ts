@@ -21,17 +21,14 @@ function reply(message: string) {
   if (process.connected) process.send?.(message);
 }
 
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0);
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
-
 async function serveUntilStopped(DATABASE_URL: string) {
-  const PORT = String(await freePort());
+  // The settings name the port, so it is held from now until the server can take it over.
+  const placeholder = createServer().listen(0);
+  const PORT = String((placeholder.address() as AddressInfo).port);
   const config = loadDevConfig({ DATABASE_URL, PORT, AREA_DIR: areaDir });
   const app = await createDevApp(config);
+  await app.init();
+  await once(placeholder.close(), 'close');
   await app.listen(config.port, 'localhost');
   app.get(Sweeper).start();
   reply(config.publicUrl);
