@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { queryClient } from '../../apps/mobile/src/common/session/session.ts';
 import { resetUserStores } from '../../apps/mobile/src/common/session/user-store.ts';
 import { NOW } from './samples.ts';
@@ -28,6 +29,8 @@ queryClient.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, ret
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(NOW) });
+  // React Native's mock would give every test the layout for large text.
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   queryClient.clear();
   onlineManager.setOnline(true);
   resetUserStores();
