@@ -32,6 +32,8 @@ export const launchOptions = {
     // The map needs WebGL, which a machine with no graphics card draws in software.
     '--enable-unsafe-swiftshader',
     '--disable-gpu-compositing',
+    // With no tabs or toolbar to draw, a window opens sooner.
+    '--kiosk',
     `--disable-features=${[...UNSEEN_FEATURES, ...UNSTEADY_FEATURES].join()}`,
   ],
 };
