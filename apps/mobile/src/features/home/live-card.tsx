@@ -10,6 +10,7 @@ import {
   space,
   Text,
   themedStyles,
+  useHasLargeText,
 } from '@homebell/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,6 +36,7 @@ export function LiveCard({ ride, isFirst, children }: LiveCardProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isStale = useIsStale(ride);
+  const hasLargeText = useHasLargeText();
   const names = namesIn(ride);
   const watch = () => navigation.navigate('LiveRide', { rideId: ride.id });
 
@@ -52,7 +54,7 @@ export function LiveCard({ ride, isFirst, children }: LiveCardProps) {
               {describeRide(ride, useNow()).sentence}
             </Text>
           </Column>
-          {!isStale && <Pill tone="live" label={t('home.live')} />}
+          {!isStale && !hasLargeText && <Pill tone="live" label={t('home.live')} />}
         </Row>
         <Eta ride={ride} />
       </Pressable>

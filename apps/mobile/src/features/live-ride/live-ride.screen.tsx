@@ -1,6 +1,6 @@
 import { useRide, useRideFrames } from '@homebell/client';
 import { isOpenStatus, type RideDetail } from '@homebell/domain';
-import { Column, Pinned, Row, Screen, space } from '@homebell/ui';
+import { Column, Pinned, Row, Screen, space, TARGET_SIZE } from '@homebell/ui';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,15 +43,23 @@ export function LiveRideScreen({ route }: ScreenProps<'LiveRide'>) {
 
 function MapAndPanel({ ride }: { ride: RideDetail }) {
   const top = useSafeAreaInsets().top + space.md;
+  const [topBarHeight, setTopBarHeight] = useState(TARGET_SIZE);
   const [panelHeight, setPanelHeight] = useState(USUAL_PANEL_HEIGHT);
+  // The camera's own room for labels clears the lower half of the top bar.
+  const insets = { top: top + topBarHeight / 2, bottom: panelHeight };
   const isOpen = isOpenStatus(ride.status);
   const RideMap = isOpen ? OpenRideMap : EndedRideMap;
   const RidePanel = isOpen ? OpenRidePanel : EndedRidePanel;
 
   return (
     <View style={styles.fill}>
-      <RideMap ride={ride} insets={{ top: top + space.xl, bottom: panelHeight }} />
-      <Row align="flex-start" gap="sm" style={[styles.topBar, { top }]}>
+      <RideMap ride={ride} insets={insets} />
+      <Row
+        align="flex-start"
+        gap="sm"
+        onLayout={({ nativeEvent }) => setTopBarHeight(nativeEvent.layout.height)}
+        style={[styles.topBar, { top }]}
+      >
         <BackButton />
         <Column grow>
           <Pinned>{isOpen && <SignalBanner ride={ride} />}</Pinned>
