@@ -17,6 +17,7 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormat, useNow } from '../../common/index.ts';
 import { namesIn } from '../../common/rides/describe-ride.ts';
+import { restOfAddress } from '../../common/rides/rest-of-address.ts';
 import { LocationAlarm } from '../streaming/location-alarm.tsx';
 import { useStepsOf } from '../streaming/step-log.ts';
 import { UnsentSteps } from '../streaming/unsent-steps.tsx';
@@ -24,7 +25,6 @@ import type { DrivingProps } from './driving.types.ts';
 import { RideActions } from './ride-actions.tsx';
 import { StartButton } from './start-button.tsx';
 import { StepButtons } from './step-buttons.tsx';
-import { StopAddress } from './stop-address.tsx';
 
 /** The actions and the next step keep their places, and only what is above them scrolls. */
 export function DrivingPanel(props: DrivingProps) {
@@ -73,7 +73,9 @@ function NextStop({ ride, next: { stop } }: DrivingProps) {
         <Text variant="label" numberOfLines={1}>
           {stop.label}
         </Text>
-        <StopAddress stop={stop} lines={2} />
+        <Text variant="caption" ink="quiet" numberOfLines={2}>
+          {restOfAddress(stop)}
+        </Text>
       </Column>
       <MinutesLeft ride={ride} />
     </Row>

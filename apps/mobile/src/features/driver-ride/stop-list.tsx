@@ -1,7 +1,7 @@
 import type { Stop } from '@homebell/domain';
 import { Column, Icon, type IconName, Row, Text } from '@homebell/ui';
 import { useFormat } from '../../common/index.ts';
-import { StopAddress } from './stop-address.tsx';
+import { restOfAddress } from '../../common/rides/rest-of-address.ts';
 
 const STOP_ICONS: Record<Stop['kind'], IconName> = {
   pickup: 'record-circle-outline',
@@ -9,7 +9,7 @@ const STOP_ICONS: Record<Stop['kind'], IconName> = {
   dropoff: 'map-marker',
 };
 
-/** `brief` keeps each name and address to one line. */
+/** A ride's stops in full, with the done ones ticked. `brief` cuts each text to one line. */
 export function StopList({ stops, brief }: { stops: Stop[]; brief?: boolean }) {
   const { time } = useFormat();
   const lines = brief ? 1 : undefined;
@@ -25,7 +25,9 @@ export function StopList({ stops, brief }: { stops: Stop[]; brief?: boolean }) {
             <Text variant="label" numberOfLines={lines}>
               {stop.label}
             </Text>
-            <StopAddress stop={stop} lines={lines} />
+            <Text variant="caption" ink="quiet" numberOfLines={lines}>
+              {restOfAddress(stop)}
+            </Text>
           </Column>
           {!!stop.doneAt && (
             <Text variant="caption" ink="quiet">
