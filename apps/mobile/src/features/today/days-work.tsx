@@ -1,6 +1,6 @@
 import { useOffers, useRides } from '@homebell/client';
 import { type Driver, isLiveStatus, isOpenStatus, type Offer, type Ride } from '@homebell/domain';
-import { Section } from '@homebell/ui';
+import { Pinned, Section } from '@homebell/ui';
 import { isAfter } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,8 +40,11 @@ export function DaysWork({ driver, reminder }: { driver: Driver | null; reminder
   const schoolOffers = offers.filter(({ type }) => type !== 'quick');
   const open = rides.filter(({ status }) => isOpenStatus(status));
   const current = open.find(({ status }) => isLiveStatus(status)) ?? open[0];
+  // Under the largest text, Accept would be a screen away while the seconds run.
   const card = (offer: Offer) => (
-    <OfferCard key={offer.rideId + offer.offeredAt} offer={offer} now={now} isFree={!current} />
+    <Pinned key={offer.rideId + offer.offeredAt}>
+      <OfferCard offer={offer} now={now} isFree={!current} />
+    </Pinned>
   );
 
   return (
