@@ -139,6 +139,8 @@ export interface TicketMessage extends ChatMessage {
 
 export interface SupportPayment extends Payment {
   parent: Contact;
+  /** Whose ride or package it bought. Null once that child is deleted. */
+  childName: string | null;
 }
 
 export interface PaymentMatches extends Page<SupportPayment> {

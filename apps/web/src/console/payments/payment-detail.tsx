@@ -66,6 +66,7 @@ function Receipt({ payment }: { payment: SupportPaymentDetail }) {
         <Facts
           facts={{
             For: rideLink ?? payment.description,
+            Child: payment.childName,
             Amount: format.money(payment.amountMinor),
             Refunded: format.money(payment.refundedMinor),
             'Left to refund': format.money(leftMinor),

@@ -1,4 +1,6 @@
 import { useParentWithPhone, usePaymentSearch } from '@homebell/client';
+import { firstName, type SupportPayment } from '@homebell/domain';
+import { Text } from '@mantine/core';
 import { mdiReceiptTextOutline } from '@mdi/js';
 import { IconTile } from '../../common/parts.tsx';
 import { useFormat } from '../parts/use-format.ts';
@@ -17,7 +19,6 @@ const ABOUT = {
 };
 
 export function PaymentsPage() {
-  const format = useFormat();
   const q = useSearchText();
   const payments = usePaymentSearch(q);
   const parent = useParentWithPhone(q).data;
@@ -29,16 +30,32 @@ export function PaymentsPage() {
       <QueueSearch label="Phone or receipt number" />
       {parent && <BalanceCard key={parent.id} parent={parent} />}
       <QueueList query={payments} empty={empty}>
-        {(payment) => (
-          <QueueRow
-            leading={<IconTile {...lookOfPayment(payment)} />}
-            title={payment.parent.name}
-            subtitle={`${lookOfPayment(payment).label} · ${payment.description}`}
-            footnote={`${payment.receiptNo} · ${format.when(payment.at)}`}
-            badge={<b>{format.money(payment.amountMinor)}</b>}
-          />
-        )}
+        {(payment) => <PaymentRow payment={payment} />}
       </QueueList>
     </QueuePage>
+  );
+}
+
+function PaymentRow({ payment }: { payment: SupportPayment }) {
+  const format = useFormat();
+  const { parent, childName, description, receiptNo, at, amountMinor, refundedMinor } = payment;
+  const look = lookOfPayment(payment);
+  return (
+    <QueueRow
+      leading={<IconTile {...look} />}
+      title={parent.name}
+      subtitle={childName ? `${firstName(childName)} · ${description}` : description}
+      footnote={
+        <>
+          {receiptNo} · {format.when(at)}
+          {refundedMinor > 0 && (
+            <Text span inherit display="block" fw={700}>
+              {look.label}
+            </Text>
+          )}
+        </>
+      }
+      badge={<b>{format.money(amountMinor)}</b>}
+    />
   );
 }

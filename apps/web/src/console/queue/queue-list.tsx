@@ -63,7 +63,7 @@ interface QueueRowProps {
   title: string;
   subtitle: string;
   /** Its age or state, under the rest. */
-  footnote?: string;
+  footnote?: ReactNode;
   badge?: ReactNode;
 }
 

@@ -39,6 +39,15 @@ const REFUNDS_OF_PAYMENT = `
   WHERE payment_id = $1
   ORDER BY refunds.created_at`;
 
+const CHILDREN_OF_PAYMENTS = `
+  SELECT payments.id AS "paymentId", children.name
+  FROM payments
+  LEFT JOIN rides ON rides.id = payments.ride_id
+  LEFT JOIN packages ON packages.id = payments.package_id
+  LEFT JOIN package_series ON package_series.id = packages.series_id
+  JOIN children ON children.id = coalesce(rides.child_id, package_series.child_id)
+  WHERE payments.id = ANY($1)`;
+
 @Injectable()
 export class PaymentDesk {
   constructor(
@@ -64,14 +73,14 @@ export class PaymentDesk {
       request,
     );
     return {
-      items: await this.withParents(items),
+      items: await this.withPeople(items),
       nextCursor,
       parent: parent && presentContact(parent),
     };
   }
 
   async read(id: string): Promise<SupportPaymentDetail> {
-    const [payment] = await this.withParents(await this.db.manager.findBy(PaymentEntity, { id }));
+    const [payment] = await this.withPeople(await this.db.manager.findBy(PaymentEntity, { id }));
     if (!payment) throw notFound('payment');
     const refunds = await this.db.query<(Omit<SupportRefund, 'at'> & { at: Date })[]>(
       REFUNDS_OF_PAYMENT,
@@ -113,12 +122,19 @@ export class PaymentDesk {
     return phone ? this.db.manager.findOneBy(UserEntity, { phone, role: 'parent' }) : null;
   }
 
-  private async withParents(payments: PaymentEntity[]): Promise<SupportPayment[]> {
+  private async withPeople(payments: PaymentEntity[]): Promise<SupportPayment[]> {
     const parentIds = payments.map(({ parentId }) => parentId);
     const parents = await this.db.manager.findBy(UserEntity, { id: In(parentIds) });
+    const children = await this.db.query<{ paymentId: string; name: string }[]>(
+      CHILDREN_OF_PAYMENTS,
+      [payments.map(({ id }) => id)],
+    );
     return payments.flatMap((payment) => {
       const parent = parents.find(({ id }) => id === payment.parentId);
-      return parent ? [{ ...presentPayment(payment), parent: presentContact(parent) }] : [];
+      const childName = children.find(({ paymentId }) => paymentId === payment.id)?.name ?? null;
+      return parent
+        ? { ...presentPayment(payment), parent: presentContact(parent), childName }
+        : [];
     });
   }
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { bookQuickRide, orderQuickRide, readPayment } from '../../../../../test/harness/orders.ts';
+import { buyPackage } from '../../../../../test/harness/packages.ts';
 import {
   addAgent,
+  addChild,
   addFamily,
   addParent,
   bodyOf,
@@ -12,10 +14,10 @@ import { useTestServer } from '../../../../../test/harness/use-test-server.ts';
 
 const server = useTestServer({ settings: { FARE_BASE_MINOR: '1000', FARE_PER_KM_MINOR: '0' } });
 
-let agent, parent, payment;
+let agent, family, parent, payment;
 
 beforeEach(async () => {
-  const family = await addFamily(server);
+  family = await addFamily(server);
   parent = family.parent;
   payment = await readPayment(parent, (await bookQuickRide(family)).orderId);
   agent = await addAgent(server);
@@ -37,6 +39,16 @@ it.each([
 
   expect((await search(typed())).items).toMatchObject([
     { id: payment.id, parent: { id: parent.id } },
+  ]);
+});
+
+it('each payment names the child whose ride or package it bought', async () => {
+  await server.moveClockBy({ minutes: 1 });
+  await buyPackage({ ...family, child: await addChild(parent, { name: 'Bea Evans' }) });
+
+  expect((await search(parent.phone)).items).toMatchObject([
+    { childName: 'Bea Evans' },
+    { childName: 'Ari Evans' },
   ]);
 });
 
