@@ -73,8 +73,7 @@ const FROM_TOKENS = {
   '--mantine-primary-color-filled': 'var(--action)',
   '--mantine-color-disabled': 'var(--neutral-tint)',
   '--mantine-color-disabled-color': 'var(--quiet)',
-  // Mantine draws fields and skeletons with these greys.
-  '--mantine-color-gray-3': 'var(--border)',
+  // Mantine draws fields with these greys.
   '--mantine-color-gray-4': 'var(--outline)',
   '--mantine-color-dark-4': 'var(--outline)',
   '--mantine-color-dark-6': 'var(--card)',

@@ -1,6 +1,6 @@
 import { useSupportDriver } from '@homebell/client';
 import { MAX_STARS, type SupportDriverDetail } from '@homebell/domain';
-import { Anchor, Badge } from '@mantine/core';
+import { Anchor, Badge, Text } from '@mantine/core';
 import { useState } from 'react';
 import { Avatar, Banner, Plate } from '../../common/parts.tsx';
 import { PhoneLink } from '../parts/contacts.tsx';
@@ -33,7 +33,10 @@ function Review({ driver }: { driver: SupportDriverDetail }) {
         badges={<Badge color={tone}>{label}</Badge>}
         subtitle={
           <>
-            <PhoneLink phone={driver.contact.phone} /> · Submitted {format.when(driver.submittedAt)}
+            <PhoneLink phone={driver.contact.phone} /> ·{' '}
+            <Text span inherit display="inline-block">
+              Submitted {format.when(driver.submittedAt)}
+            </Text>
           </>
         }
       >
@@ -71,7 +74,7 @@ function DriverFacts({ driver }: { driver: SupportDriverDetail }) {
       <Card title="Driver">
         <Facts
           facts={{
-            'Licence number': driver.licenceNo,
+            Licence: driver.licenceNo,
             [licenceExpiry > format.today ? 'Licence expires' : 'Licence expired']:
               format.date(licenceExpiry),
             'Background check': backgroundCheckDate ? format.date(backgroundCheckDate) : 'Not yet',

@@ -4,7 +4,7 @@ import { Link } from 'react-router';
 
 function QuietLink({ to, label }: { to: string; label: string }) {
   return (
-    <Button component={Link} to={to} variant="subtle" px="sm">
+    <Button component={Link} to={to} variant="subtle" px="xs">
       {label}
     </Button>
   );

@@ -1,5 +1,5 @@
 import { RequestError } from '@homebell/client';
-import { Button, Skeleton, Stack } from '@mantine/core';
+import { Button, Paper, Stack } from '@mantine/core';
 import { mdiAlertCircleOutline, mdiCloudAlertOutline, mdiMagnifyClose } from '@mdi/js';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -24,7 +24,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
   return (
     <Stack role="status" aria-label="Loading" gap="sm">
       {[1, 0.7, 0.4].map((opacity) => (
-        <Skeleton key={opacity} h={72} opacity={opacity} />
+        <Paper key={opacity} h={72} bg="var(--border)" shadow="none" opacity={opacity} />
       ))}
     </Stack>
   );

@@ -17,7 +17,7 @@ const ABOUT = {
 export function PeoplePage() {
   const q = useSearchText();
   const people = usePeopleSearch(q);
-  const empty = q ? 'No parent or driver matches that.' : 'Search for someone to see their rides.';
+  const empty = q ? 'No parent or driver matches that.' : 'Find someone to see their rides.';
 
   return (
     <QueuePage title="People" about={ABOUT} detail={(id) => <PersonDetail id={id} />}>

@@ -9,7 +9,7 @@ import { titleOfRide } from './ride-wording.ts';
 export function RideLinks({ rides }: { rides: Ride[] }) {
   const format = useFormat();
   return (
-    <Stack gap="sm">
+    <Stack>
       {rides.map((ride) => (
         <Anchor key={ride.id} component={Link} to={`/rides/${ride.id}`} underline="never">
           <Text fw={700}>{titleOfRide(ride)}</Text>

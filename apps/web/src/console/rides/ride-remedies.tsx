@@ -28,7 +28,7 @@ const WORDING: Record<RideRemedy, { label: string; title: string; effect: string
   cancel: {
     label: 'Cancel ride',
     title: 'Cancel this ride',
-    effect: 'The parent pays nothing for it. They and the driver are told.',
+    effect: 'The parent pays nothing for it. They and any driver are told.',
   },
 };
 

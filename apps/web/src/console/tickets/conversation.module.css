@@ -31,11 +31,13 @@
   padding: 10px 14px;
   border-radius: 16px 16px 16px 4px;
   background: var(--neutral-tint);
+  text-align: start;
   white-space: pre-wrap;
 }
 
 .message[data-from='agent'] {
   align-items: end;
+  text-align: end;
 
   .bubble {
     border-radius: 16px 16px 4px;

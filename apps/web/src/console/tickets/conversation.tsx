@@ -1,4 +1,4 @@
-import { type AgentAction, firstName, type TicketMessage } from '@homebell/domain';
+import type { AgentAction, TicketMessage } from '@homebell/domain';
 import { Stack, Text } from '@mantine/core';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { describeAction } from '../parts/history.tsx';
@@ -35,7 +35,7 @@ export function Conversation({ query, actions }: ConversationProps) {
                     {entry.text}
                   </p>
                   <Text size="xs" c="dimmed">
-                    {firstName(entry.authorName)} · {format.when(entry.at)}
+                    {entry.authorName} · {format.when(entry.at)}
                   </Text>
                 </div>
               ) : (
