@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { fakeSockets } from '../../../../../test/phone/fake-sockets.ts';
 import { renderScreen } from '../../../../../test/phone/index.ts';
 import { aLiveRide } from '../live-ride/live-ride.fixtures.ts';
 import { LiveCard } from './live-card.tsx';
-
-// Jest's phone starts with double-size text, which leaves no room for the mark.
-beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
 
 function open(ride) {
   fakeSockets();
