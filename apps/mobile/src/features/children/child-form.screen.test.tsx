@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import {
   aChild,
+  aRide,
   fill,
   listOf,
   refusal,
@@ -196,12 +197,16 @@ describe('deleting a child', () => {
   it('leads to the future rides that stand in the way', async () => {
     const { currentRoute } = await editAri({
       'DELETE /children/child-1': refusal(409, 'childHasRides', 'Cancel the rides first.'),
+      'GET /rides': listOf(aRide({ scheduledAt: '2027-03-17T07:30:00.000Z' })),
     });
     await tap('Delete child');
     await tap('Delete child');
 
     await tap('See the rides');
 
-    expect(currentRoute()).toEqual({ name: 'Schedule', params: { childId: 'child-1' } });
+    expect(currentRoute()).toEqual({
+      name: 'Schedule',
+      params: { childId: 'child-1', date: '2027-03-17' },
+    });
   });
 });

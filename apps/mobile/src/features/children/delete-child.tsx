@@ -1,14 +1,15 @@
-import { RequestError, useRemoveChild } from '@homebell/client';
-import { type Child, firstName } from '@homebell/domain';
+import { RequestError, useRemoveChild, useRides } from '@homebell/client';
+import { type Child, firstName, isOpenStatus, toWallTime } from '@homebell/domain';
 import { Button, Confirmation } from '@homebell/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Problem, useOpenTab } from '../../common/index.ts';
+import { Problem, useArea, useOpenTab, useToday } from '../../common/index.ts';
 
 export function DeleteChild({ child }: { child: Child }) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const remove = useRemoveChild();
+  const nextRideDate = useNextRideDate(child.id);
   const [sheet, setSheet] = useState<'open' | 'closed' | 'leavingForRides'>('closed');
   const name = firstName(child.name);
   const confirm = () => remove.mutate(child.id);
@@ -31,7 +32,7 @@ export function DeleteChild({ child }: { child: Child }) {
 
   function afterSheet() {
     remove.reset();
-    if (sheet === 'leavingForRides') openTab('Schedule', { childId: child.id });
+    if (sheet === 'leavingForRides') openTab('Schedule', { childId: child.id, date: nextRideDate });
   }
 
   return (
@@ -52,4 +53,11 @@ export function DeleteChild({ child }: { child: Child }) {
       />
     </>
   );
+}
+
+function useNextRideDate(childId: string) {
+  const { timeZone } = useArea();
+  const rides = useRides({ childId, from: useToday() }).data;
+  const next = rides?.find(({ status }) => isOpenStatus(status));
+  return next && toWallTime(next.scheduledAt, timeZone).date;
 }
