@@ -7,6 +7,11 @@ import { tap } from './harness/phone.ts';
 
 const viewport = { width: 360, height: 640 };
 
+async function shareLiveRide(server) {
+  const { parent, ride } = await rideWithSupport(server, 'onboard');
+  return bodyOf(parent.post(`/rides/${ride.id}/shares`));
+}
+
 test('check 9: a shared link shows the ride live, and ends 10 minutes after it', async ({
   server,
   openApp,
@@ -41,8 +46,7 @@ test('the share page draws its map from our server alone, within its security po
   server,
   openPage,
 }) => {
-  const { parent, ride } = await rideWithSupport(server, 'onboard');
-  const { url } = await bodyOf(parent.post(`/rides/${ride.id}/shares`));
+  const { url } = await shareLiveRide(server);
   const page = await openPage('about:blank', { viewport });
   const origins = new Set();
   const errors = [];
@@ -53,4 +57,15 @@ test('the share page draws its map from our server alone, within its security po
   await Promise.all([page.waitForResponse(/glyphs/), page.goto(url)]);
 
   expect({ origins: [...origins], errors }).toEqual({ origins: [server.url], errors: [] });
+});
+
+test('a browser without WebGL follows a shared ride in words', async ({ server, openPage }) => {
+  const { url } = await shareLiveRide(server);
+  const page = await openPage('about:blank');
+  await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+
+  await page.goto(url);
+
+  await expect(page.getByText("The map can't be shown")).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Ari is on the way' })).toBeVisible();
 });
