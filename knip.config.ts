@@ -19,6 +19,8 @@ export default {
       // Their font files are opened by path.
       ignoreDependencies: ['@expo-google-fonts/.*'],
     },
+    // One test runs the kit's sheets on the kit's own library.
+    'apps/mobile': { ignoreDependencies: ['react-native-modal'] },
     'apps/web': { entry: ['src/*/main.tsx'] },
   },
 };
