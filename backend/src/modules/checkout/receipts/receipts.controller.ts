@@ -6,6 +6,9 @@ import { IdParam } from '../../../common/input/id-param.decorator.ts';
 import { Config } from '../../../config/config.ts';
 import { Receipts } from './receipts.service.ts';
 
+/** On first use, since it takes 40 MB. Inside a decorated method, tsc would leave the `.ts` as it is. */
+const loadPrinter = () => import('./print-receipt.ts');
+
 @Controller('payments/:id')
 @Allow('parent')
 export class ReceiptsController {
@@ -25,8 +28,7 @@ export class ReceiptsController {
     @IdParam('receipt') paymentId: string,
   ): Promise<StreamableFile> {
     const receipt = await this.receipts.read(parent.id, paymentId);
-    // On first use, since the drawing library takes 40 MB.
-    const { printReceipt } = await import('./print-receipt.ts');
+    const { printReceipt } = await loadPrinter();
     return new StreamableFile(printReceipt(receipt, this.config.supportPhone), {
       type: 'application/pdf',
       disposition: `attachment; filename="${receipt.receiptNo}.pdf"`,

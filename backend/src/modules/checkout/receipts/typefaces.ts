@@ -32,15 +32,15 @@ const FAMILIES = [
   'Noto Emoji',
 ];
 
-function register(family: string, weight: Weight): void {
+function addTypeface(family: string, weight: Weight): void {
   const folder = family.toLowerCase().replaceAll(' ', '-');
   const face = weight === 'bold' ? '700Bold' : '400Regular';
   const file = `@expo-google-fonts/${folder}/${face}/${family.replaceAll(' ', '')}_${face}.ttf`;
   GlobalFonts.registerFromPath(createRequire(import.meta.url).resolve(file), family, { weight });
 }
 
-for (const family of FAMILIES) register(family, 'normal');
-register('Nunito', 'bold');
+for (const family of FAMILIES) addTypeface(family, 'normal');
+addTypeface('Nunito', 'bold');
 
 /** A CSS font. Nunito's few Greek letters are mathematical signs, so Greek goes without it. */
 export function fontFor(text: string, size: number, weight: Weight): string {
