@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { render, screen } from '@testing-library/react-native';
+import { fakeSockets } from '../../../../test/phone/fake-sockets.ts';
 import {
   aChild,
   AREA,
@@ -44,6 +45,7 @@ async function launch(replies, token = 'token') {
   const device = fakeDevice();
   await device.tokenStore.save(token);
   const server = fakeServer(replies);
+  fakeSockets();
   queryClient.clear();
   useSessionStatus.setState('restoring');
   connectDevice(device);

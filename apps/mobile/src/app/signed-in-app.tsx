@@ -1,4 +1,4 @@
-import { useProfile, useServiceInfo } from '@homebell/client';
+import { useFreshQueries, useProfile, useServiceInfo } from '@homebell/client';
 import { Screen } from '@homebell/ui';
 import { useMemo, useState } from 'react';
 import { both } from '../common/queries/both.ts';
@@ -27,6 +27,7 @@ export function SignedInApp() {
     return (
       <SignedInContext value={signedIn}>
         <AppNavigator isFirstVisit={isFirstVisit} />
+        <FreshQueries />
       </SignedInContext>
     );
   }
@@ -41,4 +42,10 @@ export function SignedInApp() {
     );
   }
   return <RouteFrame>{screenBeforeApp()}</RouteFrame>;
+}
+
+/** The account's socket, which lets every screen change with no refresh. */
+function FreshQueries() {
+  useFreshQueries();
+  return null;
 }

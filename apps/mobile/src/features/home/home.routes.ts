@@ -1,12 +1,5 @@
-import { useFreshQueries } from '@homebell/client';
 import type { FeatureRoutes } from '../../common/index.ts';
 import { HomeScreen } from './home.screen.tsx';
-
-/** The account's socket, which lets every screen change with no refresh. */
-function FreshQueries() {
-  useFreshQueries();
-  return null;
-}
 
 export const homeRoutes: FeatureRoutes = {
   tabs: [
@@ -19,5 +12,4 @@ export const homeRoutes: FeatureRoutes = {
       activeIcon: 'home',
     },
   ],
-  background: [{ component: FreshQueries, roles: ['parent', 'driver'] }],
 };
