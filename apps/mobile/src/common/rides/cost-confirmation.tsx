@@ -27,19 +27,28 @@ interface CostConfirmationProps {
  */
 export function CostConfirmation(props: CostConfirmationProps) {
   const { cost, write, onConfirm, onClose, onHidden, children, ...sheet } = props;
+
+  function readAgain() {
+    if (write.error) write.reset();
+    void cost.refetch();
+  }
+
   return (
     <Confirmation
       {...sheet}
       busy={write.isPending}
-      disabled={!cost.data}
+      disabled={!cost.isSuccess}
       onConfirm={() => cost.data && onConfirm({ expectedFeeMinor: cost.data.feeMinor })}
       onHidden={write.error ? write.reset : onHidden}
       // It stays until the answer comes, so that a refusal is never missed.
       onClose={() => write.isPending || onClose()}
     >
-      <Problem error={write.error} />
+      {cost.isError ? (
+        <Problem error={cost.error} onRetry={readAgain} />
+      ) : (
+        <Problem error={write.error} />
+      )}
       {cost.isPending && <Bone height={22} />}
-      {cost.isLoadingError && <Problem error={cost.error} onRetry={() => void cost.refetch()} />}
       {cost.data && <CancellationCostNote cost={cost.data} />}
       {children}
     </Confirmation>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderScreen, tap, UNREACHABLE, wait } from '../../../../../test/phone/index.ts';
+import { queryClient } from '../../common/session/session.ts';
 import { aPackage, familyApi, pick } from '../packages/package.fixtures.ts';
 import { ChangeTimesScreen } from './change-times.screen.tsx';
 
@@ -107,6 +108,18 @@ it('a date alone is nothing to save', async () => {
   await tap('Next Monday', 'radio');
 
   expect(screen.getByRole('button', { name: 'Save the new times' })).toBeDisabled();
+});
+
+it("a preview that is out of date and can't be read again holds the save", async () => {
+  const { server, device } = await open();
+  await leaveAt(device, '07:45');
+  server.reply({ [PREVIEW]: UNREACHABLE });
+
+  void queryClient.invalidateQueries();
+  await wait();
+
+  expect(screen.getByRole('button', { name: 'Save the new times' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 it('a save that fails offline shows one error', async () => {

@@ -30,7 +30,7 @@ function ChangeTimesForm({ bought, run }: RunningPackage) {
       <Button
         label={t('changeTimes.save')}
         busy={form.busy}
-        disabled={!preview.data || !!preview.data.refusal}
+        disabled={!preview.isSuccess || !!preview.data.refusal}
         disabledReason={change.isChanged ? null : t('changeTimes.unchanged')}
         onPress={form.submit}
       />
@@ -70,6 +70,6 @@ function Outlook({ change: { form, preview }, renews }: OutlookProps) {
   const refusal = RequestError.isRefusal(preview.error) ? preview.error : preview.data?.refusal;
   if (refusal) return <Banner message={refusal.message} />;
   if (form.problem) return <Problem error={form.problem} onRetry={form.submit} />;
-  if (preview.data) return <PreviewSummary preview={preview.data} renews={renews} />;
+  if (preview.isSuccess) return <PreviewSummary preview={preview.data} renews={renews} />;
   return <Problem error={preview.error} onRetry={() => void preview.refetch()} />;
 }

@@ -5,7 +5,9 @@ import {
   renderScreen,
   tap,
   UNREACHABLE,
+  wait,
 } from '../../../../../test/phone/index.ts';
+import { queryClient } from '../../common/session/session.ts';
 import { DeleteAccountScreen } from './delete-account.screen.tsx';
 
 const REQUEST = 'POST /me/deletion';
@@ -41,6 +43,18 @@ it('a driver sees that their rides are handed back', async () => {
   await open({ ridesGivenUp: 1 }, DRIVER_USER);
 
   expect(screen.getByText('1 ride is handed back')).toBeVisible();
+});
+
+it("consequences that are out of date and can't be read again hold the deletion", async () => {
+  const { server } = await open();
+  server.reply({ 'GET /me/deletion/preview': UNREACHABLE });
+  void queryClient.invalidateQueries();
+  await wait();
+
+  await tap('Delete my account');
+
+  expect(screen.getByRole('button', { name: 'Delete the account' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 it('one tap deletes nothing', async () => {

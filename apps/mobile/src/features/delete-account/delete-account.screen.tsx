@@ -50,7 +50,7 @@ export function DeleteAccountScreen() {
       )}
       <LastQuestion
         visible={isAsking && !deletionRequestedAt}
-        strandsChild={!!preview.data?.strandsChild}
+        preview={preview}
         onClose={() => setAsking(false)}
       />
     </>
@@ -59,11 +59,11 @@ export function DeleteAccountScreen() {
 
 interface LastQuestionProps {
   visible: boolean;
-  strandsChild: boolean;
+  preview: ReturnType<typeof useDeletionPreview>;
   onClose: () => void;
 }
 
-function LastQuestion({ visible, strandsChild, onClose }: LastQuestionProps) {
+function LastQuestion({ visible, preview, onClose }: LastQuestionProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'deleteAccount' });
   const request = useRequestDeletion();
 
@@ -80,12 +80,17 @@ function LastQuestion({ visible, strandsChild, onClose }: LastQuestionProps) {
       confirmLabel={t('confirm.action')}
       cancelLabel={t('keep')}
       busy={request.isPending}
+      disabled={!preview.isSuccess}
       onConfirm={request.mutate}
       onClose={onClose}
       onHidden={forget}
     >
-      {strandsChild && <StrandedChildWarning />}
-      <Problem error={request.error} onRetry={request.mutate} />
+      {preview.data?.strandsChild && <StrandedChildWarning />}
+      {preview.isError ? (
+        <Problem error={preview.error} onRetry={() => void preview.refetch()} />
+      ) : (
+        <Problem error={request.error} onRetry={request.mutate} />
+      )}
     </Confirmation>
   );
 }

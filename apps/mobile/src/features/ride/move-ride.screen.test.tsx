@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { listOf, refusal, renderScreen, tap } from '../../../../../test/phone/index.ts';
+import {
+  listOf,
+  refusal,
+  renderScreen,
+  tap,
+  UNREACHABLE,
+} from '../../../../../test/phone/index.ts';
 import { aCost, familyApi, pick, rideOn } from '../packages/package.fixtures.ts';
 import { MoveRideScreen } from './move-ride.screen.tsx';
 
@@ -102,6 +108,31 @@ it("moving today's ride home to another day warns when the child is at school", 
   await pick(device, /^Date:/, '2027-03-16');
 
   expect(screen.getByText('Your child will have no ride home')).toBeOnTheScreen();
+});
+
+describe('when the check for a child at school fails', () => {
+  const CHECK = 'GET /rides/ride-1/cancellation';
+
+  async function chooseTomorrow() {
+    const opened = await open(rideOn('2027-03-15', '15:00'), { [CHECK]: UNREACHABLE });
+    await pick(opened.device, /^Date:/, '2027-03-16');
+    return opened;
+  }
+
+  it("today's ride can't move to another day", async () => {
+    await chooseTomorrow();
+
+    expect(screen.getByRole('button', { name: /^Move to/ })).toBeDisabled();
+  });
+
+  it('Retry brings the warning', async () => {
+    const { server } = await chooseTomorrow();
+    server.reply({ [CHECK]: aCost({ strandsChild: true }) });
+
+    await tap('Retry');
+
+    expect(screen.getByText('Your child will have no ride home')).toBeOnTheScreen();
+  });
 });
 
 it("the server's refusal is shown, and the choice is kept", async () => {

@@ -50,19 +50,20 @@ function MoveForm(props: MoveSubject) {
   const { ride, moving } = props;
   const { t } = useTranslation();
   const { present, choice, change, slot, isUnchanged, confirm } = useMove(props);
-  const { strandsChild, isChecking } = useStranding(ride, choice.date);
+  const stranding = useStranding(ride, choice.date);
   const names = namesIn(ride);
   const target = isUnchanged ? null : slot.accepted;
   const pickup = target && (target.date === present.date ? target.time : formatWallTime(target));
+  const error = stranding.error ?? moving.error;
 
   const footer = (
     <SlotFooter slot={slot} onChange={change}>
-      {strandsChild && <StrandedChildWarning />}
-      <Problem error={moving.error} onRetry={confirm} />
+      {stranding.strandsChild && <StrandedChildWarning />}
+      <Problem error={error} onRetry={stranding.error ? stranding.retry : confirm} />
       <Button
         label={pickup ? t('ride.move.buttonTo', { pickup }) : t('ride.move.button')}
         busy={moving.isPending}
-        disabled={!target || isChecking}
+        disabled={!target || !stranding.isKnown}
         disabledReason={isUnchanged && moving.isIdle ? t('ride.move.unchanged') : null}
         onPress={confirm}
       />

@@ -21,7 +21,7 @@ export function MovedNote({ ride, movedFrom }: { ride: Ride; movedFrom: Instant 
   const move = useMoveRide();
   const [isAsking, setAsking] = useState(false);
   const usual = toWallTime(movedFrom, timeZone);
-  const { strandsChild, isChecking } = useStranding(ride, usual.date);
+  const stranding = useStranding(ride, usual.date);
   const isSameDay = usual.date === toWallTime(ride.scheduledAt, timeZone).date;
   const pickup = isSameDay ? usual.time : formatWallTime(usual);
   const limits = { now: useNow(), timeZone, noticeMinutes: FREE_CHANGE_MINUTES };
@@ -32,10 +32,11 @@ export function MovedNote({ ride, movedFrom }: { ride: Ride; movedFrom: Instant 
     setAsking(false);
     move.mutate({ id: ride.id, ...usual });
   }
+  const isHarmless = stranding.isKnown && !stranding.strandsChild;
   const action = {
     label: t('putBack'),
-    busy: move.isPending || isChecking,
-    onPress: strandsChild ? () => setAsking(true) : putBack,
+    busy: move.isPending,
+    onPress: isHarmless ? putBack : () => setAsking(true),
   };
 
   return (
@@ -46,16 +47,18 @@ export function MovedNote({ ride, movedFrom }: { ride: Ride; movedFrom: Instant 
         message={t('from', { pickup })}
         action={isUsualTooSoon ? undefined : action}
       />
-      <Problem error={move.error} onRetry={putBack} />
+      <Problem error={move.error} onRetry={action.onPress} />
       <Confirmation
         visible={isAsking}
         title={t('title', { pickup })}
         confirmLabel={t('confirm')}
         cancelLabel={t('keep')}
+        disabled={!stranding.isKnown}
         onConfirm={putBack}
         onClose={() => setAsking(false)}
       >
-        <StrandedChildWarning />
+        {stranding.strandsChild && <StrandedChildWarning />}
+        <Problem error={stranding.error} onRetry={stranding.retry} />
       </Confirmation>
     </>
   );

@@ -6,6 +6,7 @@ import {
   renderScreen,
   SCHOOL,
   tap,
+  UNREACHABLE,
   wait,
 } from '../../../../../test/phone/index.ts';
 import { aCost, familyApi, rideOn } from '../packages/package.fixtures.ts';
@@ -15,6 +16,7 @@ const COST = 'GET /rides/ride-1/cancellation';
 const CANCEL = 'POST /rides/ride-1/cancel';
 const WEDNESDAYS = rideOn('2027-03-17', '07:30');
 const IN_HALF_AN_HOUR = rideOn('2027-03-15', '07:30');
+const MOVED_TO_TODAY = rideOn('2027-03-15', '15:00', { movedFrom: '2027-03-17T15:00:00.000Z' });
 
 const open = (ride, api?, now?) =>
   renderScreen(RideScreen, {
@@ -74,13 +76,32 @@ it('a moved ride can be put back', async () => {
 });
 
 it('putting back the ride home of a child at school to another day warns first', async () => {
-  const movedToToday = rideOn('2027-03-15', '15:00', { movedFrom: '2027-03-17T15:00:00.000Z' });
-  const { server } = await open(movedToToday, { [COST]: aCost({ strandsChild: true }) });
+  const { server } = await open(MOVED_TO_TODAY, { [COST]: aCost({ strandsChild: true }) });
 
   await tap('Put back');
 
   expect(screen.getByText('Your child will have no ride home')).toBeOnTheScreen();
   expect(server.sent('POST /rides/ride-1/reschedule')).toEqual([]);
+});
+
+describe('when the check for a child at school fails', () => {
+  it("the ride can't be put back to another day", async () => {
+    await open(MOVED_TO_TODAY, { [COST]: UNREACHABLE });
+
+    await tap('Put back');
+
+    expect(screen.getByRole('button', { name: 'Put the ride back' })).toBeDisabled();
+  });
+
+  it('Retry brings the warning', async () => {
+    const { server } = await open(MOVED_TO_TODAY, { [COST]: UNREACHABLE });
+    await tap('Put back');
+    server.reply({ [COST]: aCost({ strandsChild: true }) });
+
+    await tap('Retry');
+
+    expect(screen.getByText('Your child will have no ride home')).toBeOnTheScreen();
+  });
 });
 
 it("a ride can't be put back to a time that is now too near", async () => {
@@ -142,6 +163,17 @@ it('a cost that has changed is asked about again', async () => {
   await tap('Cancel for £1.44');
 
   expect(server.sent(CANCEL)).toEqual([{ expectedFeeMinor: 0 }, { expectedFeeMinor: 144 }]);
+});
+
+it("a cost that is out of date and can't be read again holds the cancellation", async () => {
+  const { server } = await open(WEDNESDAYS, { [CANCEL]: refusal(409, 'costChanged', 'Changed.') });
+  await tap('Cancel ride');
+  server.reply({ [COST]: UNREACHABLE });
+
+  await tap('Cancel the ride');
+
+  expect(screen.getByRole('button', { name: 'Cancel the ride' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 it('a cancellation that comes after the pickup says that it failed', async () => {

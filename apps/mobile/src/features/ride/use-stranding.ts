@@ -6,6 +6,14 @@ import { useArea, useToday } from '../../common/index.ts';
 export function useStranding(ride: Ride, newDate: LocalDate | null) {
   const today = useToday();
   const { date } = toWallTime(ride.scheduledAt, useArea().timeZone);
-  const cost = useCancellationCost(date === today && newDate !== today ? ride.id : null);
-  return { strandsChild: !!cost.data?.strandsChild, isChecking: cost.isLoading };
+  const leavesToday = date === today && newDate !== today;
+  const cost = useCancellationCost(leavesToday ? ride.id : null);
+
+  return {
+    /** The move must wait until this is true. */
+    isKnown: !leavesToday || cost.isSuccess,
+    strandsChild: !!cost.data?.strandsChild,
+    error: cost.error,
+    retry: () => void cost.refetch(),
+  };
 }
