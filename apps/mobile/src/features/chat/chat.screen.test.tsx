@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { fakeSockets } from '../../../../../test/phone/fake-sockets.ts';
 import {
   aDriverCard,
+  AREA,
   aRide,
   fill,
   listOf,
@@ -183,4 +184,14 @@ it("a support chat that didn't load doesn't pass for an empty one", async () => 
   await renderScreen(SupportChatScreen, { api: { 'GET /messages': UNREACHABLE } });
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('support can be called from a conversation with them', async () => {
+  const fromAgent = { ...FROM_DRIVER, rideId: null, authorId: 'agent-1', authorRole: 'agent' };
+  const api = { 'GET /messages': listOf(fromAgent) };
+  const { device } = await renderScreen(SupportChatScreen, { api });
+
+  await tap('Call support');
+
+  expect(device.call).toHaveBeenCalledWith(AREA.supportPhone);
 });

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
   AREA,
   listOf,
@@ -30,6 +31,28 @@ it("the timeline's latest step shows while the rest is put away", async () => {
   expect(screen.getByRole('button', { name: /Timeline/, expanded: false })).toHaveTextContent(
     /Picked up · 06:58/,
   );
+});
+
+describe('a swipe on the panel', () => {
+  const swipeBy = (translationY) =>
+    act(async () => fireGestureHandler(getByGestureTestId('panel-swipe'), [{ translationY }]));
+
+  it('upwards opens the timeline', async () => {
+    await openLiveRide();
+
+    await swipeBy(-80);
+
+    expect(screen.getByRole('button', { name: /Timeline/ })).toBeExpanded();
+  });
+
+  it('downwards puts it away', async () => {
+    await openLiveRide();
+    await tap(/Timeline/);
+
+    await swipeBy(80);
+
+    expect(screen.getByRole('button', { name: /Timeline/ })).toBeCollapsed();
+  });
 });
 
 it('a ping moves the car', async () => {

@@ -42,6 +42,7 @@ export function MapPanel({ ride, onCover, header, footer, children }: MapPanelPr
   }, [isRaised]);
 
   const swipe = Gesture.Pan()
+    .withTestId('panel-swipe')
     .runOnJS(true)
     .activeOffsetY([-SWIPE_POINTS, SWIPE_POINTS])
     .onEnd(({ translationY }) => setRaised(translationY < 0));
