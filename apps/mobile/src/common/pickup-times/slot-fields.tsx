@@ -14,8 +14,14 @@ interface SlotProps {
   onChange: (changes: Partial<SlotChoice>) => void;
 }
 
+interface SlotFieldsProps extends SlotProps {
+  value: SlotChoice;
+  /** Set while the screen's footer shows a failure, so that one outage is told once. */
+  hidesOutage: boolean;
+}
+
 /** One ride's date and time, with pickers held to what its rules allow. */
-export function SlotFields({ slot, value, onChange }: SlotProps & { value: SlotChoice }) {
+export function SlotFields({ slot, value, onChange, hidesOutage }: SlotFieldsProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'times.slot' });
   const { bounds, period } = slot;
   const dates = period && describeDates(period.startDate, period.endDate, 'd MMM');
@@ -38,7 +44,7 @@ export function SlotFields({ slot, value, onChange }: SlotProps & { value: SlotC
           earliestPickup={value.date === bounds?.earliest.date ? bounds.earliest.time : undefined}
           onChange={(wanted) => onChange({ wanted })}
         />
-        <TimingOutage requests={[timingRequest(slot.itinerary, value.wanted)]} />
+        {!hidesOutage && <TimingOutage requests={[timingRequest(slot.itinerary, value.wanted)]} />}
       </Card>
       <Text variant="caption" ink="quiet">
         {t('notice', { first: FIRST_PICKUP, last: LAST_PICKUP, minutes: slot.noticeMinutes })}

@@ -8,8 +8,13 @@ import { TimingOutage } from './timing-outage.tsx';
 import { daysWithOwnTimes, itineraryOf, timingRequests, withUsualTime } from './week-plan.ts';
 import { WeekdayTimes, type WeekTimesProps } from './weekday-times.tsx';
 
+interface WeekTimesCardProps extends WeekTimesProps {
+  /** Set while the screen's footer shows a failure, so that one outage is told once. */
+  hidesOutage: boolean;
+}
+
 /** A package's two usual times. Each weekday's own stay tucked away until they are wanted. */
-export function WeekTimes(props: WeekTimesProps) {
+export function WeekTimes({ hidesOutage, ...props }: WeekTimesCardProps) {
   const { run, value: plan, onChange } = props;
   const { t } = useTranslation('translation', { keyPrefix: 'times' });
   const [showsDays, setShowsDays] = useState(false);
@@ -27,7 +32,7 @@ export function WeekTimes(props: WeekTimesProps) {
             onChange={(wanted) => onChange(withUsualTime(plan, type, wanted))}
           />
         ))}
-        <TimingOutage requests={timingRequests(run, plan)} />
+        {!hidesOutage && <TimingOutage requests={timingRequests(run, plan)} />}
         {showsDays ? (
           <>
             <Line />

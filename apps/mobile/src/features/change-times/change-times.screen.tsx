@@ -52,7 +52,11 @@ function ChangeTimesForm({ bought, run }: RunningPackage) {
           })}
         />
       )}
-      <WeekTimes {...form.field('plan')} run={{ ...run, fromDate }} />
+      <WeekTimes
+        {...form.field('plan')}
+        run={{ ...run, fromDate }}
+        hidesOutage={preview.isError || !!form.problem}
+      />
       {preview.isLoading && <SkeletonCards label={t('common.loading')} count={1} />}
       {preview.data && <PreviewLists preview={preview.data} />}
       <LeaveGuard form={form} />

@@ -230,6 +230,12 @@ it('going back returns to the step before', async () => {
   expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
 });
 
+it('offline, the times and the price share one error', async () => {
+  await openAtTimes({ 'POST /rides/timing': UNREACHABLE, 'POST /packages/quote': UNREACHABLE });
+
+  expect(screen.getAllByRole('alert')).toHaveLength(1);
+});
+
 it('a retried order is the same order', async () => {
   const { server } = await openAtTimes({ 'POST /packages': UNREACHABLE });
   const first = await order(server);

@@ -56,7 +56,12 @@ export function WhenStep({ setup: { form, change }, quoted, onDone }: WhenStepPr
         </Text>
       </Column>
       <WeekdayChips value={values.weekdays} onChange={(weekdays) => change({ weekdays })} />
-      <WeekTimes run={quoted.run} value={values.plan} onChange={(plan) => change({ plan })} />
+      <WeekTimes
+        run={quoted.run}
+        value={values.plan}
+        onChange={(plan) => change({ plan })}
+        hidesOutage={quoted.quote.isError}
+      />
       <DateField
         label={t('packageSetup.when.start')}
         hint={t('packageSetup.when.startHint', { minutes: BOOKING_NOTICE_MINUTES })}

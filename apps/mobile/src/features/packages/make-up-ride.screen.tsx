@@ -56,7 +56,7 @@ function MakeUpForm(props: MakeUpSubject) {
         value={choice.type}
         onChange={setType}
       />
-      <SlotFields slot={slot} value={choice} onChange={change} />
+      <SlotFields slot={slot} value={choice} onChange={change} hidesOutage={booking.isError} />
     </Screen>
   );
 }

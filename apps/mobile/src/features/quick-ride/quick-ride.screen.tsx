@@ -59,7 +59,8 @@ function RideForm(sources: QuickRideSources) {
   );
 }
 
-function When({ ride: { form, slot, change, changeSlot } }: { ride: QuickRide }) {
+function When({ ride }: { ride: QuickRide }) {
+  const { form, slot, quote, order, change, changeSlot } = ride;
   const { t } = useTranslation('translation', { keyPrefix: 'quickRide.when' });
   const { timing, later } = form.values;
   const options = (['now', 'later'] as const).map((value) => ({ value, label: t(value) }));
@@ -75,7 +76,14 @@ function When({ ride: { form, slot, change, changeSlot } }: { ride: QuickRide })
           onChange={(chosen) => change({ timing: chosen })}
         />
       </Field>
-      {slot && <SlotFields slot={slot} value={later} onChange={changeSlot} />}
+      {slot && (
+        <SlotFields
+          slot={slot}
+          value={later}
+          onChange={changeSlot}
+          hidesOutage={quote.isError || order.isError}
+        />
+      )}
     </>
   );
 }

@@ -145,6 +145,15 @@ it("the server's refusal is shown, and the choice is kept", async () => {
   expect(screen.getByRole('button', { name: 'Move to 15:15' })).toBeEnabled();
 });
 
+it('a move that fails offline shows one error', async () => {
+  await open(RIDE_HOME, { 'POST /rides/timing': UNREACHABLE, [MOVE]: UNREACHABLE });
+
+  await tap(/^15 minutes later/);
+  await tap('Move to 15:15');
+
+  expect(screen.getAllByRole('alert')).toHaveLength(1);
+});
+
 it('a ride inside 60 minutes gets the reason in place of the form', async () => {
   await open(rideOn('2027-03-15', '07:30'));
 

@@ -78,7 +78,7 @@ function MoveForm(props: MoveSubject) {
         subtitle={t('ride.move.now', { pickup: formatWallTime(present) })}
       />
       <Shortcuts present={present} slot={slot} value={choice} onChange={change} />
-      <SlotFields slot={slot} value={choice} onChange={change} />
+      <SlotFields slot={slot} value={choice} onChange={change} hidesOutage={!!error} />
     </Screen>
   );
 }
