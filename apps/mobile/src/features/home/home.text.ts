@@ -30,7 +30,7 @@ export const home = {
     heading: "{{child}}'s school rides",
     declined: "The renewal wasn't paid",
     priceRise: 'The price has gone up',
-    skipped: 'This period was skipped for days off',
+    skipped: 'Renewal was skipped for days off',
     unbooked: 'Rides from {{from}} to {{to}} are not booked until you renew.',
     oldPrice: 'It was {{was}}.',
     renew: 'Renew now for {{price}}',

@@ -22,7 +22,7 @@ export const liveRide = {
   positionSeconds: 'Car last seen {{count}} s ago.',
   positionMinutes: 'Car last seen {{count}} min ago.',
   sos: {
-    own: 'Your SOS has reached support',
+    own: 'You pressed SOS',
     drivers: '{{driver}} pressed SOS',
     open: 'Support has been alerted.',
     acknowledged: 'An agent is dealing with it now.',
