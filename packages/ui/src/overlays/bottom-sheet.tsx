@@ -8,7 +8,7 @@ import { IconButton } from '../controls/icon-button.tsx';
 import { Row } from '../layout/flow.tsx';
 import { useKit } from '../theme/internal/kit-context.ts';
 import { Pinned, Unpinned, useHasLargeText } from '../theme/text-scale.tsx';
-import { corners, MOTION_MS, space } from '../theme/tokens.ts';
+import { corners, MOTION_MS, space, TARGET_SIZE, textStyles } from '../theme/tokens.ts';
 import { themedStyles, usePalette } from '../theme/use-palette.ts';
 
 export interface BottomSheetProps {
@@ -86,8 +86,8 @@ function SheetContent({ title, onClose, footer, children }: Omit<BottomSheetProp
   const [fullHeight, setFullHeight] = useState(0);
   const overflows = fullHeight > shownHeight + 1;
   const header = (
-    <Row style={styles.header}>
-      <Text variant="heading" numberOfLines={3} grow>
+    <Row align="flex-start" style={styles.header}>
+      <Text variant="heading" numberOfLines={3} grow style={styles.title}>
         {title}
       </Text>
       <IconButton icon="close" ink="quiet" label={closeLabel} onPress={onClose} />
@@ -130,6 +130,8 @@ const useStyles = themedStyles((palette) => ({
     overflow: 'hidden',
   },
   header: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.md },
+  // Its first line is level with the close button, however many follow.
+  title: { paddingTop: (TARGET_SIZE - textStyles.heading.lineHeight) / 2 },
   content: { gap: space.md, padding: space.lg, paddingTop: space.sm },
   aboveFooter: { paddingBottom: space.sm },
   footer: { gap: space.sm, padding: space.lg, paddingTop: space.md },

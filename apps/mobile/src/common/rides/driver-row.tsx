@@ -25,7 +25,7 @@ export function DriverRow({ driver }: { driver: DriverCard }) {
         )}
       </Row>
       {isCarBelow && (
-        <Column gap="none" align="flex-start">
+        <Column gap="xs" align="flex-start">
           <Car driver={driver} />
         </Column>
       )}

@@ -60,12 +60,12 @@ function Slip({ receipt }: { receipt: Receipt }) {
       </Row>
       <Line />
       {facts.map(({ label, value }, index) => (
-        <Row key={index} accessible align="flex-start">
-          <Text ink="quiet">{label}</Text>
-          <Text align="right" grow>
-            {value}
+        <Column key={index} accessible gap="none">
+          <Text variant="caption" ink="quiet">
+            {label}
           </Text>
-        </Row>
+          <Text>{value}</Text>
+        </Column>
       ))}
       <Line />
       <Amounts lines={lines} currency={currency} />

@@ -1,6 +1,15 @@
 import { useRevokeShare } from '@homebell/client';
 import type { ShareLink } from '@homebell/domain';
-import { Button, Column, IconButton, Row, space, Text, useToast } from '@homebell/ui';
+import {
+  Button,
+  Column,
+  IconButton,
+  Row,
+  space,
+  Text,
+  useHasLargeText,
+  useToast,
+} from '@homebell/ui';
 import * as Clipboard from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,6 +23,7 @@ export function LinkRow({ link }: { link: ShareLink }) {
   const format = useFormat();
   const showToast = useToast();
   const revocation = useRevokeShare();
+  const isStacked = useHasLargeText();
   const ending = link.url.slice(-ENDING_LENGTH);
   const revoke = () => revocation.mutate(link.id);
   const copy = () =>
@@ -21,8 +31,8 @@ export function LinkRow({ link }: { link: ShareLink }) {
 
   return (
     <Column gap="sm" style={styles.row}>
-      <Row gap="none" style={styles.nearEdge}>
-        <Column gap="none" grow>
+      <Row gap="none" justify="flex-end" wrap={isStacked} style={styles.nearEdge}>
+        <Column gap="none" grow={!isStacked} style={isStacked && styles.ownLine}>
           <Text variant="strong">{format.dayAndTime(link.createdAt)}</Text>
           <Text variant="caption" ink="quiet">
             {t('shareRide.link', { ending })}
@@ -49,5 +59,6 @@ export function LinkRow({ link }: { link: ShareLink }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  ownLine: { width: '100%' },
   nearEdge: { marginRight: -space.md },
 });
