@@ -1,5 +1,5 @@
 export const driverOnboarding = {
-  title: 'Documents and vehicle',
+  title: 'Your documents',
   welcome: {
     title: 'Get verified to drive',
     message:
