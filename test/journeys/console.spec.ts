@@ -1,3 +1,4 @@
+import { driveTo } from '../harness/driving.ts';
 import { bookQuickRide } from '../harness/orders.ts';
 import { buyPackage } from '../harness/packages.ts';
 import { addAgent, addDriver, addFamily, addParent, itemsOf } from '../harness/people.ts';
@@ -60,6 +61,22 @@ test("an agent finds a caller's school ride and cancels it", async ({ server, op
 
   await tap(desk, 'Back');
   await expect(desk.getByRole('region', { name: 'Past' })).toContainText("Ari's ride home");
+});
+
+test('cancelling warns of a child who left for school after the page was opened', async ({
+  server,
+  openConsole,
+}) => {
+  const { rides } = await buyPackage(await addFamily(server), { startDate: server.day(0) });
+  const [toSchool, home] = rides;
+  const desk = await openConsole(await addAgent(server), { path: `/console/rides/${home.id}` });
+  await desk.getByRole('button', { name: 'Cancel ride' }).waitFor();
+  await server.moveClockTo(server.at('07:05'));
+  await driveTo(server, toSchool, 'onboard');
+
+  await tap(desk, 'Cancel ride');
+
+  await expect(desk.getByRole('dialog')).toContainText("This is today's ride home");
 });
 
 test('an agent approves a driver only after looking at what has changed', async ({

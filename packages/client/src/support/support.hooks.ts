@@ -60,6 +60,9 @@ export function useSupportRide(id: string) {
   });
   return query;
 }
+/** Never from the cache. */
+export const useSupportRideNow = (id: string) =>
+  useQuery({ queryKey: ['support', 'rides', id, 'now'], queryFn: () => rides.read(id), gcTime: 0 });
 export const useRideRemedy = (id: string, remedy: RideRemedy) =>
   useAction((input: AgentNote) => rides.remedy(id, remedy, input));
 

@@ -7,10 +7,9 @@ import {
   type SupportRide,
 } from '@homebell/domain';
 import { Group } from '@mantine/core';
-import type { ReactNode } from 'react';
-import { Banner } from '../../common/parts.tsx';
 import { ActionDialog, NoteForm } from '../parts/action-dialog.tsx';
 import { Card } from '../parts/detail.tsx';
+import { CancelWarnings } from './cancel-warnings.tsx';
 
 const WORDING: Record<RideRemedy, { label: string; title: string; effect: string }> = {
   'hand-back': {
@@ -39,44 +38,28 @@ export function RideRemedies({ ride }: { ride: SupportRide }) {
         <Group gap="sm" grow preventGrowOverflow={false}>
           <Remedy ride={ride} remedy="hand-back" />
           <Remedy ride={ride} remedy="complete" />
-          <Remedy ride={ride} remedy="cancel">
-            {ride.status === 'onboard' && (
-              <Banner>The child is in the car, and tracking will stop.</Banner>
-            )}
-            {ride.strandsChild && ride.status !== 'onboard' && (
-              <Banner>
-                This is today's ride home for a child whom we took to school. Agree with the parent
-                who will collect them.
-              </Banner>
-            )}
-          </Remedy>
+          <Remedy ride={ride} remedy="cancel" />
         </Group>
       </Card>
     </div>
   );
 }
 
-interface RemedyProps {
-  ride: SupportRide;
-  remedy: RideRemedy;
-  /** Warnings to read first. */
-  children?: ReactNode;
-}
-
-function Remedy({ ride, remedy, children }: RemedyProps) {
+function Remedy({ ride, remedy }: { ride: SupportRide; remedy: RideRemedy }) {
   const { label, title, effect } = WORDING[remedy];
   const { mutateAsync } = useRideRemedy(ride.id, remedy);
   const isOffered = canChangeStatus(ride.status, RIDE_REMEDIES[remedy], 'agent');
+  const form = (
+    <NoteForm
+      effect={effect}
+      noteLabel="Why? The parent will read this"
+      submitLabel={title}
+      onSubmit={mutateAsync}
+    />
+  );
   return (
     <ActionDialog label={label} title={title} isOffered={isOffered}>
-      <NoteForm
-        effect={effect}
-        noteLabel="Why? The parent will read this"
-        submitLabel={title}
-        onSubmit={mutateAsync}
-      >
-        {children}
-      </NoteForm>
+      {remedy === 'cancel' ? <CancelWarnings rideId={ride.id}>{form}</CancelWarnings> : form}
     </ActionDialog>
   );
 }
