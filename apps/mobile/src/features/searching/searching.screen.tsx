@@ -1,6 +1,6 @@
 import { useRide } from '@homebell/client';
 import { cancellationFee, isOpenStatus, type RideDetail, searchWindowFor } from '@homebell/domain';
-import { Button, Column, ListRow, RowGroup, Screen, StateMessage, Text } from '@homebell/ui';
+import { Button, Card, Column, Screen, StateMessage, Text } from '@homebell/ui';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,16 +15,11 @@ import {
 import { describeRide } from '../../common/rides/describe-ride.ts';
 import { sameRideAgain } from '../../common/rides/same-ride-again.ts';
 import { useDeadline } from '../../common/time/use-deadline.ts';
+import { StopRail } from '../../common/rides/stop-rail.tsx';
 import { CancelRide } from '../ride/cancel-ride.tsx';
 import { RideTerms } from '../ride/ride-terms.tsx';
 import { CallSupport } from '../sos/call-support.tsx';
 import { Beacon } from './beacon.tsx';
-
-const STOP_ICONS = {
-  pickup: 'record-circle-outline',
-  stop: 'circle-medium',
-  dropoff: 'map-marker',
-} as const;
 
 /** Live Ride takes over from the first driver on, even if that one has handed the ride back. */
 const hasFoundDriver = ({ status, timeline }: RideDetail) =>
@@ -71,11 +66,9 @@ function Search({ ride }: { ride: RideDetail }) {
           {t('searching.answerBy', { deadline })}
         </Text>
       </Column>
-      <RowGroup>
-        {ride.stops.map(({ order, kind, label, addressText }) => (
-          <ListRow key={order} brief icon={STOP_ICONS[kind]} title={label} subtitle={addressText} />
-        ))}
-      </RowGroup>
+      <Card>
+        <StopRail stops={ride.stops} />
+      </Card>
     </>
   );
 }
