@@ -13,7 +13,7 @@ const byTimeThenChild = (one: Ride, other: Ride) =>
 export function useWeekRides(dayInWeek: LocalDate, childId: string | undefined) {
   const { timeZone } = useArea();
   const from = mondayOf(dayInWeek);
-  const { data, error, isLoadingError, refetch } = useRides({
+  const { data, error, isLoadingError } = useRides({
     from,
     to: addLocalDays(from, daysInWeek - 1),
   });
@@ -24,5 +24,5 @@ export function useWeekRides(dayInWeek: LocalDate, childId: string | undefined) 
       ?.filter(({ scheduledAt }) => toWallTime(scheduledAt, timeZone).date === date)
       .sort(byTimeThenChild);
 
-  return { ridesOn, error, isLoadingError, refetch };
+  return { ridesOn, error, isLoadingError };
 }
