@@ -1,77 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 import {
   aChild,
-  aPayment,
-  fakeDevice,
   HOME,
   listOf,
   refusal,
-  renderScreen,
   SCHOOL,
   tap,
   UNREACHABLE,
 } from '../../../../../test/phone/index.ts';
-import { PaymentScreen } from '../checkout/payment.screen.tsx';
-import { aPackage, familyApi, NOA, pick } from '../packages/package.fixtures.ts';
-import { PackageSetupScreen } from './package-setup.screen.tsx';
-
-const LEG = {
-  type: 'schoolAm',
-  date: '2027-03-15',
-  time: '07:30',
-  plannedEndAt: '2027-03-15T07:45:00.000Z',
-  isDayOff: false,
-  clash: null,
-};
-
-const aQuote = (changes?) => ({
-  ...aPackage(),
-  polyline: '_p~iF~ps|U_ulLnnqC',
-  fareBaseMinor: 300,
-  legs: [LEG],
-  siblings: [],
-  ...changes,
-});
-
-const open = (api?) =>
-  renderScreen(PackageSetupScreen, {
-    now: '2027-03-15T06:00:00Z',
-    api: {
-      ...familyApi(),
-      'GET /packages': listOf(),
-      'POST /packages/quote': aQuote(),
-      'POST /packages': ({ body }) => aPackage({ id: body.id, status: 'pendingPayment' }),
-      ...api,
-    },
-  });
-
-async function openAtTimes(api?) {
-  const opened = await open(api);
-  await tap('Continue');
-  return opened;
-}
-
-async function order(server) {
-  await tap('Continue');
-  await tap('Continue to payment');
-  return server.sent('POST /packages').at(-1);
-}
-
-async function payFor({ id: packageId }) {
-  const device = fakeDevice();
-  device.billing.quote.mockResolvedValue({ amountMinor: 4320, currency: 'GBP' });
-  const { unmount } = await renderScreen(PaymentScreen, {
-    device,
-    params: { orderId: 'order-1' },
-    api: {
-      'GET /payments/order-1': aPayment({ packageId }),
-      [`GET /packages/${packageId}`]: aPackage(),
-      'POST /payments/confirm': aPayment({ packageId, status: 'paid' }),
-    },
-  });
-  await tap('Pay £43.20');
-  unmount();
-}
+import { aPackage, NOA, pick } from '../packages/package.fixtures.ts';
+import { aQuote, LEG, openAtTimes, order } from './package-setup.fixtures.ts';
 
 it('the chosen days and times are ordered', async () => {
   const { server, device } = await openAtTimes();
@@ -243,73 +181,4 @@ it('a retried order is the same order', async () => {
   await tap('Retry');
 
   expect(server.sent('POST /packages')).toEqual([first, first]);
-});
-
-describe('after an order has reached Payment', () => {
-  async function orderAt0805() {
-    const opened = await openAtTimes({
-      'GET /children': listOf(aChild({ schoolPlaceId: SCHOOL.id }), NOA),
-    });
-    const { server, device } = opened;
-    const unpaid = ({ id }) => aPackage({ id, status: 'pendingPayment' });
-    server.reply({ 'GET /packages': () => listOf(...server.sent('POST /packages').map(unpaid)) });
-    await pick(device, 'To school: pick up at 07:30', '08:05');
-    return { ...opened, first: unpaid(await order(server)) };
-  }
-
-  it('going back to change it replaces it', async () => {
-    const { server, navigation, first } = await orderAt0805();
-    act(() => navigation.goBack());
-    act(() => navigation.goBack());
-
-    await tap('Monthly', 'radio');
-    await order(server);
-
-    expect(server.sent(`DELETE /packages/${first.id}`)).toHaveLength(1);
-  });
-
-  it('changing it on a later visit replaces it too', async () => {
-    const { unmount, first } = await orderAt0805();
-    unmount();
-    const { server } = await openAtTimes({ 'GET /packages': listOf(first) });
-
-    await tap('Monthly', 'radio');
-    await order(server);
-
-    expect(server.sent(`DELETE /packages/${first.id}`)).toHaveLength(1);
-  });
-
-  it('ordering for a sibling leaves it waiting', async () => {
-    const { unmount, first } = await orderAt0805();
-    unmount();
-    const { server } = await open({
-      'GET /children': listOf(aChild(), NOA),
-      'GET /packages': listOf(first),
-    });
-    await tap('Noa', 'radio');
-    await tap('Continue');
-
-    await order(server);
-
-    expect(server.sent(`DELETE /packages/${first.id}`)).toEqual([]);
-  });
-
-  it('what was entered outlives an order that was never paid for', async () => {
-    const { unmount } = await orderAt0805();
-    unmount();
-
-    await openAtTimes();
-
-    expect(screen.getByRole('button', { name: 'To school: pick up at 08:05' })).toBeOnTheScreen();
-  });
-
-  it('paying for it leaves the next form blank', async () => {
-    const { unmount, first } = await orderAt0805();
-    unmount();
-    await payFor(first);
-
-    await openAtTimes();
-
-    expect(screen.getByRole('button', { name: 'To school: pick up at 07:30' })).toBeOnTheScreen();
-  });
 });
