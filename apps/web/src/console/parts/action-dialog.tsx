@@ -95,7 +95,14 @@ export function NoteForm({ noteLabel, children, ...action }: NoteFormProps) {
   return (
     <ActionForm form={form} {...action}>
       {children}
-      <Textarea label={noteLabel} minRows={3} data-autofocus {...form.getInputProps('note')} />
+      {/* The dialog places the focus only as it opens, and a form may come after that. */}
+      <Textarea
+        label={noteLabel}
+        minRows={3}
+        autoFocus
+        data-autofocus
+        {...form.getInputProps('note')}
+      />
     </ActionForm>
   );
 }
